@@ -1,0 +1,202 @@
+CREATE TABLE "artists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"image_url" text,
+	"follower_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "artists_searchText_unique" UNIQUE("search_text")
+);
+--> statement-breakpoint
+CREATE TABLE "event_artists" (
+	"event_id" uuid NOT NULL,
+	"artist_id" uuid NOT NULL,
+	CONSTRAINT "event_artists_event_id_artist_id_pk" PRIMARY KEY("event_id","artist_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attendances" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "attendances_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
+	CONSTRAINT "blocks_distinct_users" CHECK (blocker_id <> blocked_id)
+);
+--> statement-breakpoint
+CREATE TABLE "cities" (
+	"id" smallint PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "cities_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"source" text NOT NULL,
+	"category" text NOT NULL,
+	"title" jsonb NOT NULL,
+	"description" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"image_urls" text[] DEFAULT '{}' NOT NULL,
+	"search_text" text NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	"effective_ends_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(ends_at, timezone('UTC', timezone('UTC', starts_at) + interval '4 hours'))) STORED NOT NULL,
+	"venue_id" uuid,
+	"venue_name" text NOT NULL,
+	"address" text,
+	"district" text,
+	"city_id" smallint NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"is_location_approximate" boolean DEFAULT false NOT NULL,
+	"min_price_kurus" integer,
+	"previous_min_price_kurus" integer,
+	"price_dropped_at" timestamp (3) with time zone,
+	"offer_count" smallint DEFAULT 0 NOT NULL,
+	"is_sold_out" boolean DEFAULT false NOT NULL,
+	"production_id" uuid,
+	"host_id" uuid,
+	"listed_event_id" uuid,
+	"capacity" integer,
+	"attendee_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "events_attendee_count_within_capacity" CHECK (attendee_count between 0 and coalesce(capacity, 0)),
+	CONSTRAINT "events_end_after_start" CHECK (ends_at > starts_at)
+);
+--> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"has_price_alert" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favourites_user_id_event_id_pk" PRIMARY KEY("user_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"user_id" uuid NOT NULL,
+	"artist_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_user_id_artist_id_pk" PRIMARY KEY("user_id","artist_id")
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"site_id" text NOT NULL,
+	"url" text NOT NULL,
+	"price_min_kurus" integer,
+	"price_max_kurus" integer,
+	"tiers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"fee_status" text DEFAULT 'unknown' NOT NULL,
+	"availability" text NOT NULL,
+	"sale_notice" text,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "offers_one_per_event_and_site" UNIQUE("event_id","site_id"),
+	CONSTRAINT "offers_price_range_ordered" CHECK (price_min_kurus <= price_max_kurus)
+);
+--> statement-breakpoint
+CREATE TABLE "price_history" (
+	"event_id" uuid NOT NULL,
+	"recorded_at" timestamp (3) with time zone NOT NULL,
+	"min_price_kurus" integer,
+	CONSTRAINT "price_history_event_id_recorded_at_pk" PRIMARY KEY("event_id","recorded_at")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"push_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_pushToken_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"google_sub" text NOT NULL,
+	"display_name" text,
+	"terms_accepted_at" timestamp (3) with time zone,
+	"avatar_url" text,
+	"language" text DEFAULT 'tr' NOT NULL,
+	"home_city_id" smallint,
+	"interests" text[] DEFAULT '{}' NOT NULL,
+	"is_moderator" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"suspension_reason" text,
+	"notify_messages" boolean DEFAULT true NOT NULL,
+	"notify_joins" boolean DEFAULT true NOT NULL,
+	"notify_artists" boolean DEFAULT true NOT NULL,
+	"notify_price_alerts" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_googleSub_unique" UNIQUE("google_sub")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_aliases" (
+	"city_id" smallint NOT NULL,
+	"normalized_name" text NOT NULL,
+	"venue_id" uuid NOT NULL,
+	CONSTRAINT "venue_aliases_city_id_normalized_name_pk" PRIMARY KEY("city_id","normalized_name")
+);
+--> statement-breakpoint
+CREATE TABLE "venues" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"address" text,
+	"district" text,
+	"city_id" smallint NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"is_location_approximate" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "event_artists" ADD CONSTRAINT "event_artists_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_artists" ADD CONSTRAINT "event_artists_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_listed_event_id_events_id_fk" FOREIGN KEY ("listed_event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "price_history" ADD CONSTRAINT "price_history_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_home_city_id_cities_id_fk" FOREIGN KEY ("home_city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_aliases" ADD CONSTRAINT "venue_aliases_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_aliases" ADD CONSTRAINT "venue_aliases_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venues" ADD CONSTRAINT "venues_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "artists_search_index" ON "artists" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "event_artists_artist_index" ON "event_artists" USING btree ("artist_id");--> statement-breakpoint
+CREATE INDEX "attendances_user_index" ON "attendances" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "events_feed_index" ON "events" USING btree ("starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX "events_city_feed_index" ON "events" USING btree ("city_id","starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX "events_search_index" ON "events" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "events_production_index" ON "events" USING btree ("production_id","starts_at");--> statement-breakpoint
+CREATE INDEX "events_venue_index" ON "events" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "events_host_index" ON "events" USING btree ("host_id") WHERE host_id is not null;--> statement-breakpoint
+CREATE INDEX "events_listed_event_index" ON "events" USING btree ("listed_event_id") WHERE listed_event_id is not null;--> statement-breakpoint
+CREATE INDEX "favourites_event_index" ON "favourites" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "follows_artist_index" ON "follows" USING btree ("artist_id");--> statement-breakpoint
+CREATE INDEX "offers_fetched_at_index" ON "offers" USING btree ("fetched_at");--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");

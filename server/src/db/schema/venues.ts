@@ -1,0 +1,31 @@
+import { boolean, doublePrecision, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { cities } from './cities.ts';
+
+export const venues = pgTable('venues', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  /** `normalizeText(name)`. */
+  searchText: text().notNull(),
+  address: text(),
+  district: text(),
+  cityId: smallint()
+    .notNull()
+    .references(() => cities.id),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  isLocationApproximate: boolean().notNull().default(false),
+});
+
+export const venueAliases = pgTable(
+  'venue_aliases',
+  {
+    cityId: smallint()
+      .notNull()
+      .references(() => cities.id),
+    normalizedName: text().notNull(),
+    venueId: uuid()
+      .notNull()
+      .references(() => venues.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.cityId, table.normalizedName] })],
+);

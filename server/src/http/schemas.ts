@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { CATEGORIES, LANGUAGES } from '../vocabulary.ts';
+
+export const categorySchema = z.enum(CATEGORIES).meta({ id: 'Category' });
+export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
+export const instantSchema = z.iso.datetime();
+export const idParamsSchema = z.object({ id: z.uuid() });
+
+export const userSummarySchema = z
+  .object({ id: z.uuid(), displayName: z.string(), avatarUrl: z.string().nullable() })
+  .meta({ id: 'UserSummary' });
+export type UserSummary = z.infer<typeof userSummarySchema>;
+
+/** PostgreSQL cannot store NUL or an unpaired surrogate. */
+const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+
+/** User-typed text: trimmed, with its length counted in Unicode code points. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'must not contain NUL or an unpaired surrogate')
+    .refine(
+      (text) => [...text].length >= minLength && [...text].length <= maxLength,
+      `length must be ${minLength}–${maxLength} characters`,
+    )
+    .meta({ minLength, maxLength });
+}
+
+/** A query parameter that may be repeated (`category=a&category=b`). */
+export function createRepeatableSchema<Item extends z.ZodType>(item: Item): z.ZodType<z.output<Item>[]> {
+  return z.preprocess((value) => [value].flat(), z.array(item));
+}

@@ -1,0 +1,23 @@
+import { sql } from 'drizzle-orm';
+import type { AppContext } from '../context.ts';
+import type { Executor } from '../db/client.ts';
+
+export interface Job<Payload = unknown> {
+  name: string;
+  /** A cron expression in UTC, for a recurring job. */
+  schedule?: string;
+  run(context: AppContext, payload: Payload): Promise<void>;
+}
+
+const MAX_ATTEMPTS = 8;
+
+/** The job becomes visible to workers when the executor's transaction commits. */
+export async function enqueueJob<Payload>(
+  executor: Executor,
+  job: Job<Payload>,
+  payload: Payload,
+): Promise<void> {
+  await executor.execute(
+    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${MAX_ATTEMPTS})`,
+  );
+}

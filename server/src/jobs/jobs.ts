@@ -1,0 +1,5 @@
+import { ingestionJobs } from '../ingestion/jobs.ts';
+import { notificationJobs } from '../modules/notifications/jobs.ts';
+import type { Job } from './job.ts';
+
+export const jobs: Job[] = [...ingestionJobs, ...notificationJobs];

@@ -1,0 +1,81 @@
+import { eq } from 'drizzle-orm';
+import { jwtVerify, SignJWT } from 'jose';
+import type { AppContext } from '../../context.ts';
+import { sessions, users } from '../../db/schema/users.ts';
+import { ProblemError } from '../../http/problem.ts';
+import { addMilliseconds, DAY_MS } from '../../time/istanbulTime.ts';
+
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+/** The authenticated caller. */
+export interface Viewer {
+  id: string;
+  sessionId: string;
+  sessionExpiresAt: Date;
+  isModerator: boolean;
+  isProfileComplete: boolean;
+  isSuspended: boolean;
+  suspensionReason: string | null;
+}
+
+/** Inserts a session row and returns the JWT that names it. */
+export async function createSession(
+  { database, config, clock }: AppContext,
+  userId: string,
+): Promise<string> {
+  const createdAt = clock.getNow();
+  const session = {
+    id: crypto.randomUUID(),
+    userId,
+    createdAt,
+    expiresAt: addMilliseconds(createdAt, SESSION_LIFETIME_MS),
+  };
+  await database.insert(sessions).values(session);
+  return new SignJWT()
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(userId)
+    .setJti(session.id)
+    .setExpirationTime(session.expiresAt)
+    .sign(Buffer.from(config.JWT_SECRET));
+}
+
+/** Throws `unauthorized` for a token that is malformed, expired or revoked. */
+export async function authenticateToken(context: AppContext, token: string): Promise<Viewer> {
+  const sessionId = await verifyToken(context, token);
+  const [row] = await context.database
+    .select({
+      id: users.id,
+      status: users.status,
+      isModerator: users.isModerator,
+      suspensionReason: users.suspensionReason,
+      displayName: users.displayName,
+      termsAcceptedAt: users.termsAcceptedAt,
+      expiresAt: sessions.expiresAt,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sessionId));
+  if (!row) throw new ProblemError('unauthorized', 'session is revoked');
+  return {
+    id: row.id,
+    sessionId,
+    sessionExpiresAt: row.expiresAt,
+    isModerator: row.isModerator,
+    isProfileComplete: row.displayName !== null && row.termsAcceptedAt !== null,
+    isSuspended: row.status === 'suspended',
+    suspensionReason: row.suspensionReason,
+  };
+}
+
+async function verifyToken({ config, clock }: AppContext, token: string): Promise<string> {
+  try {
+    const { payload } = await jwtVerify<{ jti: string }>(token, Buffer.from(config.JWT_SECRET), {
+      algorithms: ['HS256'],
+      requiredClaims: ['jti', 'exp'],
+      currentDate: clock.getNow(),
+    });
+    return payload.jti;
+  } catch {
+    throw new ProblemError('unauthorized', 'token is invalid or expired');
+  }
+}

@@ -1,0 +1,69 @@
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { Executor } from '../../db/client.ts';
+import { events } from '../../db/schema/events.ts';
+import type { UserSummary } from '../../http/schemas.ts';
+import { isEventAccessible } from '../visibility/visibility.ts';
+import { eventCardColumns, type EventCardRow } from './eventCard.ts';
+import type { Artist, EventDetail, Offer } from './schemas.ts';
+
+export type OfferRow = Omit<Offer, 'siteName' | 'isCheapest'>;
+
+const eventDetailColumns = {
+  ...eventCardColumns,
+  description: events.description,
+  address: events.address,
+  district: events.district,
+  isLocationApproximate: events.isLocationApproximate,
+  offers: sql<OfferRow[]>`(
+    select coalesce(json_agg(json_build_object(
+      'siteId', site_id, 'url', url, 'priceMinKurus', price_min_kurus, 'priceMaxKurus', price_max_kurus,
+      'tiers', tiers, 'feeStatus', fee_status, 'availability', availability, 'saleNotice', sale_notice,
+      'fetchedAt', fetched_at)), '[]')
+    from offers where offers.event_id = events.id)`,
+  artists: sql<Artist[]>`(
+    select coalesce(json_agg(json_build_object(
+      'id', artists.id, 'name', name, 'imageUrl', image_url, 'followerCount', follower_count) order by name), '[]')
+    from event_artists join artists on artists.id = artist_id where event_id = events.id)`,
+  host: sql<UserSummary | null>`(
+    select json_build_object('id', users.id, 'displayName', display_name, 'avatarUrl', avatar_url)
+    from users where users.id = events.host_id)`,
+};
+
+export type EventDetailRow = SelectResultFields<typeof eventDetailColumns> &
+  Pick<EventDetail, 'attendanceState'>;
+
+/** Events that meet `condition` in start order, after the `[startsAt, id]` sort key if one is given. */
+export function selectEventCards(
+  executor: Executor,
+  condition: SQL | undefined,
+  after: [string, string] | undefined,
+  rowCount: number,
+): Promise<EventCardRow[]> {
+  return executor
+    .select(eventCardColumns)
+    .from(events)
+    .where(and(condition, after && sql`(${events.startsAt}, ${events.id}) > (${after[0]}, ${after[1]})`))
+    .orderBy(events.startsAt, events.id)
+    .limit(rowCount);
+}
+
+export async function countEventRows(executor: Executor, condition: SQL | undefined): Promise<number> {
+  const [row] = await executor.select({ eventCount: count() }).from(events).where(condition);
+  return row?.eventCount ?? 0;
+}
+
+export async function selectEventDetail(
+  executor: Executor,
+  eventId: string,
+  viewerId: string | null,
+): Promise<EventDetailRow | undefined> {
+  const attendanceState = sql<
+    EventDetail['attendanceState']
+  >`(select state from attendances where event_id = events.id and user_id = ${viewerId})`;
+  const [row] = await executor
+    .select({ ...eventDetailColumns, attendanceState })
+    .from(events)
+    .where(and(eq(events.id, eventId), isEventAccessible(viewerId)));
+  return row;
+}

@@ -1,0 +1,26 @@
+import type { Availability, SiteId } from '../../vocabulary.ts';
+
+export interface RankedOffer {
+  siteId: SiteId;
+  availability: Availability;
+  priceMinKurus: number | null;
+  fetchedAt: Date;
+}
+
+const AVAILABILITY_RANKS: Record<Availability, number> = { on_sale: 0, unknown: 1, sold_out: 2 };
+
+/** On sale first and sold out last; then by price, with no price last; then the earliest `fetchedAt`. */
+export function sortOffers<Offer extends RankedOffer>(offers: Offer[]): Offer[] {
+  return offers.toSorted(
+    (first, second) =>
+      AVAILABILITY_RANKS[first.availability] - AVAILABILITY_RANKS[second.availability] ||
+      (first.priceMinKurus ?? Number.MAX_SAFE_INTEGER) - (second.priceMinKurus ?? Number.MAX_SAFE_INTEGER) ||
+      first.fetchedAt.getTime() - second.fetchedAt.getTime() ||
+      first.siteId.localeCompare(second.siteId),
+  );
+}
+
+/** The on-sale offer with the lowest price; undefined when no priced offer is on sale. */
+export function findCheapestOffer<Offer extends RankedOffer>(offers: Offer[]): Offer | undefined {
+  return sortOffers(offers).find((offer) => offer.availability === 'on_sale' && offer.priceMinKurus !== null);
+}

@@ -1,0 +1,41 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { blocks } from '../../db/schema/blocks.ts';
+import { events } from '../../db/schema/events.ts';
+import { users } from '../../db/schema/users.ts';
+
+/** A user id, or a column or placeholder that holds one. */
+export type UserReference = string | SQLWrapper;
+
+/** A block in either direction. */
+export function isBlockedBetween(firstUser: UserReference, secondUser: UserReference): SQL {
+  return sql`exists (select from ${blocks}
+    where (${blocks.blockerId} = ${firstUser} and ${blocks.blockedId} = ${secondUser})
+       or (${blocks.blockerId} = ${secondUser} and ${blocks.blockedId} = ${firstUser}))`;
+}
+
+export function isUserSuspended(user: UserReference): SQL {
+  return sql`exists (select from ${users} suspended_user where suspended_user.id = ${user} and suspended_user.status = 'suspended')`;
+}
+
+/** Whether `viewer` (null for a visitor) may see what `author` wrote or hosts. A deleted author is null. */
+export function isAuthorVisible(author: SQLWrapper, viewer: UserReference | null): SQL {
+  const isNotBlocked = viewer ? sql`and not ${isBlockedBetween(author, viewer)}` : sql``;
+  return sql`(${author} is null or (not ${isUserSuspended(author)} ${isNotBlocked}))`;
+}
+
+/** The event opens by id: past and cancelled ones do, and a hidden one does for its host. */
+export function isEventAccessible(viewer: UserReference | null): SQL {
+  const isHost = viewer ? sql`or ${events.hostId} = ${viewer}` : sql``;
+  return sql`((not ${events.isHidden} ${isHost}) and ${isAuthorVisible(events.hostId, viewer)})`;
+}
+
+export function isEventUpcoming(now: Date | SQLWrapper): SQL {
+  return sql`(${events.status} = 'scheduled' and ${events.effectiveEndsAt} > ${now})`;
+}
+
+/** The event appears in the feed, on the map, in search and in recommendations. */
+export function isEventDiscoverable(viewer: UserReference | null, now: Date | SQLWrapper): SQL {
+  return sql`(${isEventUpcoming(now)} and not ${events.isHidden}
+    and (${events.offerCount} > 0 or ${events.source} = 'user')
+    and ${isAuthorVisible(events.hostId, viewer)})`;
+}

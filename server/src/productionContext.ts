@@ -1,0 +1,15 @@
+import { createRemoteJWKSet } from 'jose';
+import { loadConfig } from './config.ts';
+import { createContext, systemClock, type AppContext } from './context.ts';
+
+const GOOGLE_KEY_SET_URL = new URL('https://www.googleapis.com/oauth2/v3/certs');
+
+export function createProductionContext(): AppContext {
+  const config = loadConfig(process.env);
+  return createContext({
+    config,
+    clock: systemClock,
+    googleKeySet: createRemoteJWKSet(GOOGLE_KEY_SET_URL),
+    ticketSources: [],
+  });
+}

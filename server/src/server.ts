@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { AppContext } from './context.ts';
+import { startWorker } from './jobs/worker.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export interface RunningServer {
+  port: number;
+  stop(): Promise<void>;
+}
+
+/** Listens on config.PORT. `stop` lets requests in progress finish, up to SHUTDOWN_TIMEOUT_MS. */
+export async function startServer(context: AppContext, app: RequestListener): Promise<RunningServer> {
+  const httpServer = createServer(app).listen(context.config.PORT);
+  await once(httpServer, 'listening');
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stop() {
+      const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await new Promise((resolve) => httpServer.close(resolve));
+      clearTimeout(timeout);
+    },
+  };
+}
+
+/** Runs the server and the job worker, and stops both gracefully on SIGINT or SIGTERM. */
+export async function serveUntilSignal(context: AppContext, app: RequestListener): Promise<void> {
+  const worker = await startWorker(context);
+  const server = await startServer(context, app);
+  context.logger.info({ port: server.port }, 'server listening');
+
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  context.logger.info('shutting down');
+  await Promise.all([server.stop(), worker.stop()]);
+  await context.database.$client.end();
+}
