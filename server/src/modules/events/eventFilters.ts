@@ -13,7 +13,7 @@ const MAX_PRICE_KURUS = 1_000_000_000;
 const priceSchema = z.coerce.number().int().min(0).max(MAX_PRICE_KURUS);
 const istanbulDateSchema = z.iso
   .date()
-  .regex(/^2/, 'year must be 2000–2999')
+  .refine((date) => date.startsWith('2'), 'year must be 2000–2999')
   .meta({ description: 'Inclusive date in Europe/Istanbul.' });
 
 /** Routes add their own parameters with `safeExtend`. */
