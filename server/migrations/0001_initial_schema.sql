@@ -87,6 +87,38 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_user_id_artist_id_pk" PRIMARY KEY("user_id","artist_id")
 );
 --> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"group_key" text NOT NULL,
+	"event_id" uuid NOT NULL,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"first_sequence" integer,
+	"read_sequence" integer,
+	"change" text,
+	"artist_id" uuid,
+	"tour_event_ids" uuid[],
+	"price_kurus" integer,
+	"previous_price_kurus" integer,
+	"dispatched_revision" integer DEFAULT 0 NOT NULL,
+	"pushed_at" timestamp (3) with time zone,
+	CONSTRAINT "notifications_one_per_group_and_user" UNIQUE("group_key","user_id"),
+	CONSTRAINT "notifications_columns_match_type" CHECK (case type
+        when 'event_changed' then change is not null
+        when 'artist_event' then artist_id is not null and tour_event_ids is not null
+        when 'price_alert' then price_kurus is not null
+        else first_sequence is not null and read_sequence is not null end)
+);
+--> statement-breakpoint
+CREATE TABLE "room_mutes" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	CONSTRAINT "room_mutes_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "offers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -178,6 +210,11 @@ ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_mutes" ADD CONSTRAINT "room_mutes_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_mutes" ADD CONSTRAINT "room_mutes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_history" ADD CONSTRAINT "price_history_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -198,5 +235,9 @@ CREATE INDEX "events_host_index" ON "events" USING btree ("host_id") WHERE host_
 CREATE INDEX "events_listed_event_index" ON "events" USING btree ("listed_event_id") WHERE listed_event_id is not null;--> statement-breakpoint
 CREATE INDEX "favourites_event_index" ON "favourites" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "follows_artist_index" ON "follows" USING btree ("artist_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notifications_event_index" ON "notifications" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "notifications_artist_index" ON "notifications" USING btree ("artist_id") WHERE artist_id is not null;--> statement-breakpoint
+CREATE INDEX "room_mutes_user_index" ON "room_mutes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "offers_fetched_at_index" ON "offers" USING btree ("fetched_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");
