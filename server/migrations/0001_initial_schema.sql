@@ -72,6 +72,13 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_end_after_start" CHECK (ends_at > starts_at)
 );
 --> statement-breakpoint
+CREATE TABLE "images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"data" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "favourites" (
 	"user_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -148,6 +155,11 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "banned_identities" (
+	"google_sub_hash" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -206,6 +218,7 @@ ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY (
 ALTER TABLE "events" ADD CONSTRAINT "events_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_listed_event_id_events_id_fk" FOREIGN KEY ("listed_event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -233,6 +246,7 @@ CREATE INDEX "events_production_index" ON "events" USING btree ("production_id",
 CREATE INDEX "events_venue_index" ON "events" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "events_host_index" ON "events" USING btree ("host_id") WHERE host_id is not null;--> statement-breakpoint
 CREATE INDEX "events_listed_event_index" ON "events" USING btree ("listed_event_id") WHERE listed_event_id is not null;--> statement-breakpoint
+CREATE INDEX "images_owner_index" ON "images" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "favourites_event_index" ON "favourites" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "follows_artist_index" ON "follows" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id");--> statement-breakpoint

@@ -20,11 +20,17 @@ export const problemSchema = z
       .string()
       .optional()
       .meta({ description: 'The suspension reason, with code account_suspended.' }),
+    token: z.string().optional().meta({
+      description: 'With code account_suspended on sign-in: a session for deleting the account.',
+    }),
     retryAfterSeconds: z.int().optional(),
   })
   .meta({ id: 'Problem' });
 
-type ProblemExtensions = Pick<z.infer<typeof problemSchema>, 'errors' | 'reason' | 'retryAfterSeconds'>;
+type ProblemExtensions = Pick<
+  z.infer<typeof problemSchema>,
+  'errors' | 'reason' | 'token' | 'retryAfterSeconds'
+>;
 
 /** An expected refusal. `message` is sent to the client as `detail`. */
 export class ProblemError extends Error {

@@ -1,5 +1,6 @@
 import { ingestionJobs } from '../ingestion/jobs.ts';
+import { pruneAccountDataJob } from '../modules/accounts/jobs.ts';
 import { notificationJobs } from '../modules/notifications/jobs.ts';
 import type { Job } from './job.ts';
 
-export const jobs: Job[] = [...ingestionJobs, ...notificationJobs];
+export const jobs: Job[] = [...ingestionJobs, ...notificationJobs, pruneAccountDataJob];

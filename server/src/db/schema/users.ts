@@ -43,3 +43,10 @@ export const sessions = pgTable(
   },
   (table) => [index('sessions_user_index').on(table.userId)],
 );
+
+/** Google accounts whose user was deleted while suspended. They cannot sign in again. */
+export const bannedIdentities = pgTable('banned_identities', {
+  /** `hashGoogleSub` of the Google account id. */
+  googleSubHash: text().primaryKey(),
+  createdAt: createInstantColumn().notNull(),
+});

@@ -61,10 +61,17 @@ export async function authenticateToken(context: AppContext, token: string): Pro
     sessionId,
     sessionExpiresAt: row.expiresAt,
     isModerator: row.isModerator,
-    isProfileComplete: row.displayName !== null && row.termsAcceptedAt !== null,
+    isProfileComplete: isProfileComplete(row),
     isSuspended: row.status === 'suspended',
     suspensionReason: row.suspensionReason,
   };
+}
+
+export function isProfileComplete(user: {
+  displayName: string | null;
+  termsAcceptedAt: Date | null;
+}): boolean {
+  return user.displayName !== null && user.termsAcceptedAt !== null;
 }
 
 async function verifyToken({ config, clock }: AppContext, token: string): Promise<string> {

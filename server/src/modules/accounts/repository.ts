@@ -1,0 +1,59 @@
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
+import type { Executor, Transaction } from '../../db/client.ts';
+import { bannedIdentities, sessions, users } from '../../db/schema/users.ts';
+
+export type UserRow = typeof users.$inferSelect;
+export type UserValues = typeof users.$inferInsert;
+
+/** Returns the user with `values.googleSub`, inserting `values` if there is none. */
+export async function upsertUser(executor: Executor, values: UserValues): Promise<UserRow> {
+  const [user] = await executor
+    .insert(users)
+    .values(values)
+    // Unlike DO NOTHING, this returns the existing row. `createdAt` keeps its stored value.
+    .onConflictDoUpdate({ target: users.googleSub, set: { createdAt: sql`${users.createdAt}` } })
+    .returning();
+  return user!;
+}
+
+export async function selectUser(executor: Executor, userId: string): Promise<UserRow | undefined> {
+  const [user] = await executor.select().from(users).where(eq(users.id, userId));
+  return user;
+}
+
+export async function updateUserRow(
+  executor: Executor,
+  userId: string,
+  values: Partial<UserValues>,
+): Promise<void> {
+  if (Object.values(values).some((value) => value !== undefined))
+    await executor.update(users).set(values).where(eq(users.id, userId));
+}
+
+export async function isIdentityBanned(executor: Executor, googleSubHash: string): Promise<boolean> {
+  return (await executor.$count(bannedIdentities, eq(bannedIdentities.googleSubHash, googleSubHash))) > 0;
+}
+
+/** A push token identifies one phone, so it is taken from any other session that holds it. */
+export async function assignPushToken(
+  transaction: Transaction,
+  sessionId: string,
+  pushToken: string | null,
+): Promise<void> {
+  if (pushToken !== null) {
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${`fuaye:push:${pushToken}`}))`);
+    await transaction
+      .update(sessions)
+      .set({ pushToken: null })
+      .where(and(eq(sessions.pushToken, pushToken), ne(sessions.id, sessionId)));
+  }
+  await transaction.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
+}
+
+export async function deleteSession(executor: Executor, sessionId: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function deleteExpiredSessions(executor: Executor, now: Date): Promise<void> {
+  await executor.delete(sessions).where(lte(sessions.expiresAt, now));
+}
