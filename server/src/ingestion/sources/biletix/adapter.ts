@@ -1,0 +1,122 @@
+import { deduplicateBy } from '../collections.ts';
+import type { Crawl } from '../crawl.ts';
+import { findCityId } from '../parsing/city.ts';
+import { convertHtmlToText } from '../parsing/text.ts';
+import type { Performance, SaleState, SiteAdapter, SiteVenue } from '../siteAdapter.ts';
+import {
+  fetchDetail,
+  fetchDocuments,
+  fetchPerformanceList,
+  fetchTiers,
+  SITE_ORIGIN,
+  type BiletixDetail,
+  type BiletixDocument,
+  type BiletixPerformance,
+} from './api.ts';
+import { classifyDocument, getArtistNames } from './documentFields.ts';
+
+const IMAGE_DIRECTORY_URL = `${SITE_ORIGIN}/static/images/live/event/eventimages`;
+const SALE_STATES_BY_STATUS = new Map<string | undefined, SaleState>([
+  ['s01_onsale', 'on_sale'],
+  ['s18_low_availability', 'on_sale'],
+  ['s02_soldout', 'sold_out'],
+  ['s03_soon', 'not_yet_on_sale'],
+  ['s04_canceled', 'cancelled'],
+  ['s04_cancelled', 'cancelled'],
+  ['s05_postponed', 'postponed'],
+]);
+
+export const biletixAdapter: SiteAdapter<BiletixDocument> = {
+  siteId: 'biletix',
+  origins: [SITE_ORIGIN],
+  imageOrigin: SITE_ORIGIN,
+  requestDelayMs: 500,
+  feeStatus: 'included',
+
+  async fetchEntries(crawl) {
+    return deduplicateBy(await fetchDocuments(crawl), (document) => document.id);
+  },
+
+  async fetchShow(crawl, document) {
+    const category = classifyDocument(document);
+    if (category === 'unlisted') return undefined;
+    const detail = await fetchDetail(crawl, document.id, 'tr');
+    const englishDetail = detail && (await fetchDetail(crawl, document.id, 'en'));
+    return {
+      listingId: document.id,
+      title: document.sname,
+      description: {
+        tr: convertHtmlToText(detail?.eventDescription ?? document.description),
+        en: convertHtmlToText(englishDetail?.eventDescription),
+      },
+      category,
+      artistNames: getArtistNames(document),
+      imageUrls: document.image_url ? [`${IMAGE_DIRECTORY_URL}/${document.image_url}`] : [],
+      performances: await fetchPerformances(crawl, document, detail),
+    };
+  },
+};
+
+async function fetchPerformances(
+  crawl: Crawl,
+  document: BiletixDocument,
+  detail: BiletixDetail | undefined,
+): Promise<Performance[]> {
+  const { id, start, end = start, status } = document;
+  const items = await fetchPerformanceList(crawl, id);
+  if (items.length === 0) {
+    if (end.getTime() !== start.getTime()) return createFirstPerformance(document, detail);
+    items.push({ performanceCode: '001', performanceDate: start, status });
+  }
+
+  const performances: Performance[] = [];
+  for (const item of items) {
+    const venue = createVenue(document, detail, item);
+    if (!venue || item.performanceDate < crawl.run.now) continue;
+    const saleState = getSaleState(item.status);
+    const tiers = saleState === 'on_sale' ? await fetchTiers(crawl, id, item.performanceCode) : [];
+    performances.push({
+      performanceId: item.performanceCode,
+      url: `${SITE_ORIGIN}/performance/${id}/${item.performanceCode}/TURKIYE/tr`,
+      venue,
+      startsAt: item.performanceDate,
+      isDetailMissing: tiers === undefined,
+      ...(tiers === 'closed'
+        ? { saleState: 'unknown' }
+        : { saleState, tiers, startingPriceKurus: item.minPrice }),
+    });
+  }
+  return performances;
+}
+
+/** Without the performance list, all that is known of a run is when it starts. */
+function createFirstPerformance(document: BiletixDocument, detail: BiletixDetail | undefined): Performance[] {
+  const venue = createVenue(document, detail);
+  if (!venue) return [];
+  const url = `${SITE_ORIGIN}/etkinlik/${document.id}/TURKIYE/tr`;
+  const saleState = getSaleState(document.status);
+  return [{ url, venue, startsAt: document.start, saleState, isDetailMissing: true }];
+}
+
+function getSaleState(status: string | undefined): SaleState {
+  return SALE_STATES_BY_STATUS.get(status) ?? 'unknown';
+}
+
+/** `detail` describes the document's venue, so a performance elsewhere takes nothing from it. */
+function createVenue(
+  document: BiletixDocument,
+  detail: BiletixDetail | undefined,
+  item?: BiletixPerformance,
+): SiteVenue | undefined {
+  const cityId = findCityId(item?.venueCity ?? document.city);
+  if (cityId === undefined) return undefined;
+  const name = item?.venueName ?? document.svenue;
+  if (name !== document.svenue || cityId !== findCityId(document.city)) return { name, cityId };
+  return {
+    name,
+    cityId,
+    district: detail?.venueTown,
+    lat: detail?.venueLatitude,
+    lng: detail?.venueLongitude,
+  };
+}

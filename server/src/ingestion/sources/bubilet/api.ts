@@ -1,0 +1,129 @@
+import { load } from 'cheerio';
+import { z } from 'zod';
+import { parseItems, tolerateFailure, type Crawl } from '../crawl.ts';
+import { findJsonLdNodes, performerNamesSchema, placeSchema } from '../parsing/jsonLd.ts';
+import { currencySchema, liraPriceSchema } from '../parsing/money.ts';
+import {
+  flagSchema,
+  itemsSchema,
+  makeLenient,
+  makeLenientArray,
+  optionalTextSchema,
+  pathSegmentSchema,
+  textSchema,
+} from '../parsing/schemas.ts';
+import { isoTimeSchema } from '../parsing/time.ts';
+import type { SaleState, SiteTier } from '../siteAdapter.ts';
+import { extractCityEvents } from './cityPage.ts';
+
+export const SITE_ORIGIN = 'https://www.bubilet.com.tr';
+export const API_ORIGIN = 'https://platform.api.bubilet.com.tr';
+
+/** The fields that an event, a session and a ticket have in common. */
+const saleSchema = z.object({
+  price: liraPriceSchema,
+  discountedPrice: liraPriceSchema,
+  isFreeTicket: flagSchema,
+  promoteOnly: flagSchema,
+  isSoldOut: flagSchema,
+  isMarkedSoldOut: flagSchema,
+  remainingTickets: makeLenient(z.number()),
+});
+
+const eventSchema = saleSchema.extend({
+  id: pathSegmentSchema,
+  name: textSchema,
+  slug: pathSegmentSchema,
+  dates: z.array(isoTimeSchema),
+  currency: currencySchema,
+  venues: makeLenientArray(z.object({ name: textSchema })),
+  tags: makeLenientArray(z.object({ id: z.number() })),
+  files: makeLenientArray(z.object({ url: textSchema, displayArea: optionalTextSchema })),
+});
+
+const sessionSchema = saleSchema.extend({
+  sessionId: pathSegmentSchema,
+  date: isoTimeSchema,
+  eventEndDate: makeLenient(isoTimeSchema),
+  venueName: textSchema,
+  cityId: makeLenient(z.number()),
+});
+
+const ticketSchema = saleSchema.extend({
+  seatGroupName: optionalTextSchema,
+  isActive: z.boolean().catch(true),
+  minimumOrderQuantity: z.number().catch(1),
+});
+
+const eventPageSchema = z.object({
+  description: optionalTextSchema,
+  performer: performerNamesSchema,
+  location: makeLenient(placeSchema),
+  subEvent: makeLenientArray(z.object({ location: placeSchema })),
+});
+
+const sessionsResponseSchema = z.object({ sessions: itemsSchema });
+const ticketsResponseSchema = z.object({ sessionTickets: itemsSchema });
+
+type Sale = z.infer<typeof saleSchema>;
+export type BubiletEvent = z.infer<typeof eventSchema>;
+export type BubiletSession = z.infer<typeof sessionSchema>;
+export type BubiletEventPage = z.infer<typeof eventPageSchema>;
+
+export function getSaleState(sale: Sale): SaleState {
+  if (sale.promoteOnly) return 'not_yet_on_sale';
+  return sale.isSoldOut || sale.isMarkedSoldOut || sale.remainingTickets === 0 ? 'sold_out' : 'on_sale';
+}
+
+export function getPriceKurus(sale: Sale): number | undefined {
+  if (sale.promoteOnly) return undefined;
+  return sale.discountedPrice ?? sale.price ?? (sale.isFreeTicket ? 0 : undefined);
+}
+
+export async function fetchTaggedEvents(
+  crawl: Crawl,
+  cityId: number,
+  tagId: number,
+): Promise<BubiletEvent[]> {
+  const url = `${API_ORIGIN}/v3/event/city/${cityId}/tag/${tagId}`;
+  const items = await tolerateFailure(crawl, crawl.client.fetchJson(url, itemsSchema));
+  return parseItems(crawl, eventSchema, items ?? []).map((event) => ({
+    ...event,
+    tags: [...event.tags, { id: tagId }],
+  }));
+}
+
+export async function fetchCityPageEvents(crawl: Crawl, citySlug: string): Promise<BubiletEvent[]> {
+  const html = await tolerateFailure(crawl, crawl.client.fetchText(`${SITE_ORIGIN}/${citySlug}`));
+  return parseItems(crawl, eventSchema, extractCityEvents(html ?? '', citySlug));
+}
+
+export async function fetchEventPage(crawl: Crawl, url: string): Promise<BubiletEventPage | undefined> {
+  const html = await tolerateFailure(crawl, crawl.client.fetchText(url));
+  return parseItems(crawl, eventPageSchema, findJsonLdNodes(load(html ?? ''), /Event$/))[0];
+}
+
+export async function fetchSessions(
+  crawl: Crawl,
+  eventId: string,
+  cityId: number,
+): Promise<BubiletSession[] | undefined> {
+  const url = `${API_ORIGIN}/v2/event/${eventId}/city/${cityId}/sessions`;
+  const response = await tolerateFailure(crawl, crawl.client.fetchJson(url, sessionsResponseSchema));
+  return response && parseItems(crawl, sessionSchema, response.sessions);
+}
+
+export async function fetchTiers(
+  crawl: Crawl,
+  sessionId: string,
+  cityId: number,
+): Promise<SiteTier[] | undefined> {
+  const url = `${API_ORIGIN}/v2/session/${sessionId}/city/${cityId}/tickets`;
+  const response = await tolerateFailure(crawl, crawl.client.fetchJson(url, ticketsResponseSchema));
+  if (!response) return undefined;
+  return parseItems(crawl, ticketSchema, response.sessionTickets).map((ticket) => ({
+    name: ticket.seatGroupName,
+    priceKurus: ticket.isActive && ticket.minimumOrderQuantity <= 1 ? getPriceKurus(ticket) : undefined,
+    isSoldOut: getSaleState(ticket) === 'sold_out',
+  }));
+}

@@ -1,0 +1,55 @@
+import type { CheerioAPI } from 'cheerio';
+import { z } from 'zod';
+import {
+  coordinateSchema,
+  makeLenient,
+  makeLenientArray,
+  optionalTextSchema,
+  parseJson,
+  textSchema,
+} from './schemas.ts';
+
+const typedNodeSchema = z.looseObject({ '@type': z.string() });
+
+/** Returns the page's top-level JSON-LD nodes whose `@type` matches `typePattern`. */
+export function findJsonLdNodes($: CheerioAPI, typePattern: RegExp): unknown[] {
+  const nodes = $('script[type="application/ld+json"]')
+    .toArray()
+    .flatMap((script) => parseJson($(script).text()));
+  return makeLenientArray(typedNodeSchema)
+    .parse(nodes)
+    .filter((node) => typePattern.test(node['@type']));
+}
+
+/** JSON-LD allows a single value wherever it allows an array. */
+export function makeJsonLdList<Output>(schema: z.ZodType<Output>): z.ZodType<Output[]> {
+  return z
+    .unknown()
+    .optional()
+    .transform((value): unknown => [value].flat())
+    .pipe(makeLenientArray(schema));
+}
+
+export const performerNamesSchema = makeJsonLdList(
+  z.object({ name: textSchema }).transform(({ name }) => name),
+);
+
+export const placeSchema = z
+  .object({
+    name: textSchema,
+    address: makeLenient(
+      z.object({
+        streetAddress: optionalTextSchema,
+        addressLocality: optionalTextSchema,
+        addressRegion: optionalTextSchema,
+      }),
+    ),
+    geo: makeLenient(z.object({ latitude: coordinateSchema, longitude: coordinateSchema })),
+  })
+  .transform(({ name, address, geo }) => ({
+    name,
+    cityName: address?.addressRegion ?? address?.addressLocality,
+    address: address?.streetAddress,
+    lat: geo?.latitude,
+    lng: geo?.longitude,
+  }));

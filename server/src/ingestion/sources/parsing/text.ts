@@ -1,0 +1,38 @@
+import { load } from 'cheerio';
+
+/** PostgreSQL rejects NUL and lone surrogates; the others are invisible. */
+const INVALID_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Control}\p{Surrogate}\u200B\uFEFF]/gu;
+const BLOCK_SELECTOR = 'p, div, h1, h2, h3, h4, h5, h6, ul, ol, table, blockquote';
+const MAX_HTML_LENGTH = 100_000;
+
+export function cleanLine(text: string): string {
+  return text.replace(INVALID_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+}
+
+/** Keeps line breaks, with at most one blank line in a row. */
+export function cleanParagraphs(text: string): string {
+  return text
+    .split(/\r\n?|\n/)
+    .map(cleanLine)
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
+/** Text without tags keeps its own line breaks. */
+export function convertHtmlToText(html = ''): string {
+  const source = html.slice(0, MAX_HTML_LENGTH);
+  const $ = load(/<(p|br|div|li)\b/i.test(source) ? source.replace(/\s+/g, ' ') : source, null, false);
+  $('script, style').remove();
+  $('br').replaceWith('\n');
+  $('li, tr').append('\n');
+  $(BLOCK_SELECTOR).prepend('\n\n').append('\n\n');
+  return cleanParagraphs($.text());
+}
+
+export function convertMarkdownToText(markdown = ''): string {
+  return convertHtmlToText(markdown)
+    .replace(/!\[[^[\]]*\]\([^()]*\)/g, '')
+    .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
+    .replace(/^#{1,6} |\*{2,3}|__/gm, '');
+}
