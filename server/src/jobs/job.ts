@@ -11,13 +11,15 @@ export interface Job<Payload = unknown> {
 
 const MAX_ATTEMPTS = 8;
 
-/** The job becomes visible to workers when the executor's transaction commits. */
+/** The job becomes visible to workers when the executor's transaction commits, and is due after `delayMs`. */
 export async function enqueueJob<Payload>(
   executor: Executor,
   job: Job<Payload>,
   payload: Payload,
+  delayMs = 0,
 ): Promise<void> {
   await executor.execute(
-    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${MAX_ATTEMPTS})`,
+    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json,
+      max_attempts => ${MAX_ATTEMPTS}, run_at => now() + ${delayMs} * interval '1 millisecond')`,
   );
 }

@@ -4,6 +4,8 @@ import { describeError } from '../db/errors.ts';
 import { jobs } from './jobs.ts';
 
 const WORKER_CONCURRENCY = 4;
+/** A delayed job starts at most this long after it is due; other jobs start at once. */
+const POLL_INTERVAL_MS = 500;
 /** A recurring job whose time passed while no server was running starts late, within this period. */
 const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
 
@@ -36,6 +38,7 @@ export function startWorker(context: AppContext): Promise<Runner> {
   return run({
     ...createRunnerOptions(context),
     concurrency: WORKER_CONCURRENCY,
+    pollInterval: POLL_INTERVAL_MS,
     parsedCronItems: parseCronItems(cronItems),
   });
 }

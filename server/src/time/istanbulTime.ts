@@ -14,6 +14,13 @@ export function getStartOfIstanbulDay(date: string): Date {
   return parseIstanbulTime(`${date}T00:00:00`);
 }
 
+/** The Istanbul calendar date of `instant`, as `YYYY-MM-DD`. */
+export function formatIstanbulDate(instant: Date): string {
+  return addMilliseconds(instant, 3 * HOUR_MS)
+    .toISOString()
+    .slice(0, 10);
+}
+
 export function addMilliseconds(instant: Date, milliseconds: number): Date {
   return new Date(instant.getTime() + milliseconds);
 }

@@ -1,0 +1,119 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../db/client.ts';
+import type { EventChange } from '../../db/schema/notifications.ts';
+import { formatIstanbulDate } from '../../time/istanbulTime.ts';
+import { isBlockedBetween, isEventDiscoverable } from '../visibility/visibility.ts';
+
+export interface PriceAlert {
+  eventId: string;
+  /** Null when tickets are back on sale. */
+  previousPriceKurus: number | null;
+  priceKurus: number;
+}
+
+/** Returns the group key. Only attendees without a row for the room are written. */
+export async function insertRoomNotifications(
+  executor: Executor,
+  cause: { type: 'message' | 'join'; eventId: string; actorId: string; sequence: number; now: Date },
+): Promise<string> {
+  const { type, eventId, actorId, sequence, now } = cause;
+  const groupKey = `${type}:${eventId}`;
+  // EXCEPT, unlike an anti join, has no quadratic plan when the statistics are stale.
+  await executor.execute(sql`
+    insert into notifications (user_id, type, group_key, event_id, first_sequence, read_sequence, created_at)
+    select recipient.user_id, ${type}, ${groupKey}, ${eventId}, ${sequence}, ${sequence - 1}, ${now}
+    from (select user_id from attendances where event_id = ${eventId} and state = 'going'
+          except select user_id from notifications where group_key = ${groupKey}) recipient
+    where recipient.user_id <> ${actorId} and not ${isBlockedBetween(sql`recipient.user_id`, actorId)}
+    on conflict do nothing`);
+  return groupKey;
+}
+
+export async function insertChangeNotifications(
+  executor: Executor,
+  cause: {
+    eventId: string;
+    change: EventChange;
+    groupKey: string;
+    actorId: string | null;
+    recipientIds?: string[];
+    now: Date;
+  },
+): Promise<void> {
+  const { eventId, change, groupKey, actorId, recipientIds, now } = cause;
+  const recipients = recipientIds
+    ? sql`select unnest(${sql.param(recipientIds)}::uuid[])`
+    : selectInterestedUsers(eventId);
+  await executor.execute(sql`
+    insert into notifications (user_id, type, group_key, event_id, change, created_at)
+    select id, 'event_changed', ${groupKey}, ${eventId}, ${change}, ${now}
+    from users where id in (${recipients}) and id is distinct from ${actorId}`);
+}
+
+function selectInterestedUsers(eventId: string): SQL {
+  return sql`
+    select attendances.user_id from events join attendances on attendances.event_id = events.id
+    where attendances.state = 'going'
+      and (events.id = ${eventId} or (events.listed_event_id = ${eventId} and events.status = 'scheduled'))
+    union
+    select favourites.user_id from events join favourites on favourites.event_id = events.id
+    where events.id = ${eventId} and events.source = 'listed'`;
+}
+
+/** Returns the group keys. A date with several followed artists counts for the one with most new dates. */
+export function insertArtistNotifications(
+  executor: Executor,
+  eventIds: string[],
+  now: Date,
+): Promise<string[]> {
+  return executeInsert(
+    executor,
+    sql`
+    insert into notifications (user_id, type, group_key, event_id, artist_id, tour_event_ids, created_at)
+    select user_id, 'artist_event', concat_ws(':', 'artist_event', artist_id, ${formatIstanbulDate(now)}::text),
+           (array_agg(event_id order by starts_at))[1], artist_id, array_agg(event_id), ${now}
+    from (
+      select distinct on (user_id, event_id) * from (
+        select follows.user_id, follows.artist_id, events.id as event_id, events.starts_at,
+               count(*) over (partition by follows.user_id, follows.artist_id) as date_count
+        from events
+        join event_artists on event_artists.event_id = events.id
+        join follows on follows.artist_id = event_artists.artist_id
+        where events.id = any(${sql.param(eventIds)}::uuid[]) and ${isEventDiscoverable(null, now)}
+      ) followed_dates order by user_id, event_id, date_count desc, artist_id
+    ) new_dates
+    group by user_id, artist_id
+    on conflict (group_key, user_id) do update
+      set tour_event_ids = array(select distinct unnest(notifications.tour_event_ids || excluded.tour_event_ids)),
+          is_read = false, created_at = excluded.created_at
+      where not notifications.tour_event_ids @> excluded.tour_event_ids`,
+  );
+}
+
+/** Returns the group keys. */
+export function insertPriceNotifications(
+  executor: Executor,
+  alerts: PriceAlert[],
+  now: Date,
+): Promise<string[]> {
+  return executeInsert(
+    executor,
+    sql`
+    insert into notifications (user_id, type, group_key, event_id, previous_price_kurus, price_kurus, created_at)
+    select favourites.user_id, 'price_alert', concat_ws(':', 'price_alert', events.id, ${formatIstanbulDate(now)}::text),
+           events.id, alert."previousPriceKurus", alert."priceKurus", ${now}
+    from json_to_recordset(${JSON.stringify(alerts)}::json)
+      as alert("eventId" uuid, "previousPriceKurus" integer, "priceKurus" integer)
+    join events on events.id = alert."eventId"
+    join favourites on favourites.event_id = events.id and favourites.has_price_alert
+    where ${isEventDiscoverable(null, now)}
+    on conflict do nothing`,
+  );
+}
+
+async function executeInsert(executor: Executor, insert: SQL): Promise<string[]> {
+  const { rows } = await executor.execute<{ group_key: string }>(
+    sql`with written as (${insert} returning group_key) select distinct group_key from written`,
+  );
+  return rows.map((row) => row.group_key);
+}

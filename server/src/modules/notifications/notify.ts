@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
+import type { Executor } from '../../db/client.ts';
+import { EVENT_CHANGES, notifications, type EventChange } from '../../db/schema/notifications.ts';
+import {
+  insertArtistNotifications,
+  insertChangeNotifications,
+  insertPriceNotifications,
+  insertRoomNotifications,
+  type PriceAlert,
+} from './insertNotifications.ts';
+import { isRoomNotification } from './roomItems.ts';
+
+export type { PriceAlert };
+
+/** `unavailable` is for a meetup that is hidden, or whose host is suspended. */
+export type ChangeCause = Exclude<EventChange, 'time_and_place'>;
+
+/** For a text message or a proposed meeting point, not for a system line. */
+export async function notifyMessage(
+  transaction: Executor,
+  { senderId, ...message }: { eventId: string; senderId: string; sequence: number; now: Date },
+): Promise<void> {
+  await insertRoomNotifications(transaction, { ...message, type: 'message', actorId: senderId });
+}
+
+/** `sequence` is that of the room's `joined` system line. */
+export async function notifyJoin(
+  transaction: Executor,
+  { joinerId, ...join }: { eventId: string; joinerId: string; sequence: number; now: Date },
+): Promise<void> {
+  // Cursors from an earlier attendance would count everything since the joiner left.
+  await transaction
+    .delete(notifications)
+    .where(
+      and(eq(notifications.userId, joinerId), eq(notifications.eventId, join.eventId), isRoomNotification),
+    );
+  await insertRoomNotifications(transaction, { ...join, type: 'join', actorId: joinerId });
+}
+
+/**
+ * Writes one notification per recipient for all of `changes`, and none for `actorId`. Without
+ * `recipientIds` it goes to a meetup's attendees, or to the users who saved a listed event and the
+ * attendees of its linked meetups.
+ */
+export async function notifyEventChanged(
+  transaction: Executor,
+  {
+    changes,
+    ...cause
+  }: { eventId: string; changes: ChangeCause[]; actorId: string | null; recipientIds?: string[]; now: Date },
+): Promise<void> {
+  const change = summarizeChanges(changes);
+  if (!change) return;
+  const groupKey = `event_changed:${randomUUID()}`;
+  await insertChangeNotifications(transaction, { ...cause, change, groupKey });
+}
+
+/** `eventIds` are new events with their artists stored. An artist's dates of one day share a row. */
+export async function notifyArtistEvents(
+  transaction: Executor,
+  { eventIds, now }: { eventIds: string[]; now: Date },
+): Promise<void> {
+  await insertArtistNotifications(transaction, eventIds, now);
+}
+
+/** Skips a user who already had an alert for the event on the same Istanbul day. */
+export async function notifyPriceAlerts(
+  transaction: Executor,
+  { alerts, now }: { alerts: PriceAlert[]; now: Date },
+): Promise<void> {
+  await insertPriceNotifications(transaction, alerts, now);
+}
+
+function summarizeChanges(causes: ChangeCause[]): EventChange | undefined {
+  const changes = new Set<EventChange>(causes);
+  if (changes.has('time') && changes.has('place')) changes.add('time_and_place');
+  return EVENT_CHANGES.find((change) => changes.has(change));
+}

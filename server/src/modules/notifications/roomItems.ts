@@ -1,0 +1,4 @@
+import { inArray } from 'drizzle-orm';
+import { notifications } from '../../db/schema/notifications.ts';
+
+export const isRoomNotification = inArray(notifications.type, ['message', 'join']);
