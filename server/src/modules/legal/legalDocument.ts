@@ -1,0 +1,20 @@
+export const LEGAL_LANGUAGES = ['tr', 'en'] as const;
+export type LegalLanguage = (typeof LEGAL_LANGUAGES)[number];
+
+export const LEGAL_DOCUMENT_IDS = ['terms', 'privacy', 'account-deletion'] as const;
+export type LegalDocumentId = (typeof LEGAL_DOCUMENT_IDS)[number];
+
+export interface LegalSection {
+  heading: string;
+  /** A string is a paragraph and an array is a bulleted list. */
+  blocks: (string | string[])[];
+}
+
+/** All strings are plain text. The page adds the operator's name and address as the last section. */
+export interface LegalDocument {
+  title: string;
+  summary: string;
+  sections: LegalSection[];
+}
+
+export type TranslatedDocument = Record<LegalLanguage, LegalDocument>;
