@@ -79,6 +79,65 @@ CREATE TABLE "images" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "expired_offers" (
+	"event_id" uuid NOT NULL,
+	"site_id" text NOT NULL,
+	"price_min_kurus" integer,
+	"availability" text NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "expired_offers_event_id_site_id_pk" PRIMARY KEY("event_id","site_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ingestion_runs" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ingestion_runs_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"site_id" text NOT NULL,
+	"state" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"duration_ms" integer,
+	"listing_count" integer DEFAULT 0 NOT NULL,
+	"new_listing_count" integer DEFAULT 0 NOT NULL,
+	"malformed_item_count" integer DEFAULT 0 NOT NULL,
+	"failed_request_count" integer DEFAULT 0 NOT NULL,
+	"errors" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listing_id" text NOT NULL,
+	"performance_id" text,
+	"event_id" uuid,
+	"title" text NOT NULL,
+	"description" jsonb NOT NULL,
+	"category" text,
+	"artist_names" text[] NOT NULL,
+	"image_urls" text[] NOT NULL,
+	"city_id" smallint NOT NULL,
+	"venue_name" text NOT NULL,
+	"district" text,
+	"address" text,
+	"lat" double precision,
+	"lng" double precision,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	"site_id" text NOT NULL,
+	"url" text NOT NULL,
+	"price_min_kurus" integer,
+	"price_max_kurus" integer,
+	"tiers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"fee_status" text DEFAULT 'unknown' NOT NULL,
+	"availability" text NOT NULL,
+	"sale_notice" text,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"is_detail_missing" boolean NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	"moved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "production_keys" (
+	"key" text PRIMARY KEY NOT NULL,
+	"production_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "favourites" (
 	"user_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -219,6 +278,8 @@ ALTER TABLE "events" ADD CONSTRAINT "events_city_id_cities_id_fk" FOREIGN KEY ("
 ALTER TABLE "events" ADD CONSTRAINT "events_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_listed_event_id_events_id_fk" FOREIGN KEY ("listed_event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expired_offers" ADD CONSTRAINT "expired_offers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -247,6 +308,11 @@ CREATE INDEX "events_venue_index" ON "events" USING btree ("venue_id");--> state
 CREATE INDEX "events_host_index" ON "events" USING btree ("host_id") WHERE host_id is not null;--> statement-breakpoint
 CREATE INDEX "events_listed_event_index" ON "events" USING btree ("listed_event_id") WHERE listed_event_id is not null;--> statement-breakpoint
 CREATE INDEX "images_owner_index" ON "images" USING btree ("owner_id","created_at");--> statement-breakpoint
+CREATE INDEX "ingestion_runs_site_index" ON "ingestion_runs" USING btree ("site_id","id");--> statement-breakpoint
+CREATE INDEX "listings_show_index" ON "listings" USING btree ("listing_id","site_id");--> statement-breakpoint
+CREATE INDEX "listings_city_index" ON "listings" USING btree ("city_id");--> statement-breakpoint
+CREATE INDEX "listings_event_index" ON "listings" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "production_keys_production_index" ON "production_keys" USING btree ("production_id");--> statement-breakpoint
 CREATE INDEX "favourites_event_index" ON "favourites" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "follows_artist_index" ON "follows" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id");--> statement-breakpoint

@@ -1,3 +1,24 @@
 import type { Job } from '../jobs/job.ts';
+import { runIngestion } from './runIngestion.ts';
+import { expireCatalogue } from './storage/expireCatalogue.ts';
+import { pruneCatalogue } from './storage/pruneCatalogue.ts';
 
-export const ingestionJobs: Job[] = [];
+export const ingestListingsJob: Job = {
+  name: 'ingest_listings',
+  // 04:00 in Istanbul, when the ticket sites have the least traffic.
+  schedule: '0 1 * * *',
+  async run(context) {
+    for (const summary of await runIngestion(context)) {
+      context.logger[summary.state === 'succeeded' ? 'info' : 'warn'](summary, 'site ingestion finished');
+    }
+    await pruneCatalogue(context);
+  },
+};
+
+export const expireCatalogueJob: Job = {
+  name: 'expire_catalogue',
+  schedule: '*/5 * * * *',
+  run: expireCatalogue,
+};
+
+export const ingestionJobs: Job[] = [ingestListingsJob, expireCatalogueJob];

@@ -4,13 +4,10 @@ import { AVAILABILITIES, FEE_STATUSES, SALE_NOTICES, SITE_IDS, type PriceTier } 
 import { createInstantColumn } from '../columns.ts';
 import { events } from './events.ts';
 
-export const offers = pgTable(
-  'offers',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    eventId: uuid()
-      .notNull()
-      .references(() => events.id, { onDelete: 'cascade' }),
+/** The columns that an offer copies from its listing. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the tables' types are inferred from it
+export function createSaleColumns() {
+  return {
     siteId: text({ enum: SITE_IDS }).notNull(),
     url: text().notNull(),
     priceMinKurus: integer(),
@@ -20,6 +17,17 @@ export const offers = pgTable(
     availability: text({ enum: AVAILABILITIES }).notNull(),
     saleNotice: text({ enum: SALE_NOTICES }),
     fetchedAt: createInstantColumn().notNull(),
+  };
+}
+
+export const offers = pgTable(
+  'offers',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id, { onDelete: 'cascade' }),
+    ...createSaleColumns(),
   },
   (table) => [
     unique('offers_one_per_event_and_site').on(table.eventId, table.siteId),
@@ -27,6 +35,8 @@ export const offers = pgTable(
     check('offers_price_range_ordered', sql`price_min_kurus <= price_max_kurus`),
   ],
 );
+
+export type SaleValues = Omit<typeof offers.$inferSelect, 'id' | 'eventId'>;
 
 /** One row per change of an event's lowest price; null while nothing is on sale. */
 export const priceHistory = pgTable(

@@ -1,0 +1,104 @@
+import { desc, eq } from 'drizzle-orm';
+import type { AppContext } from '../context.ts';
+import { describeError } from '../db/errors.ts';
+import { ingestionRuns, listings } from '../db/schema/ingestion.ts';
+import { HOUR_MS } from '../time/istanbulTime.ts';
+import { hasEnded } from './lifetimes.ts';
+import { saveListings } from './listings/saveListings.ts';
+import { findListingDefect, toListingRow, toStorableText, type ListingRow } from './listings/toListingRow.ts';
+import { BATCH_SIZE } from './storage/bulkSql.ts';
+import { SourceBlockedError, type TicketSource } from './ticketSource.ts';
+
+const SITE_TIMEOUT_MS = 12 * HOUR_MS;
+const MAX_RECORDED_ERROR_COUNT = 20;
+
+export type SiteRunSummary = Omit<typeof ingestionRuns.$inferSelect, 'id'>;
+export type ProgressListener = (progress: SiteRunSummary) => void;
+
+/** Fetches one site into `listings` and records the run. A failure of the site is part of the result. */
+export async function ingestSite(
+  context: AppContext,
+  source: TicketSource,
+  startedAt: Date,
+  onProgress?: ProgressListener,
+): Promise<SiteRunSummary> {
+  const { database } = context;
+  const summary: SiteRunSummary = {
+    siteId: source.siteId,
+    state: 'running',
+    startedAt,
+    durationMs: null,
+    listingCount: 0,
+    newListingCount: 0,
+    malformedItemCount: 0,
+    failedRequestCount: 0,
+    errors: [],
+  };
+  const [run] = await database.insert(ingestionRuns).values(summary).returning({ id: ingestionRuns.id });
+  const startTime = performance.now();
+  try {
+    await fetchAndSaveListings(context, source, summary, onProgress);
+    await assertSiteNotEmpty(context, summary);
+    summary.state = 'succeeded';
+  } catch (error) {
+    summary.state = error instanceof SourceBlockedError ? 'blocked' : 'failed';
+    summary.errors.unshift(toStorableText(describeError(error).message));
+  }
+  summary.durationMs = Math.round(performance.now() - startTime);
+  await database.update(ingestionRuns).set(summary).where(eq(ingestionRuns.id, run!.id));
+  onProgress?.({ ...summary });
+  return summary;
+}
+
+async function fetchAndSaveListings(
+  { database }: AppContext,
+  source: TicketSource,
+  summary: SiteRunSummary,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const now = summary.startedAt;
+  const countError = (counter: 'malformedItemCount' | 'failedRequestCount', message: string): void => {
+    summary[counter]++;
+    if (summary.errors.length < MAX_RECORDED_ERROR_COUNT) summary.errors.push(toStorableText(message));
+  };
+  const shows = source.fetchListings({
+    now,
+    signal: AbortSignal.timeout(SITE_TIMEOUT_MS),
+    reportMalformedItem: (message) => countError('malformedItemCount', message),
+    reportFailedRequest: (message) => countError('failedRequestCount', message),
+  });
+  const pendingRows: ListingRow[] = [];
+  const savePendingRows = async (): Promise<void> => {
+    summary.newListingCount += await saveListings(database, source.siteId, pendingRows.splice(0), now);
+  };
+  try {
+    for await (const show of shows) {
+      for (const row of show.map((listing) => toListingRow(listing, now))) {
+        const defect = findListingDefect(row);
+        if (defect) countError('malformedItemCount', `listing ${row.listingId}: ${defect}`);
+        if (defect || hasEnded(row, now)) continue;
+        pendingRows.push(row);
+        summary.listingCount++;
+      }
+      if (pendingRows.length >= BATCH_SIZE) await savePendingRows();
+      onProgress?.({ ...summary });
+    }
+  } finally {
+    // What a site returned before it failed is still valid.
+    await savePendingRows();
+  }
+}
+
+/** An empty result is a failure unless the site has no upcoming listing stored and reported no error. */
+async function assertSiteNotEmpty({ database }: AppContext, summary: SiteRunSummary): Promise<void> {
+  if (summary.listingCount > 0) return;
+  const [latestListing] = await database
+    .select({ startsAt: listings.startsAt })
+    .from(listings)
+    .where(eq(listings.siteId, summary.siteId))
+    .orderBy(desc(listings.startsAt))
+    .limit(1);
+  if (summary.errors.length > 0 || (latestListing && latestListing.startsAt > summary.startedAt)) {
+    throw new Error(`${summary.siteId} returned no listings`);
+  }
+}

@@ -1,0 +1,83 @@
+import { and, eq } from 'drizzle-orm';
+import type { Executor } from '../../db/client.ts';
+import { listings } from '../../db/schema/ingestion.ts';
+import type { SaleValues } from '../../db/schema/offers.ts';
+import { normalizeText } from '../../text/normalizeText.ts';
+import type { SiteId } from '../../vocabulary.ts';
+import { groupBy } from '../collections.ts';
+import { isExpired } from '../lifetimes.ts';
+import { isAnyOf, upsertRows } from '../storage/bulkSql.ts';
+import { pairListings } from './pairListings.ts';
+import type { ListingRow } from './toListingRow.ts';
+
+function getShowKey(row: ListingRow): string {
+  return `${row.cityId} ${row.listingId}`;
+}
+
+/** Stores whole shows of one site and returns the number of listings that were not stored before. */
+export async function saveListings(
+  executor: Executor,
+  siteId: SiteId,
+  fetchedRows: ListingRow[],
+  now: Date,
+): Promise<number> {
+  const listingIds = [...new Set(fetchedRows.map((row) => row.listingId))];
+  const storedRows = await executor
+    .select()
+    .from(listings)
+    .where(and(eq(listings.siteId, siteId), isAnyOf(listings.listingId, listingIds)));
+  const storedShows = groupBy(storedRows, getShowKey);
+
+  let newListingCount = 0;
+  const rows = [...groupBy(fetchedRows, getShowKey)].flatMap(([showKey, showRows]) => {
+    const distinctRows = removeRepeatedRows(showRows);
+    const pairs = pairListings(distinctRows, storedShows.get(showKey) ?? [], now);
+    newListingCount += distinctRows.length - pairs.size;
+    return distinctRows.map((row) => {
+      const storedRow = pairs.get(row);
+      return storedRow ? mergeListing(row, storedRow, now) : row;
+    });
+  });
+  await upsertRows(executor, listings, [listings.id], rows);
+  return newListingCount;
+}
+
+/** Overlapping pages return a performance twice. */
+function removeRepeatedRows(rows: ListingRow[]): ListingRow[] {
+  const getKey = (row: ListingRow): string =>
+    [row.performanceId, row.venueName, row.startsAt.getTime(), row.availability, row.priceMinKurus].join();
+  return [...new Map(rows.map((row) => [getKey(row), row])).values()];
+}
+
+function mergeListing(fetched: ListingRow, stored: ListingRow, now: Date): ListingRow {
+  const knowsLess =
+    fetched.isDetailMissing &&
+    (!stored.isDetailMissing || (fetched.priceMinKurus === null && stored.priceMinKurus !== null));
+  const merged = knowsLess ? restoreDetail(fetched, stored, now) : fetched;
+  const hasMoved =
+    merged.startsAt.getTime() !== stored.startsAt.getTime() ||
+    (!stored.isDetailMissing && normalizeText(merged.venueName) !== normalizeText(stored.venueName));
+  return {
+    ...merged,
+    id: stored.id,
+    eventId: stored.eventId,
+    performanceId: merged.performanceId ?? stored.performanceId,
+    movedAt: hasMoved ? now : stored.movedAt,
+  };
+}
+
+/** Keeps the stored content, and the stored price until it expires. A new start or a cancellation still applies. */
+function restoreDetail(fetched: ListingRow, stored: ListingRow, now: Date): ListingRow {
+  const { startsAt, seenAt } = fetched;
+  const endsAt = startsAt.getTime() === stored.startsAt.getTime() ? stored.endsAt : fetched.endsAt;
+  const restored = { ...stored, startsAt, endsAt, seenAt };
+  if (!isExpired(stored, now) && fetched.saleNotice !== 'cancelled') return restored;
+  return { ...restored, ...pickSaleValues(fetched), isDetailMissing: true };
+}
+
+/** The values that a listing and its offer have in common. */
+export function pickSaleValues(row: ListingRow): SaleValues {
+  const { siteId, url, priceMinKurus, priceMaxKurus, tiers, feeStatus, availability, saleNotice, fetchedAt } =
+    row;
+  return { siteId, url, priceMinKurus, priceMaxKurus, tiers, feeStatus, availability, saleNotice, fetchedAt };
+}

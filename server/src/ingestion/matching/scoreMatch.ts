@@ -1,0 +1,41 @@
+import { compareTitles, type ParsedTitle, type TitleSimilarity } from './titles.ts';
+import { compareVenueNames, type ParsedVenueName, type VenueSimilarity } from './venueNames.ts';
+
+export interface ParsedPerformance {
+  cityId: number;
+  title: ParsedTitle;
+  venueName: ParsedVenueName;
+  startTime: number;
+}
+
+/** İstanbul, Ankara and İzmir, where two companies can stage one play at the same hour. */
+const METROPOLIS_IDS = [34, 6, 35];
+
+/** A weaker title needs a stronger venue. A combination that is not listed is no match. */
+const SCORES: Record<TitleSimilarity, Partial<Record<VenueSimilarity, number>>> = {
+  equal: { same: 7, similar: 6 },
+  contained: { same: 5, similar: 4 },
+  overlapping: { same: 3, similar: 2 },
+  different: {},
+};
+
+/** How certain it is that two listings of one city are the same show at the same venue; 0 for no match. */
+export function scoreMatch(first: ParsedPerformance, second: ParsedPerformance): number {
+  const placeWords = [first, second].flatMap(({ venueName }) => venueName.words);
+  const titleSimilarity = compareTitles(first.title, second.title, placeWords);
+  if (titleSimilarity === 'different') return 0;
+  const venueSimilarity = compareVenueNames(first.venueName, second.venueName);
+  if (titleSimilarity === 'equal' && venueSimilarity === 'unrelated') {
+    return isOneVenueWithTwoNames(first, second) ? 1 : 0;
+  }
+  return SCORES[titleSimilarity][venueSimilarity] ?? 0;
+}
+
+/** Sites name one place by its building, hall or operator. A smaller city has one such show per minute. */
+function isOneVenueWithTwoNames(first: ParsedPerformance, second: ParsedPerformance): boolean {
+  return (
+    first.startTime === second.startTime &&
+    !METROPOLIS_IDS.includes(first.cityId) &&
+    Math.min(first.title.words.length, second.title.words.length) > 1
+  );
+}

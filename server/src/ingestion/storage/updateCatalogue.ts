@@ -1,0 +1,37 @@
+import type { AppContext } from '../../context.ts';
+import type { SiteId } from '../../vocabulary.ts';
+import { loadArtistRegistry } from '../artists/artistRegistry.ts';
+import { splitIntoBatches } from '../collections.ts';
+import { isExpired } from '../lifetimes.ts';
+import { withCatalogueLock } from '../locks.ts';
+import { createCityParser } from '../matching/cityParser.ts';
+import { resolveVenues } from '../venues/resolveVenues.ts';
+import { BATCH_SIZE } from './bulkSql.ts';
+import { selectCityListings, selectListedCityIds } from './cityListings.ts';
+import { planEvents } from './planEvents.ts';
+import { saveEvents } from './saveEvents.ts';
+
+/**
+ * Derives events, offers, venues and artists from the stored listings. It is one transaction, so readers and
+ * notifications never see part of a run, and it works city by city in batches, which bounds its memory.
+ */
+export function updateCatalogue(context: AppContext, recoveringSiteIds: SiteId[]): Promise<void> {
+  return withCatalogueLock(context, async (transaction, now) => {
+    const artistRegistry = await loadArtistRegistry(transaction);
+    const newEventIds: string[] = [];
+    for (const cityId of await selectListedCityIds(transaction)) {
+      const parser = createCityParser(cityId);
+      const listings = await selectCityListings(transaction, cityId, now);
+      const plans = planEvents(
+        listings.filter((listing) => !isExpired(listing, now)),
+        listings.filter((listing) => isExpired(listing, now)),
+        parser,
+      );
+      const getVenue = await resolveVenues(transaction, { cityId, parser, plans, now });
+      for (const batch of splitIntoBatches(plans, BATCH_SIZE)) {
+        await saveEvents(transaction, batch, { now, recoveringSiteIds, parser, getVenue, artistRegistry });
+      }
+      for (const plan of plans) if (plan.isNewPerformance) newEventIds.push(plan.eventId);
+    }
+  });
+}

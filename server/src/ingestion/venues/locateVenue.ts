@@ -1,0 +1,64 @@
+import { getCity } from '../../modules/places/cities.ts';
+import { findBest, groupBy } from '../collections.ts';
+import type { ListingRow } from '../listings/toListingRow.ts';
+import type { CityParser } from '../matching/cityParser.ts';
+import { compareVenueNames } from '../matching/venueNames.ts';
+import type { Venue } from './resolveVenues.ts';
+
+/** What one site says about a venue. */
+export type VenueRecord = Pick<ListingRow, 'siteId' | 'venueName' | 'district' | 'address' | 'lat' | 'lng'>;
+type VenueLocation = Pick<Venue, 'address' | 'district' | 'lat' | 'lng' | 'isLocationApproximate'>;
+
+/** A point that one site gives to this many unrelated venues is an operator's office or a default. */
+const PLACEHOLDER_VENUE_COUNT = 3;
+
+function isInCity(lat: number, lng: number, cityId: number): boolean {
+  const city = getCity(cityId);
+  return Math.hypot(lat - city.lat, lng - city.lng) < 2;
+}
+
+function countUnrelatedNames(records: VenueRecord[], parser: CityParser): number {
+  const unrelatedNames: string[] = [];
+  for (const { venueName } of records) {
+    const isUnrelated = (name: string): boolean =>
+      compareVenueNames(parser.parseVenueName(name), parser.parseVenueName(venueName)) === 'unrelated';
+    if (unrelatedNames.length < PLACEHOLDER_VENUE_COUNT && unrelatedNames.every(isUnrelated)) {
+      unrelatedNames.push(venueName);
+    }
+  }
+  return unrelatedNames.length;
+}
+
+/** Clears the coordinates that lie outside the city, such as 0,0, and those that are a site's placeholder. */
+export function removeImplausiblePoints(
+  records: VenueRecord[],
+  cityId: number,
+  parser: CityParser,
+): VenueRecord[] {
+  const recordsByPoint = groupBy(records, ({ siteId, lat, lng }) => `${siteId} ${lat} ${lng}`);
+  return [...recordsByPoint.values()].flatMap((pointRecords) => {
+    const { lat, lng } = pointRecords[0]!;
+    const isPlausible =
+      lat !== null &&
+      lng !== null &&
+      isInCity(lat, lng, cityId) &&
+      countUnrelatedNames(pointRecords, parser) < PLACEHOLDER_VENUE_COUNT;
+    return isPlausible ? pointRecords : pointRecords.map((record) => ({ ...record, lat: null, lng: null }));
+  });
+}
+
+/** Any site's point, else the stored point, else the district's centre, else the city's centre. */
+export function locateVenue(
+  cityId: number,
+  records: VenueRecord[],
+  stored: Venue | undefined,
+): VenueLocation {
+  const addresses = records.flatMap((record) => record.address ?? []);
+  const address = findBest(addresses, (text) => [text.length]) ?? stored?.address ?? null;
+  const points = records.flatMap(({ lat, lng }) => (lat === null || lng === null ? [] : [{ lat, lng }]));
+  const point =
+    findBest(points, ({ lat, lng }) => [lat === stored?.lat && lng === stored.lng]) ??
+    (stored?.isLocationApproximate === false ? stored : undefined);
+  const { lat, lng } = point ?? getCity(cityId);
+  return { address, district: null, lat, lng, isLocationApproximate: !point };
+}
