@@ -153,6 +153,37 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_user_id_artist_id_pk" PRIMARY KEY("user_id","artist_id")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"change_sequence" integer NOT NULL,
+	"sender_id" uuid,
+	"client_message_id" uuid,
+	"kind" text NOT NULL,
+	"text" text,
+	"system_code" text,
+	"lat" double precision,
+	"lng" double precision,
+	"is_confirmed" boolean DEFAULT false NOT NULL,
+	"is_hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_sequence_unique" UNIQUE("event_id","sequence"),
+	CONSTRAINT "messages_change_sequence_unique" UNIQUE("event_id","change_sequence"),
+	CONSTRAINT "messages_client_id_unique" UNIQUE("sender_id","client_message_id"),
+	CONSTRAINT "messages_system_line_has_code" CHECK ((kind = 'system') = (system_code is not null)),
+	CONSTRAINT "messages_point_has_position" CHECK ((kind = 'meeting_point') = (lat is not null and lng is not null)),
+	CONSTRAINT "messages_only_points_confirmed" CHECK (kind = 'meeting_point' or not is_confirmed)
+);
+--> statement-breakpoint
+CREATE TABLE "read_positions" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_read_sequence" integer DEFAULT 0 NOT NULL,
+	"joined_sequence" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "read_positions_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -284,6 +315,10 @@ ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_positions" ADD CONSTRAINT "read_positions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_positions" ADD CONSTRAINT "read_positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -315,6 +350,8 @@ CREATE INDEX "listings_event_index" ON "listings" USING btree ("event_id");--> s
 CREATE INDEX "production_keys_production_index" ON "production_keys" USING btree ("production_id");--> statement-breakpoint
 CREATE INDEX "favourites_event_index" ON "favourites" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "follows_artist_index" ON "follows" USING btree ("artist_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_confirmed_point_unique" ON "messages" USING btree ("event_id") WHERE is_confirmed;--> statement-breakpoint
+CREATE INDEX "read_positions_user_index" ON "read_positions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_event_index" ON "notifications" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "notifications_artist_index" ON "notifications" USING btree ("artist_id") WHERE artist_id is not null;--> statement-breakpoint

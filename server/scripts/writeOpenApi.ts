@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 import { problemSchema } from '../src/http/problem.ts';
 import type { Route } from '../src/http/route.ts';
+import { clientFrameSchema, serverFrameSchema } from '../src/realtime/frames.ts';
 import { routes } from '../src/routes.ts';
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' } as const;
@@ -48,7 +49,10 @@ for (const route of routes) {
 const document = createDocument({
   openapi: '3.1.0',
   info: { title: 'Fuaye API', version: '1.0.0' },
-  components: { securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+  components: {
+    schemas: { ClientFrame: clientFrameSchema, ServerFrame: serverFrameSchema },
+    securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+  },
   paths,
 });
 writeFileSync(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);

@@ -3,6 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { AppContext } from './context.ts';
 import { startWorker } from './jobs/worker.ts';
+import { attachRealtime } from './realtime/realtimeServer.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
@@ -11,15 +12,19 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** Listens on config.PORT. `stop` lets requests in progress finish, up to SHUTDOWN_TIMEOUT_MS. */
+/** Serves HTTP and sockets on config.PORT. `stop` lets work in progress finish, up to SHUTDOWN_TIMEOUT_MS. */
 export async function startServer(context: AppContext, app: RequestListener): Promise<RunningServer> {
-  const httpServer = createServer(app).listen(context.config.PORT);
-  await once(httpServer, 'listening');
+  const httpServer = createServer(app);
+  const stopRealtime = await attachRealtime(context, httpServer);
+  await once(httpServer.listen(context.config.PORT), 'listening').catch(async (error: unknown) => {
+    await stopRealtime();
+    throw error;
+  });
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      await new Promise((resolve) => httpServer.close(resolve));
+      await Promise.all([new Promise((resolve) => httpServer.close(resolve)), stopRealtime()]);
       clearTimeout(timeout);
     },
   };

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import type { Executor } from '../../db/client.ts';
+import { createPage, decodeCursor, type PageQuery } from '../../http/pagination.ts';
+import {
+  selectChangedMessages,
+  selectSyncState,
+  selectVisibleMessages,
+  type SyncState,
+} from './messageReads.ts';
+import { mapMessage, mapRemovedMessage } from './messageRow.ts';
+import { createAccessError, type RoomMember } from './roomAccess.ts';
+import { sequenceSchema, type MessageChanges, type MessagePage } from './schemas.ts';
+
+export const MAX_CHANGE_COUNT = 500;
+
+const cursorSchema = z.tuple([sequenceSchema]);
+
+/** Read before the messages, so that a concurrent change is repeated by the next catch-up, never skipped. */
+async function requireSyncState(executor: Executor, member: RoomMember): Promise<SyncState> {
+  const syncState = await selectSyncState(executor, member);
+  if (!syncState) throw createAccessError(member);
+  return syncState;
+}
+
+export async function listMessages(
+  executor: Executor,
+  member: RoomMember,
+  { cursor, limit }: PageQuery,
+): Promise<MessagePage> {
+  const syncState = await requireSyncState(executor, member);
+  const rows = await selectVisibleMessages(
+    executor,
+    member,
+    decodeCursor(cursor, cursorSchema)?.[0],
+    limit + 1,
+  );
+  return { ...createPage(rows, limit, (row) => [row.sequence], mapMessage), ...syncState };
+}
+
+export async function listMessageChanges(
+  executor: Executor,
+  member: RoomMember,
+  afterSequence: number,
+): Promise<MessageChanges> {
+  const syncState = await requireSyncState(executor, member);
+  const rows = await selectChangedMessages(executor, member, afterSequence, MAX_CHANGE_COUNT + 1);
+  if (rows.length > MAX_CHANGE_COUNT) return { items: [], isComplete: false, ...syncState };
+  const items = rows.map((row) => (row.isVisible ? mapMessage(row) : mapRemovedMessage(row)));
+  return { items, isComplete: true, ...syncState };
+}

@@ -1,0 +1,74 @@
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../../context.ts';
+import type { Transaction } from '../../db/client.ts';
+import { messages } from '../../db/schema/messages.ts';
+import { ProblemError } from '../../http/problem.ts';
+import { notifyMessage } from '../notifications/notify.ts';
+import { findMessage } from './messageReads.ts';
+import { appendMessage, lockRoom, type NewMessage } from './messageWrites.ts';
+import { assertRoomOpen, requireRoomAccess, type RoomAccess, type RoomMember } from './roomAccess.ts';
+import type { ChatMessage, TextInput } from './schemas.ts';
+
+type MessageContent = Pick<NewMessage, 'kind' | 'text' | 'lat' | 'lng' | 'clientMessageId'>;
+type AppendHandler = (
+  transaction: Transaction,
+  message: ChatMessage,
+  access: RoomAccess,
+) => Promise<ChatMessage>;
+
+export function sendText(context: AppContext, member: RoomMember, input: TextInput): Promise<ChatMessage> {
+  const content = { kind: 'text' as const, text: input.text, clientMessageId: input.clientMessageId };
+  return sendMessage(context, member, content, (transaction, message) =>
+    announceMessage(transaction, member, message),
+  );
+}
+
+export async function announceMessage(
+  transaction: Transaction,
+  { userId }: RoomMember,
+  message: ChatMessage,
+): Promise<ChatMessage> {
+  const { eventId, sequence, createdAt } = message;
+  await notifyMessage(transaction, { eventId, senderId: userId, sequence, now: new Date(createdAt) });
+  return message;
+}
+
+/** Stores the message once per `clientMessageId`. `onAppend` runs in the transaction, and not for a resend. */
+export function sendMessage(
+  { database, clock }: AppContext,
+  member: RoomMember,
+  content: MessageContent,
+  onAppend: AppendHandler,
+): Promise<ChatMessage> {
+  return database.transaction(async (transaction) => {
+    await lockRoom(transaction, member.eventId);
+    const access = await requireRoomAccess(transaction, member);
+    const original = await findOriginal(transaction, member, content);
+    if (original) return original;
+
+    assertRoomOpen(access);
+    const message = await appendMessage(transaction, {
+      ...content,
+      eventId: member.eventId,
+      senderId: member.userId,
+      createdAt: clock.getNow(),
+    });
+    return onAppend(transaction, message, access);
+  });
+}
+
+async function findOriginal(
+  transaction: Transaction,
+  { eventId, userId }: RoomMember,
+  { clientMessageId, text }: MessageContent,
+): Promise<ChatMessage | undefined> {
+  if (!clientMessageId) return undefined;
+  const original = await findMessage(
+    transaction,
+    eq(messages.senderId, userId),
+    eq(messages.clientMessageId, clientMessageId),
+  );
+  if (original && (original.eventId !== eventId.toLowerCase() || original.text !== text))
+    throw new ProblemError('conflict', `clientMessageId (${clientMessageId}) belongs to a different message`);
+  return original;
+}

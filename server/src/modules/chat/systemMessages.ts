@@ -1,0 +1,35 @@
+import type { Transaction } from '../../db/client.ts';
+import { readPositions, type SystemCode } from '../../db/schema/messages.ts';
+import { appendMessage, lockRoom } from './messageWrites.ts';
+
+interface SystemMessageInput {
+  eventId: string;
+  code: SystemCode;
+  /** Who joined, left or was removed; otherwise the host. */
+  actorId: string | null;
+  now: Date;
+}
+
+/** Adds a line that each app renders in its own language, and returns the line's sequence. */
+export async function appendSystemMessage(
+  transaction: Transaction,
+  { eventId, code, actorId, now }: SystemMessageInput,
+): Promise<number> {
+  await lockRoom(transaction, eventId);
+  const { sequence } = await appendMessage(transaction, {
+    eventId,
+    kind: 'system',
+    systemCode: code,
+    senderId: actorId,
+    createdAt: now,
+  });
+  if (code !== 'joined' || !actorId) return sequence;
+  await transaction
+    .insert(readPositions)
+    .values({ eventId, userId: actorId, joinedSequence: sequence })
+    .onConflictDoUpdate({
+      target: [readPositions.eventId, readPositions.userId],
+      set: { joinedSequence: sequence },
+    });
+  return sequence;
+}
