@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { normalizeText } from '../../text/normalizeText.ts';
 import type { Language, LocalizedText } from '../../vocabulary.ts';
+import { readDataFile } from './readDataFile.ts';
 
 export interface City {
   /** The province's licence plate code. */
@@ -12,9 +12,9 @@ export interface City {
   lng: number;
 }
 
-export const CITIES = JSON.parse(
-  readFileSync(new URL('../../../data/cities.json', import.meta.url), 'utf8'),
-) as City[];
+export const CITIES = readDataFile<City[]>('cities.json');
+/** İstanbul, Ankara and İzmir. */
+export const LARGEST_CITY_IDS = [34, 6, 35];
 
 const citiesById = new Map(CITIES.map((city) => [city.id, city]));
 const citiesByName = new Map(
