@@ -85,6 +85,19 @@ export const events = pgTable(
     index('events_city_feed_index')
       .on(table.cityId, table.startsAt, table.id)
       .where(sql`status = 'scheduled'`),
+    // Covers every column that the map's filters read, so that clustering is an index-only scan.
+    index('events_map_index')
+      .on(
+        table.lat,
+        table.lng,
+        table.effectiveEndsAt,
+        table.startsAt,
+        table.hostId,
+        table.minPriceKurus,
+        table.cityId,
+        table.category,
+      )
+      .where(sql`status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user')`),
     index('events_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
     index('events_production_index').on(table.productionId, table.startsAt),
     index('events_venue_index').on(table.venueId),
