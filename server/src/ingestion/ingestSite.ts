@@ -13,14 +13,20 @@ const SITE_TIMEOUT_MS = 12 * HOUR_MS;
 const MAX_RECORDED_ERROR_COUNT = 20;
 
 export type SiteRunSummary = Omit<typeof ingestionRuns.$inferSelect, 'id'>;
-export type ProgressListener = (progress: SiteRunSummary) => void;
+
+export interface RunOptions {
+  /** Receives a site's counts after each show, and once more with its final state. */
+  onProgress?: (progress: SiteRunSummary) => void;
+  /** Stops the requests; the run then rejects. */
+  signal?: AbortSignal;
+}
 
 /** Fetches one site into `listings` and records the run. A failure of the site is part of the result. */
 export async function ingestSite(
   context: AppContext,
   source: TicketSource,
   startedAt: Date,
-  onProgress?: ProgressListener,
+  options: RunOptions,
 ): Promise<SiteRunSummary> {
   const { database } = context;
   const summary: SiteRunSummary = {
@@ -37,7 +43,7 @@ export async function ingestSite(
   const [run] = await database.insert(ingestionRuns).values(summary).returning({ id: ingestionRuns.id });
   const startTime = performance.now();
   try {
-    await fetchAndSaveListings(context, source, summary, onProgress);
+    await fetchAndSaveListings(context, source, summary, options);
     await assertSiteNotEmpty(context, summary);
     summary.state = 'succeeded';
   } catch (error) {
@@ -46,7 +52,7 @@ export async function ingestSite(
   }
   summary.durationMs = Math.round(performance.now() - startTime);
   await database.update(ingestionRuns).set(summary).where(eq(ingestionRuns.id, run!.id));
-  onProgress?.({ ...summary });
+  options.onProgress?.({ ...summary });
   return summary;
 }
 
@@ -54,16 +60,17 @@ async function fetchAndSaveListings(
   { database }: AppContext,
   source: TicketSource,
   summary: SiteRunSummary,
-  onProgress?: ProgressListener,
+  { onProgress, signal }: RunOptions,
 ): Promise<void> {
   const now = summary.startedAt;
   const countError = (counter: 'malformedItemCount' | 'failedRequestCount', message: string): void => {
     summary[counter]++;
     if (summary.errors.length < MAX_RECORDED_ERROR_COUNT) summary.errors.push(toStorableText(message));
   };
+  const timeoutSignal = AbortSignal.timeout(SITE_TIMEOUT_MS);
   const shows = source.fetchListings({
     now,
-    signal: AbortSignal.timeout(SITE_TIMEOUT_MS),
+    signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
     reportMalformedItem: (message) => countError('malformedItemCount', message),
     reportFailedRequest: (message) => countError('failedRequestCount', message),
   });

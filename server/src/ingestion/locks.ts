@@ -1,6 +1,15 @@
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../context.ts';
-import { withClient, type Transaction } from '../db/client.ts';
+import { withClient, type Database, type Transaction } from '../db/client.ts';
+
+const RUN_LOCK_KEY = `hashtext('ingestion_run')`;
+
+export async function isRunActive(database: Database): Promise<boolean> {
+  const { rows } = await database.execute(
+    sql.raw(`select where not pg_try_advisory_xact_lock(${RUN_LOCK_KEY})`),
+  );
+  return rows.length > 0;
+}
 
 /** Waits until no other run is active. PostgreSQL releases the lock when the process or its connection dies. */
 export function withRunLock<Result>(
@@ -9,7 +18,7 @@ export function withRunLock<Result>(
 ): Promise<Result> {
   return withClient(config.DATABASE_URL, async (client) => {
     client.on('error', (error) => logger.warn({ reason: error.message }, 'ingestion lock connection lost'));
-    await client.query(`select pg_advisory_lock(hashtext('ingestion_run'))`);
+    await client.query(`select pg_advisory_lock(${RUN_LOCK_KEY})`);
     return operation();
   });
 }

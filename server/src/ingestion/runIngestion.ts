@@ -3,7 +3,7 @@ import type { AppContext } from '../context.ts';
 import type { Database } from '../db/client.ts';
 import { ingestionRuns } from '../db/schema/ingestion.ts';
 import type { SiteId } from '../vocabulary.ts';
-import { ingestSite, type ProgressListener, type SiteRunSummary } from './ingestSite.ts';
+import { ingestSite, type RunOptions, type SiteRunSummary } from './ingestSite.ts';
 import { withRunLock } from './locks.ts';
 import { expireCatalogue } from './storage/expireCatalogue.ts';
 import { updateCatalogue } from './storage/updateCatalogue.ts';
@@ -12,25 +12,22 @@ export type { SiteRunSummary };
 
 /**
  * Fetches every site concurrently, then matches the listings and updates events and offers in one transaction.
- * `onProgress` receives a site's counts after each show and once more with its final state.
  */
-export function runIngestion(
-  context: AppContext,
-  { onProgress }: { onProgress?: ProgressListener } = {},
-): Promise<SiteRunSummary[]> {
+export function runIngestion(context: AppContext, options: RunOptions = {}): Promise<SiteRunSummary[]> {
   return withRunLock(context, async () => {
     await failInterruptedRuns(context.database);
     const recoveringSiteIds = await selectFailingSiteIds(context.database);
     // One `fetchedAt` for all sites, so that the badge of tied offers does not depend on response times.
     const startedAt = context.clock.getNow();
     const results = await Promise.allSettled(
-      context.ticketSources.map((source) => ingestSite(context, source, startedAt, onProgress)),
+      context.ticketSources.map((source) => ingestSite(context, source, startedAt, options)),
     );
     // Only a database error rejects. The lock is held until the other sites have stopped writing.
     const summaries = results.map((result) => {
       if (result.status === 'rejected') throw result.reason;
       return result.value;
     });
+    options.signal?.throwIfAborted();
     await updateCatalogue(context, recoveringSiteIds);
     await expireCatalogue(context);
     return summaries;

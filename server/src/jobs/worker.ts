@@ -1,4 +1,11 @@
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type JobHelpers,
+  type Runner,
+  type RunnerOptions,
+} from 'graphile-worker';
 import type { AppContext } from '../context.ts';
 import { describeError } from '../db/errors.ts';
 import { jobs } from './jobs.ts';
@@ -19,8 +26,8 @@ export function createRunnerOptions(context: AppContext): RunnerOptions {
     taskList: Object.fromEntries(
       jobs.map((job) => [
         job.name,
-        (payload: unknown) =>
-          job.run(context, payload).catch((error: unknown) => {
+        (payload: unknown, { abortSignal }: JobHelpers) =>
+          job.run(context, payload, abortSignal).catch((error: unknown) => {
             // graphile-worker logs and stores the message, so it must not quote query parameters.
             throw new Error(describeError(error).message);
           }),

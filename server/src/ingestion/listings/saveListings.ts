@@ -2,10 +2,11 @@ import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { listings } from '../../db/schema/ingestion.ts';
 import type { SaleValues } from '../../db/schema/offers.ts';
-import { normalizeText } from '../../text/normalizeText.ts';
 import type { SiteId } from '../../vocabulary.ts';
 import { groupBy } from '../collections.ts';
 import { isExpired } from '../lifetimes.ts';
+import { createCityParser } from '../matching/cityParser.ts';
+import { areVenueNamesSimilar } from '../matching/venueNames.ts';
 import { isAnyOf, upsertRows } from '../storage/bulkSql.ts';
 import { pairListings } from './pairListings.ts';
 import type { ListingRow } from './toListingRow.ts';
@@ -56,7 +57,7 @@ function mergeListing(fetched: ListingRow, stored: ListingRow, now: Date): Listi
   const merged = knowsLess ? restoreDetail(fetched, stored, now) : fetched;
   const hasMoved =
     merged.startsAt.getTime() !== stored.startsAt.getTime() ||
-    (!stored.isDetailMissing && normalizeText(merged.venueName) !== normalizeText(stored.venueName));
+    (!stored.isDetailMissing && hasVenueChanged(merged, stored));
   return {
     ...merged,
     id: stored.id,
@@ -64,6 +65,15 @@ function mergeListing(fetched: ListingRow, stored: ListingRow, now: Date): Listi
     performanceId: merged.performanceId ?? stored.performanceId,
     movedAt: hasMoved ? now : stored.movedAt,
   };
+}
+
+function hasVenueChanged(fetched: ListingRow, stored: ListingRow): boolean {
+  if (fetched.venueName === stored.venueName) return false;
+  const parser = createCityParser(fetched.cityId);
+  return !areVenueNamesSimilar(
+    parser.parseVenueName(fetched.venueName),
+    parser.parseVenueName(stored.venueName),
+  );
 }
 
 /** Keeps the stored content, and the stored price until it expires. A new start or a cancellation still applies. */

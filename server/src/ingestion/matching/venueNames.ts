@@ -121,3 +121,7 @@ export function compareVenueNames(first: ParsedVenueName, second: ParsedVenueNam
   const areBranchesDifferent = firstExtras.length > 0 && secondExtras.length > 0;
   return areHallsDifferent || areBranchesDifferent ? 'conflicting' : 'similar';
 }
+
+export function areVenueNamesSimilar(first: ParsedVenueName, second: ParsedVenueName): boolean {
+  return ['same', 'similar'].includes(compareVenueNames(first, second));
+}

@@ -62,7 +62,7 @@ export function planOfferUpdate(
   const hasMinPriceChanged = minPriceKurus !== (stored?.minPriceKurus ?? null);
   const priceChange = hasMinPriceChanged ? detectPriceChange(state, newOffers, recoveringSiteIds) : null;
   const unchanged = hasMinPriceChanged ? undefined : stored;
-  const drop = priceChange?.kind === 'price_drop' ? priceChange : undefined;
+  const priceBeforeDrop = priceChange?.previousPriceKurus;
   const siteIds = newOffers.map((offer) => offer.siteId);
   const knownSiteIds = newOffers.filter(isStateKnown).map((offer) => offer.siteId);
   return {
@@ -75,8 +75,8 @@ export function planOfferUpdate(
     returningOffers: state.expiredOffers.filter((offer) => knownSiteIds.includes(offer.siteId)),
     summary: {
       minPriceKurus,
-      previousMinPriceKurus: drop?.previousMinPriceKurus ?? unchanged?.previousMinPriceKurus ?? null,
-      priceDroppedAt: drop ? now : (unchanged?.priceDroppedAt ?? null),
+      previousMinPriceKurus: priceBeforeDrop ?? unchanged?.previousMinPriceKurus ?? null,
+      priceDroppedAt: priceBeforeDrop ? now : (unchanged?.priceDroppedAt ?? null),
       offerCount: newOffers.length,
       isSoldOut:
         newOffers.some((offer) => offer.availability === 'sold_out') &&

@@ -1,5 +1,6 @@
 import type { expiredOffers } from '../../db/schema/ingestion.ts';
 import type { SaleValues } from '../../db/schema/offers.ts';
+import type { PriceAlert } from '../../modules/notifications/notify.ts';
 import { findCheapestOffer, type RankedOffer } from '../../modules/prices/cheapestOffer.ts';
 import type { SiteId } from '../../vocabulary.ts';
 
@@ -10,9 +11,7 @@ export interface OfferState {
   expiredOffers: ExpiredOffer[];
 }
 
-export type PriceChange =
-  | { kind: 'price_drop'; previousMinPriceKurus: number; minPriceKurus: number }
-  | { kind: 'back_on_sale'; minPriceKurus: number };
+export type PriceChange = Omit<PriceAlert, 'eventId'>;
 
 type ComparedOffer = RankedOffer & Partial<Pick<SaleValues, 'saleNotice'>>;
 
@@ -30,8 +29,8 @@ export function isStateKnown(offer: ComparedOffer): boolean {
 }
 
 /**
- * Compares `newOffers` with what the sites charged before, not with what was displayed: an offer that returns
- * after an outage counts at its last known price, or at its new price when none is known.
+ * A price drop or a return to sale. The baseline is what the sites charged, not what was displayed: an offer that
+ * returns after an outage counts at its last known price, or at its new price when none is known.
  */
 export function detectPriceChange(
   state: OfferState,
@@ -50,11 +49,8 @@ export function detectPriceChange(
     else if (state.offers.some(isSameSite) || recoveringSiteIds.includes(offer.siteId)) baseline.push(offer);
   }
 
-  const previousMinPriceKurus = findMinPrice(baseline);
-  if (previousMinPriceKurus === null) {
-    return baseline.some(isUnavailable) ? { kind: 'back_on_sale', minPriceKurus } : null;
-  }
-  return minPriceKurus < previousMinPriceKurus
-    ? { kind: 'price_drop', previousMinPriceKurus, minPriceKurus }
-    : null;
+  const previousPriceKurus = findMinPrice(baseline);
+  const isImprovement =
+    previousPriceKurus === null ? baseline.some(isUnavailable) : minPriceKurus < previousPriceKurus;
+  return isImprovement ? { previousPriceKurus, priceKurus: minPriceKurus } : null;
 }

@@ -13,6 +13,7 @@ import type { CityParser } from '../matching/cityParser.ts';
 import { createTitleKey } from '../matching/titles.ts';
 import { planOfferUpdate, saveOfferUpdates, selectOfferStates } from '../prices/offerUpdates.ts';
 import type { VenueLookup } from '../venues/resolveVenues.ts';
+import { announceChanges } from './announceChanges.ts';
 import { linkListings, selectListingRows } from './cityListings.ts';
 import { selectEventRows, upsertEventRows, type EventRow } from './eventRows.ts';
 import { mergeDuplicateEvents } from './mergeDuplicateEvents.ts';
@@ -114,4 +115,5 @@ export async function saveEvents(
     drafts.map((draft) => draft.offerUpdate),
     now,
   );
+  await announceChanges(transaction, drafts, now);
 }

@@ -1,4 +1,5 @@
 import type { AppContext } from '../../context.ts';
+import { notifyArtistEvents } from '../../modules/notifications/notify.ts';
 import type { SiteId } from '../../vocabulary.ts';
 import { loadArtistRegistry } from '../artists/artistRegistry.ts';
 import { splitIntoBatches } from '../collections.ts';
@@ -33,5 +34,7 @@ export function updateCatalogue(context: AppContext, recoveringSiteIds: SiteId[]
       }
       for (const plan of plans) if (plan.isNewPerformance) newEventIds.push(plan.eventId);
     }
+    // Once per run, so that a tour through several cities is one notification.
+    await notifyArtistEvents(transaction, { eventIds: newEventIds, now });
   });
 }

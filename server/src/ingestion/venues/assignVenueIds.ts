@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { normalizeText } from '../../text/normalizeText.ts';
 import type { CityParser } from '../matching/cityParser.ts';
-import { compareVenueNames, createVenueKey } from '../matching/venueNames.ts';
+import { areVenueNamesSimilar, createVenueKey } from '../matching/venueNames.ts';
 
 interface AliasGroup {
   storedId: string | undefined;
@@ -33,9 +33,7 @@ export function assignVenueIds(
   }
 
   const areSimilar = (first: string, second: string): boolean =>
-    ['same', 'similar'].includes(
-      compareVenueNames(parser.parseVenueName(first), parser.parseVenueName(second)),
-    );
+    areVenueNamesSimilar(parser.parseVenueName(first), parser.parseVenueName(second));
   const getGroup = (name: string): AliasGroup => groupsByAlias.get(aliasesByName.get(name)!)!;
   for (const performanceNames of namesPerPerformance) {
     for (const name of performanceNames.slice(1)) {
