@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { App } from '../src/App';
+import { createDevPlatform } from './createDevPlatform';
+
+const platform = createDevPlatform();
+
+function DevApp(): ReactElement {
+  return <App platform={platform} />;
+}
+
+registerRootComponent(DevApp);

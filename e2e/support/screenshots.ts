@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
+import { de } from '../../src/i18n/locales/de';
+import { en } from '../../src/i18n/locales/en';
+import { ru } from '../../src/i18n/locales/ru';
+import { test, type OpenApp } from './fixtures';
+
+const VARIANTS = [
+  {
+    name: 'dark',
+    language: 'en',
+    translation: en,
+    colorScheme: 'dark',
+    viewport: { width: 390, height: 844 },
+  },
+  {
+    name: 'light',
+    language: 'en',
+    translation: en,
+    colorScheme: 'light',
+    viewport: { width: 390, height: 844 },
+  },
+  {
+    name: 'narrow-de',
+    language: 'de',
+    translation: de,
+    colorScheme: 'dark',
+    viewport: { width: 320, height: 693 },
+  },
+  {
+    name: 'narrow-ru',
+    language: 'ru',
+    translation: ru,
+    colorScheme: 'light',
+    viewport: { width: 320, height: 693 },
+  },
+] as const;
+
+const SETTLE_DELAY_MS = 700;
+
+export interface Scenario {
+  /** Opens the app in the variant's language, theme and size. */
+  openApp: OpenApp;
+  /** Translates a key into the variant's language, to find controls. */
+  t: TFunction;
+  language: (typeof VARIANTS)[number]['language'];
+  /** Writes screenshots/<variant>/<name>.png. */
+  capture: (page: Page, name: string) => Promise<void>;
+}
+
+/** Runs `runScenario` once per variant. */
+export function defineScreenshots(title: string, runScenario: (scenario: Scenario) => Promise<void>) {
+  for (const { name: variantName, language, translation, colorScheme, viewport } of VARIANTS) {
+    test(`${title} (${variantName})`, async ({ openApp }) => {
+      await runScenario({
+        language,
+        t: await createInstance().init({
+          lng: language,
+          resources: { [language]: { translation } },
+          interpolation: { escapeValue: false },
+        }),
+        openApp: (options = {}) =>
+          openApp({
+            ...options,
+            preferences: options.preferences === null ? null : { language, ...options.preferences },
+            device: { colorScheme, viewport, locale: language, deviceScaleFactor: 2, ...options.device },
+          }),
+        async capture(page, name) {
+          await page.waitForTimeout(SETTLE_DELAY_MS);
+          await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
+        },
+      });
+    });
+  }
+}

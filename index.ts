@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { createNativePlatform } from './src/platform/native/createNativePlatform';
+
+const platform = createNativePlatform();
+
+registerRootComponent(() => createElement(App, { platform }));

@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ListRow } from './ListRow';
+import { Sheet, type SheetProps } from './Sheet';
+
+export interface SheetAction {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+  isDestructive?: boolean;
+}
+
+interface ActionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
+  actions: SheetAction[];
+}
+
+/** A menu that closes when an action is chosen. */
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+  return (
+    <Sheet {...sheetProps}>
+      {actions.map(({ label, icon, onPress, isDestructive }) => (
+        <ListRow
+          key={label}
+          title={label}
+          icon={icon}
+          isDestructive={isDestructive}
+          trailing={null}
+          onPress={() => {
+            sheetProps.onClose();
+            onPress();
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { TONES, type Tone } from '../../constants/tones';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title?: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  icon: Icon,
+  tone = 'warning',
+  title,
+  message,
+  action,
+  style,
+}: BannerProps): ReactElement {
+  const { tw, colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      role="alert"
+      style={[
+        tw`flex-row items-center gap-2.5 rounded-chip px-3`,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      <Icon size={17} color={colors[foreground]} />
+      <AppText variant="caption" color={foreground} style={tw`flex-1 py-2.5`}>
+        {title ? <AppText variant="caption" weight="bold" color={foreground}>{`${title}  `}</AppText> : null}
+        {message}
+      </AppText>
+      {action && (
+        <Touchable label={action.label} onPress={action.onPress} style={tw`min-h-11 max-w-28 justify-center`}>
+          <AppText variant="caption" weight="bold" color={foreground} style={tw`text-right underline`}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { Mascot, type MascotPose } from '../artwork/Mascot';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+export interface EmptyStateProps {
+  title: string;
+  message?: string;
+  pose?: MascotPose;
+  action?: { label: string; onPress: () => void };
+  /** A smaller mascot, for a state inside a section or a sheet. */
+  isCompact?: boolean;
+}
+
+export function EmptyState({ title, message, pose, action, isCompact }: EmptyStateProps): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View style={tw.style('grow items-center justify-center gap-2 px-8', isCompact ? 'py-6' : 'pb-14 pt-8')}>
+      <Mascot pose={pose} size={isCompact ? 112 : 176} />
+      <AppText role="heading" variant="section" style={tw`pt-3 text-center`}>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textMuted" style={tw`text-center`}>
+          {message}
+        </AppText>
+      ) : null}
+      {action && <Button {...action} style={tw`mt-3 min-w-40`} />}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { IconButton, type IconButtonVariant } from './IconButton';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A tab's header has a large title and no back button. */
+  isTab?: boolean;
+  /** Buttons at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function BackButton({ variant }: { variant?: IconButtonVariant }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ArrowLeft}
+      label={t('common.back')}
+      variant={variant}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+export function ScreenHeader({ title, subtitle, isTab, children }: ScreenHeaderProps): ReactElement {
+  const { tw } = useTheme();
+  const stackVariant = subtitle ? 'cardTitle' : 'section';
+  return (
+    <View style={tw`min-h-15 flex-row items-center gap-2 px-5 py-2`}>
+      {!isTab && <BackButton />}
+      <View style={tw.style('flex-1', !isTab && 'pl-1')}>
+        <AppText
+          role="heading"
+          variant={isTab ? 'screenTitle' : stackVariant}
+          numberOfLines={subtitle ? 1 : 2}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}

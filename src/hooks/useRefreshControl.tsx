@@ -1,0 +1,24 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useTheme } from './useTheme';
+
+/** The spinner shows only for the user's own pull, not for background refetches. */
+export function useRefreshControl(refreshData: () => Promise<unknown>): ReactElement<RefreshControlProps> {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh(): void {
+    setIsRefreshing(true);
+    void refreshData().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}

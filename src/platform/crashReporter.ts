@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws; a report that cannot be delivered is dropped. */
+  reportError(error: Error): void;
+}

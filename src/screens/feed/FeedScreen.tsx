@@ -1,0 +1,49 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EventListSkeleton } from '../../components/event/EventListSkeleton';
+import { FeedHeader } from '../../components/feed/FeedHeader';
+import { createFeedRows, type FeedRow } from '../../components/feed/feedRows';
+import { FeedRowView } from '../../components/feed/FeedRowView';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { OfflineBanner } from '../../components/ui/OfflineBanner';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { useFeed } from '../../services/events';
+
+function renderFeedRow({ item }: { item: FeedRow }): ReactElement {
+  return <FeedRowView row={item} />;
+}
+
+export function FeedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const feed = useFeed({});
+  const rows = useMemo(() => feed.data && createFeedRows(feed.data), [feed.data]);
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <Screen>
+      <FeedHeader />
+      <OfflineBanner savedAt={feed.dataUpdatedAt} />
+      <PagedList
+        listRef={listRef}
+        query={feed}
+        rows={rows}
+        renderItem={renderFeedRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        skeleton={<EventListSkeleton />}
+        empty={
+          <EmptyState
+            pose="sleeping"
+            title={t('feed.empty.title')}
+            message={t('feed.empty.message')}
+            action={{ label: t('common.refresh'), onPress: () => void feed.refetch() }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { configureApiClient } from '../api/apiClient';
+import { i18n } from '../i18n/i18n';
+import { queryClient } from '../services/queryClient';
+import { useConnectivityStore } from '../store/connectivity';
+import { usePreferencesStore } from '../store/preferences';
+import { useSessionStore } from '../store/session';
+import { apiMock, TEST_API_URL } from './apiMock';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+// FlashList's own jestSetup imports a module that the package does not ship.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+configureApiClient(TEST_API_URL);
+queryClient.setDefaultOptions({
+  ...queryClient.getDefaultOptions(),
+  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  apiMock.reset();
+  queryClient.clear();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useConnectivityStore.setState({ isOffline: false });
+  usePreferencesStore.setState({
+    ...usePreferencesStore.getInitialState(),
+    language: 'en',
+    hasCompletedOnboarding: true,
+  });
+  await i18n.changeLanguage('en');
+});
