@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import type { AppContext } from '../context.ts';
@@ -45,9 +44,17 @@ export async function startSignalListener(
 
   /** The probe detects a connection that died without closing. */
   async function waitUntilLost(client: pg.Client): Promise<void> {
-    const probe = setInterval(() => void client.query('select').catch(() => client.end()), PROBE_INTERVAL_MS);
-    await once(client, 'end', { signal: stopSignal }).catch(() => client.end());
-    clearInterval(probe);
+    const endController = new AbortController();
+    client.once('end', () => endController.abort());
+    const signal = AbortSignal.any([stopSignal, endController.signal]);
+    try {
+      for (;;) {
+        await delay(PROBE_INTERVAL_MS, undefined, { signal });
+        await client.query('select');
+      }
+    } catch {
+      await client.end();
+    }
   }
 
   async function maintainConnection(firstClient: pg.Client): Promise<void> {

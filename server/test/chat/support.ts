@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { expect, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { blocks } from '../../src/db/schema/blocks.ts';
-import type { ChatMessage } from '../../src/modules/chat/schemas.ts';
+import type { ChatMessage, ChatRoom, MessageChanges } from '../../src/modules/chat/schemas.ts';
 import type { ServerFrame } from '../../src/realtime/frames.ts';
 import { publishFrame } from '../../src/realtime/publish.ts';
 import { createMeetup, createMember, type TestMember } from '../support/factories.ts';
@@ -34,6 +34,18 @@ export async function fetchMessages(reader: TestMember, eventId: string): Promis
 
 export async function fetchTexts(reader: TestMember, eventId: string) {
   return (await fetchMessages(reader, eventId)).map(({ text }) => text);
+}
+
+export async function fetchChanges(
+  reader: TestMember,
+  eventId: string,
+  after: number,
+): Promise<MessageChanges> {
+  return (await reader.api.get(`/events/${eventId}/messages/changes?after=${after}`).expect(200)).body;
+}
+
+export async function fetchRoom(reader: TestMember, eventId: string): Promise<ChatRoom> {
+  return (await reader.api.get(`/chats/${eventId}`).expect(200)).body;
 }
 
 export async function createBlock(server: TestServer, blocker: TestMember, blocked: TestMember) {

@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context.ts';
 import { ProblemError } from '../../http/problem.ts';
+import { closeSockets } from '../../realtime/publish.ts';
 import type { Language } from '../../vocabulary.ts';
 import { hashGoogleSub, verifyGoogleIdToken } from './googleIdentity.ts';
 import { mapUser } from './profile.ts';
@@ -34,5 +35,6 @@ export async function signInWithGoogle(
 export async function signOut({ database }: AppContext, viewer: Viewer): Promise<void> {
   await database.transaction(async (transaction) => {
     await deleteSession(transaction, viewer.sessionId);
+    await closeSockets(transaction, { sessionId: viewer.sessionId });
   });
 }
