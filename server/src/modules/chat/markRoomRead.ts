@@ -4,6 +4,7 @@ import type { Transaction } from '../../db/client.ts';
 import { events } from '../../db/schema/events.ts';
 import { messages, readPositions } from '../../db/schema/messages.ts';
 import { publishFrame } from '../../realtime/publish.ts';
+import { markRoomNotificationsRead } from '../notifications/notify.ts';
 import { isAuthorVisible } from '../visibility/visibility.ts';
 import { canAccessRoom } from './messageVisibility.ts';
 import { selectLastSequence } from './messageWrites.ts';
@@ -15,6 +16,7 @@ export function markRoomRead({ database }: AppContext, member: RoomMember, seque
   return database.transaction(async (transaction) => {
     await requireRoomAccess(transaction, member);
     const { previous, current } = await advanceReadPosition(transaction, member, sequence);
+    await markRoomNotificationsRead(transaction, { eventId, userId, sequence: current });
     if (current === previous) return;
     const authorIds = await selectAuthorIds(transaction, member, previous, current);
     await publishFrame(transaction, [userId, ...authorIds], {

@@ -85,6 +85,7 @@ export function insertArtistNotifications(
     group by user_id, artist_id
     on conflict (group_key, user_id) do update
       set tour_event_ids = array(select distinct unnest(notifications.tour_event_ids || excluded.tour_event_ids)),
+          event_id = (select id from events where id in (notifications.event_id, excluded.event_id) order by starts_at limit 1),
           is_read = false, created_at = excluded.created_at
       where not notifications.tour_event_ids @> excluded.tour_event_ids`,
   );

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { EVENT_CHANGES, notifications, type EventChange } from '../../db/schema/notifications.ts';
+import { enqueueDispatch } from './dispatch.ts';
 import {
   insertArtistNotifications,
   insertChangeNotifications,
@@ -9,6 +10,7 @@ import {
   insertRoomNotifications,
   type PriceAlert,
 } from './insertNotifications.ts';
+import { markRead } from './readState.ts';
 import { isRoomNotification } from './roomItems.ts';
 
 export type { PriceAlert };
@@ -21,7 +23,12 @@ export async function notifyMessage(
   transaction: Executor,
   { senderId, ...message }: { eventId: string; senderId: string; sequence: number; now: Date },
 ): Promise<void> {
-  await insertRoomNotifications(transaction, { ...message, type: 'message', actorId: senderId });
+  const groupKey = await insertRoomNotifications(transaction, {
+    ...message,
+    type: 'message',
+    actorId: senderId,
+  });
+  await enqueueDispatch(transaction, { groupKeys: [groupKey], sequence: message.sequence });
 }
 
 /** `sequence` is that of the room's `joined` system line. */
@@ -35,7 +42,16 @@ export async function notifyJoin(
     .where(
       and(eq(notifications.userId, joinerId), eq(notifications.eventId, join.eventId), isRoomNotification),
     );
-  await insertRoomNotifications(transaction, { ...join, type: 'join', actorId: joinerId });
+  const groupKey = await insertRoomNotifications(transaction, { ...join, type: 'join', actorId: joinerId });
+  await enqueueDispatch(transaction, { groupKeys: [groupKey], sequence: join.sequence });
+}
+
+/** Reads the room's message and join notifications up to `sequence`, on all of the user's devices. */
+export async function markRoomNotificationsRead(
+  transaction: Executor,
+  { eventId, userId, sequence }: { eventId: string; userId: string; sequence: number },
+): Promise<void> {
+  await markRead(transaction, userId, and(eq(notifications.eventId, eventId), isRoomNotification), sequence);
 }
 
 /**
@@ -54,6 +70,7 @@ export async function notifyEventChanged(
   if (!change) return;
   const groupKey = `event_changed:${randomUUID()}`;
   await insertChangeNotifications(transaction, { ...cause, change, groupKey });
+  await enqueueDispatch(transaction, { groupKeys: [groupKey] });
 }
 
 /** `eventIds` are new events with their artists stored. An artist's dates of one day share a row. */
@@ -61,7 +78,9 @@ export async function notifyArtistEvents(
   transaction: Executor,
   { eventIds, now }: { eventIds: string[]; now: Date },
 ): Promise<void> {
-  await insertArtistNotifications(transaction, eventIds, now);
+  await enqueueDispatch(transaction, {
+    groupKeys: await insertArtistNotifications(transaction, eventIds, now),
+  });
 }
 
 /** Skips a user who already had an alert for the event on the same Istanbul day. */
@@ -69,7 +88,7 @@ export async function notifyPriceAlerts(
   transaction: Executor,
   { alerts, now }: { alerts: PriceAlert[]; now: Date },
 ): Promise<void> {
-  await insertPriceNotifications(transaction, alerts, now);
+  await enqueueDispatch(transaction, { groupKeys: await insertPriceNotifications(transaction, alerts, now) });
 }
 
 function summarizeChanges(causes: ChangeCause[]): EventChange | undefined {

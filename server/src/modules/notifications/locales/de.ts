@@ -3,6 +3,7 @@ export const de = {
   newMessages_other: '{{count}} neue Nachrichten',
   manyNewMessages: '{{limit}}+ neue Nachrichten',
   deletedUser: 'Gelöschtes Konto',
+  erasedMessage: 'Nachricht gelöscht',
   proposedPoint: 'Vorschlag für den Treffpunkt',
   joined: '{{name}} ist dabei',
   joinedWithOthers_one: '{{name}} und {{count}} weitere Person sind dabei',

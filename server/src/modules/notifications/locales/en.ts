@@ -3,6 +3,7 @@ export const en = {
   newMessages_other: '{{count}} new messages',
   manyNewMessages: '{{limit}}+ new messages',
   deletedUser: 'Deleted user',
+  erasedMessage: 'Message deleted',
   proposedPoint: 'Suggested meeting point',
   joined: '{{name}} joined',
   joinedWithOthers_one: '{{name}} and {{count}} other joined',

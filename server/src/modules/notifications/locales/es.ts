@@ -4,6 +4,7 @@ export const es = {
   newMessages_other: '{{count}} mensajes nuevos',
   manyNewMessages: '{{limit}}+ mensajes nuevos',
   deletedUser: 'Usuario eliminado',
+  erasedMessage: 'Mensaje eliminado',
   proposedPoint: 'Propuesta de punto de encuentro',
   joined: '{{name}} se ha apuntado',
   joinedWithOthers_one: '{{name}} y {{count}} persona más se han apuntado',

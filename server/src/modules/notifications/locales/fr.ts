@@ -4,6 +4,7 @@ export const fr = {
   newMessages_other: '{{count}} nouveaux messages',
   manyNewMessages: '{{limit}}+ nouveaux messages',
   deletedUser: 'Compte supprimé',
+  erasedMessage: 'Message supprimé',
   proposedPoint: 'Point de rendez-vous proposé',
   joined: '{{name}} participe',
   joinedWithOthers_one: '{{name}} et {{count}} autre personne participent',

@@ -5,6 +5,7 @@ export const ru = {
   newMessages_other: '{{count}} новых сообщения',
   manyNewMessages: '{{limit}}+ новых сообщений',
   deletedUser: 'Удалённый пользователь',
+  erasedMessage: 'Сообщение удалено',
   proposedPoint: 'Предложено место встречи',
   joined: '{{name}} теперь с вами',
   joinedWithOthers_one: '{{name}} и ещё {{count}} участник теперь с вами',

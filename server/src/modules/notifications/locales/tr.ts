@@ -3,6 +3,7 @@ export const tr = {
   newMessages_other: '{{count}} yeni mesaj',
   manyNewMessages: '{{limit}}+ yeni mesaj',
   deletedUser: 'Silinmiş kullanıcı',
+  erasedMessage: 'Mesaj silindi',
   proposedPoint: 'Buluşma noktası önerisi',
   joined: '{{name}} katıldı',
   joinedWithOthers_one: '{{name}} ve {{count}} kişi daha katıldı',

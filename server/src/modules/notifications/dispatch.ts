@@ -1,0 +1,127 @@
+import { and, eq, gt, isNotNull, lt, not, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context.ts';
+import type { Executor } from '../../db/client.ts';
+import { notifications } from '../../db/schema/notifications.ts';
+import { sessions } from '../../db/schema/users.ts';
+import { enqueueJob, type Job } from '../../jobs/job.ts';
+import { publishFrame, publishFrames } from '../../realtime/publish.ts';
+import type { FrameDelivery } from '../../realtime/signals.ts';
+import { mapPush } from './mapNotification.ts';
+import {
+  findMessagePreviews,
+  findNotifications,
+  isRead,
+  revision,
+  type NotificationRow,
+} from './repository.ts';
+import { getWording } from './wording.ts';
+
+/** Lets a burst of messages share one push, and lets readers of an open room mark it read first. */
+const ROOM_DISPATCH_DELAY_MS = 500;
+
+interface Dispatch {
+  groupKeys: string[];
+  /** For a room: the causing message. The job skips rows whose dispatch already covered it. */
+  sequence?: number;
+}
+
+export const dispatchJob: Job<Dispatch> = {
+  name: 'dispatch_notifications',
+  async run(context, { groupKeys, sequence }) {
+    for (const groupKey of groupKeys) await dispatchGroup(context, groupKey, sequence);
+  },
+};
+
+export async function enqueueDispatch(executor: Executor, dispatch: Dispatch): Promise<void> {
+  if (dispatch.groupKeys.length === 0) return;
+  await enqueueJob(
+    executor,
+    dispatchJob,
+    dispatch,
+    dispatch.sequence === undefined ? 0 : ROOM_DISPATCH_DELAY_MS,
+  );
+}
+
+/** The frames and the dispatched revisions commit together, so a retry repeats nothing. */
+async function dispatchGroup(
+  { database, clock }: AppContext,
+  groupKey: string,
+  sequence?: number,
+): Promise<void> {
+  await database.transaction(async (transaction) => {
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${groupKey}, 0))`);
+    const now = clock.getNow();
+    const filter = and(
+      eq(notifications.groupKey, groupKey),
+      sequence === undefined ? undefined : lt(notifications.dispatchedRevision, sequence),
+      sequence === undefined ? undefined : lt(notifications.readSequence, sequence),
+      gt(revision, notifications.dispatchedRevision),
+      not(isRead),
+    );
+    const rows = await findNotifications(transaction, { filter, now });
+    if (!rows[0]) return;
+
+    await recordDispatch(transaction, rows, now);
+    await sendPushes(
+      transaction,
+      rows.filter((row) => row.isPushAllowed),
+      now,
+    );
+    await publishFrame(
+      transaction,
+      rows.map((row) => row.userId),
+      {
+        type: 'notifications_changed',
+        cause: rows[0].type === 'event_changed' ? 'event_changed' : 'created',
+      },
+    );
+  });
+}
+
+async function recordDispatch(executor: Executor, rows: NotificationRow[], now: Date): Promise<void> {
+  const outcomes = rows.map((row) => ({
+    id: row.id,
+    revision: row.revision,
+    pushed_at: row.isPushAllowed ? now : null,
+  }));
+  await executor.execute(sql`
+    update notifications set dispatched_revision = outcome.revision, pushed_at = outcome.pushed_at
+    from json_to_recordset(${JSON.stringify(outcomes)}::json) as outcome(id uuid, revision integer, pushed_at timestamptz)
+    where notifications.id = outcome.id`);
+}
+
+/** Sends one frame per distinct push, to the recipients who have a session with a push token. */
+async function sendPushes(executor: Executor, rows: NotificationRow[], now: Date): Promise<void> {
+  if (rows.length === 0) return;
+  const devices = await executor
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(
+      and(
+        sql`${sessions.userId} = any(${sql.param(rows.map((row) => row.userId))}::uuid[])`,
+        isNotNull(sessions.pushToken),
+        gt(sessions.expiresAt, now),
+      ),
+    );
+  const reachableUserIds = new Set(devices.map((device) => device.userId));
+  const reachableRows = rows.filter((row) => reachableUserIds.has(row.userId));
+  const previews = await findMessagePreviews(executor, reachableRows);
+
+  const deliveries = new Map<string, FrameDelivery>();
+  for (const row of reachableRows) {
+    const contentKey = [
+      row.recipientLanguage,
+      row.count,
+      row.event.id,
+      row.isEventAccessible,
+      row.latestMessageIds,
+    ].join();
+    const delivery = deliveries.get(contentKey) ?? {
+      frame: { type: 'push', push: mapPush(row, previews, getWording(row.recipientLanguage)) },
+      userIds: [],
+    };
+    delivery.userIds.push(row.userId);
+    deliveries.set(contentKey, delivery);
+  }
+  await publishFrames(executor, [...deliveries.values()]);
+}
