@@ -1,5 +1,5 @@
 import type { SiteId } from '../../vocabulary.ts';
-import type { TicketSource } from '../ticketSource.ts';
+import { SourceBlockedError, type TicketSource } from '../ticketSource.ts';
 import { biletinialAdapter } from './biletinial/adapter.ts';
 import { biletixAdapter } from './biletix/adapter.ts';
 import { bubiletAdapter } from './bubilet/adapter.ts';
@@ -44,7 +44,10 @@ function createTicketSource<Entry>(adapter: SiteAdapter<Entry>, options: TicketS
       });
       const crawl = { run, client };
       for (const entry of await adapter.fetchEntries(crawl)) {
-        const show = await adapter.fetchShow(crawl, entry);
+        const show = await adapter.fetchShow(crawl, entry).catch((error: unknown) => {
+          if (error instanceof SourceBlockedError || run.signal.aborted) throw error;
+          run.reportMalformedItem(`unhandled error: ${String(error)}`);
+        });
         const listings = show ? createListings(show, adapter, run, options.publicOrigins) : [];
         if (listings.length > 0) yield listings;
       }

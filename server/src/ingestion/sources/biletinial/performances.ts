@@ -31,7 +31,7 @@ export function createPerformances(
 
   const onPage = [
     ...visible.map((row) => completeRow(row, described)),
-    ...described.filter((event) => !visible.some((row) => isSameSession(row, event))),
+    ...described.filter((event) => !visible.some((row) => isSameCityAndTime(row, event))),
   ];
   const listedOnly = items
     .flatMap((item) => mapItem(url, item, page === undefined))
@@ -99,7 +99,8 @@ function mapItem(url: string, item: CityItem, isDetailMissing: boolean): Perform
 }
 
 function completeRow(row: Performance, described: Performance[]): Performance {
-  const event = described.find((candidate) => isSameSession(candidate, row));
+  const candidates = described.filter((candidate) => isSameCityAndTime(candidate, row));
+  const event = candidates.find(({ venue }) => isSameVenue(venue, row.venue)) ?? candidates[0];
   const isRowStateGeneric = row.saleState === 'on_sale' || row.saleState === 'unknown';
   const isEventStateSpecific = event && event.saleState !== 'on_sale' && event.saleState !== 'unknown';
   return {
@@ -133,8 +134,4 @@ function isSameVenue(first: SiteVenue, second: SiteVenue): boolean {
 
 function isSameCityAndTime(first: Performance, second: Performance): boolean {
   return first.venue.cityId === second.venue.cityId && first.startsAt.getTime() === second.startsAt.getTime();
-}
-
-function isSameSession(first: Performance, second: Performance): boolean {
-  return isSameCityAndTime(first, second) && isSameVenue(first.venue, second.venue);
 }

@@ -64,7 +64,8 @@ async function fetchPerformances(
 ): Promise<Performance[]> {
   const { id, start, end = start, status } = document;
   const items = await fetchPerformanceList(crawl, id);
-  if (items.length === 0) {
+  const isListMissing = items.length === 0;
+  if (isListMissing) {
     if (end.getTime() !== start.getTime()) return createFirstPerformance(document, detail);
     items.push({ performanceCode: '001', performanceDate: start, status });
   }
@@ -80,7 +81,8 @@ async function fetchPerformances(
       url: `${SITE_ORIGIN}/performance/${id}/${item.performanceCode}/TURKIYE/tr`,
       venue,
       startsAt: item.performanceDate,
-      isDetailMissing: tiers === undefined,
+      // Without the list, a closed 001 says nothing about the performance that is on sale.
+      isDetailMissing: tiers === undefined || (isListMissing && tiers === 'closed'),
       ...(tiers === 'closed'
         ? { saleState: 'unknown' }
         : { saleState, tiers, startingPriceKurus: item.minPrice }),

@@ -71,8 +71,8 @@ const tierSchema = z
   }));
 
 const closedToChannelSchema = z
-  .object({ errors: z.unknown() })
-  .refine(({ errors }) => CLOSED_TO_CHANNEL_PATTERN.test(JSON.stringify(errors ?? null)))
+  .unknown()
+  .refine((response) => CLOSED_TO_CHANNEL_PATTERN.test(JSON.stringify(response)))
   .transform(() => 'closed' as const);
 
 export type BiletixDocument = z.infer<typeof documentSchema>;

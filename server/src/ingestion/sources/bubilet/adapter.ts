@@ -73,9 +73,11 @@ export const bubiletAdapter: SiteAdapter<[CityEvent, ...CityEvent[]]> = {
       title: event.name,
       description: { tr: convertHtmlToText(description) },
       category,
-      artistNames: firstPage?.performer ?? [],
+      artistNames: [...(firstPage?.performer ?? []), ...event.performers],
       imageUrls: ['dikeyResim', 'yatayResim'].flatMap((displayArea) =>
-        event.files.filter((file) => file.displayArea === displayArea).map((file) => IMAGE_ORIGIN + file.url),
+        event.files
+          .filter((file) => file.displayArea === displayArea)
+          .map((file) => file.url.replace(/^(https:\/\/[^/]+)?/, IMAGE_ORIGIN)),
       ),
       performances: performances.flat(),
     };
@@ -89,11 +91,13 @@ async function fetchCityEvents(crawl: Crawl, city: City): Promise<CityEvent[]> {
     events = events.concat(await fetchTaggedEvents(crawl, city.id, tagId));
   }
   if (events.length === 0) events = await fetchCityPageEvents(crawl, citySlug);
-  return events.map((event) => ({
-    cityId: city.id,
-    url: `${SITE_ORIGIN}/${citySlug}/etkinlik/${event.slug}`,
-    event,
-  }));
+  return events.flatMap((event) => {
+    // A promoted event is listed in every city; only its venues say where it takes place.
+    const venues = event.venues.filter(({ cityId = city.id }) => cityId === city.id);
+    if (venues.length === 0 && event.venues.length > 0) return [];
+    const url = `${SITE_ORIGIN}/${citySlug}/etkinlik/${event.slug}`;
+    return [{ cityId: city.id, url, event: { ...event, venues } }];
+  });
 }
 
 function classifyTags(tagIds: number[]): SiteCategory {

@@ -36,7 +36,8 @@ const eventSchema = saleSchema.extend({
   slug: pathSegmentSchema,
   dates: z.array(isoTimeSchema),
   currency: currencySchema,
-  venues: makeLenientArray(z.object({ name: textSchema })),
+  venues: makeLenientArray(z.object({ name: textSchema, cityId: makeLenient(z.number()) })),
+  performers: performerNamesSchema,
   tags: makeLenientArray(z.object({ id: z.number() })),
   files: makeLenientArray(z.object({ url: textSchema, displayArea: optionalTextSchema })),
 });

@@ -23,6 +23,6 @@ export function classifyLabel(label = ''): SiteCategory {
 /** Several sites file stand-up under theatre and festivals under music; the title tells them apart. */
 export function refineCategory(category: ListedCategory | null, title: string): ListedCategory | null {
   const titleCategory = classifyLabel(title);
-  if (category === 'theatre' && titleCategory === 'standup') return 'standup';
+  if ((category === 'theatre' || category === null) && titleCategory === 'standup') return 'standup';
   return category === 'concert' && titleCategory === 'festival' ? 'festival' : category;
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { makeLenient } from './schemas.ts';
 
-/** 99,999 TRY is the placeholder before sales open; anything at or above it is not a ticket price. */
-const PLACEHOLDER_PRICE_KURUS = 9_999_900;
+/** Outside these bounds lie the placeholders: 0, about 1 TRY on Biletinial, and 99,999 TRY on Bubilet. */
+const MIN_PRICE_KURUS = 500;
+const MAX_PRICE_KURUS = 9_999_800;
 const CURRENCY_PATTERN = /₺|TRY|TL|\s/gi;
 const TURKISH_AMOUNT_PATTERN = /^([1-9]\d{0,2}(\.\d{3})+|\d+)(,\d{1,2})?$/;
 const ENGLISH_AMOUNT_PATTERN = /^([1-9]\d{0,2}(,\d{3})+|\d+)\.\d{1,2}$/;
@@ -15,12 +16,12 @@ function parseLira(text: string): number {
 }
 
 /** Sites write 0 for "no price", so an adapter reports a free ticket only from the site's own flag. */
-const validKurusSchema = z.int().positive().lt(PLACEHOLDER_PRICE_KURUS);
+const validKurusSchema = z.int().min(MIN_PRICE_KURUS).max(MAX_PRICE_KURUS);
 
 /** An amount in kuruş; undefined when it is not a usable price. */
 export const kurusPriceSchema = makeLenient(validKurusSchema);
 
-/** Converts an amount in lira (`1450`, `"1450.00"`, `"₺1.450,00"`) to kuruş; undefined when it is not a usable price. */
+/** Converts lira (`1450`, `"1450.00"`, `"₺1.450,00"`) to kuruş; undefined when it is not a usable price. */
 export const liraPriceSchema = makeLenient(
   z
     .union([z.number(), z.string().transform(parseLira)])

@@ -7,7 +7,16 @@ const MONTH_NAMES = 'ocak subat mart nisan mayis haziran temmuz agustos eylul ek
 const WEEKDAY_NAMES = 'pazar pazartesi sali carsamba persembe cuma cumartesi'.split(' ');
 
 const plausibleDateSchema = z.date().min(new Date('2000-01-01T00:00Z')).max(new Date('2100-01-01T00:00Z'));
-const isoTextSchema = z.iso.datetime({ local: true, offset: true });
+/** Accepts a space for `T`, omitted seconds and an offset without a colon. */
+const isoTextSchema = z
+  .string()
+  .trim()
+  .transform((text) =>
+    text
+      .replace(/[T ](\d\d:\d\d)(:\d\d)?/, (_match, time: string, seconds = ':00') => `T${time}${seconds}`)
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({ local: true, offset: true }));
 
 /** An ISO 8601 time. Without an offset it is Istanbul time, never the server's. */
 export const isoTimeSchema = isoTextSchema
@@ -16,7 +25,7 @@ export const isoTimeSchema = isoTextSchema
 
 /** An ISO 8601 time whose digits are Istanbul time even when it ends in `Z`. */
 export const istanbulTimeSchema = isoTextSchema
-  .transform((text): string => text.replace(/Z$/, ''))
+  .transform((text) => text.replace(/Z$/, ''))
   .pipe(isoTimeSchema);
 
 export const epochMillisecondsSchema = z
