@@ -7,6 +7,7 @@ import { prepareDevDatabase, withDevDatabaseLock } from './devDatabase.ts';
 import type { DevOptions } from './devOptions.ts';
 import { createFakeGoogleIssuer } from './fakeGoogleIssuer.ts';
 import { seedAccounts } from './seed/accounts.ts';
+import { seedMeetups } from './seed/meetups.ts';
 import { seedPriceHistory } from './seed/priceHistory.ts';
 import { startFakeSites } from './sites/fakeSites.ts';
 
@@ -32,6 +33,7 @@ export async function createDevEnvironment(
     log(`Ingesting from ${capturesDirectory ?? 'the fake ticket sites'}`);
     for (const summary of await runIngestion(context)) log(formatSummary(summary));
     if (!capturesDirectory) await seedPriceHistory(context);
+    await seedMeetups(context);
   });
   return { context, app: createDevApp(context, googleIssuer, fakeSites) };
 }

@@ -1,12 +1,14 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { CrashReporter } from './crashReporter';
+import type { DatePickerProps } from './datePicker';
 import type { SecureStorage } from './secureStorage';
 
 /** Everything that needs a phone, a key or a vendor. The entry point supplies it. */
 export interface AppPlatform {
   apiUrl: string;
   crashReporter: CrashReporter;
+  DatePicker: ComponentType<DatePickerProps>;
   secureStorage: SecureStorage;
   /** A text input that lifts the enclosing bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { createBlock } from '../chat/support.ts';
 import { createListedEvent, createMember } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createBlock, createMeetupFixture, readCounts } from './support.ts';
+import { createMeetupFixture, readCounts } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { createBlock } from '../chat/support.ts';
 import { createListedEvent, createMeetup, createMember, type TestMember } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createBlock, createMeetupFixture, createMembers } from './support.ts';
+import { createMeetupFixture, createMembers } from './support.ts';
 
 const server = await startTestServer();
 
