@@ -30,7 +30,11 @@ export async function createDevEnvironment(
   await withDevDatabaseLock(config.DATABASE_URL, async () => {
     await prepareDevDatabase(config.DATABASE_URL, log);
     await seedAccounts(context);
-    log(`Ingesting from ${capturesDirectory ?? 'the fake ticket sites'}`);
+    log(
+      capturesDirectory
+        ? `Ingesting from ${capturesDirectory}; a request that its manifest lacks counts as failed`
+        : 'Ingesting from the fake ticket sites',
+    );
     for (const summary of await runIngestion(context)) log(formatSummary(summary));
     if (!capturesDirectory) await seedPriceHistory(context);
     await seedMeetups(context);

@@ -1,4 +1,10 @@
-import { addMilliseconds, DAY_MS, HOUR_MS, parseIstanbulTime } from '../../src/time/istanbulTime.ts';
+import {
+  addMilliseconds,
+  DAY_MS,
+  formatIstanbulDate,
+  HOUR_MS,
+  parseIstanbulTime,
+} from '../../src/time/istanbulTime.ts';
 
 export const FRIDAY = 5;
 
@@ -11,7 +17,7 @@ export function formatIstanbulTime(instant: Date): string {
 
 /** Days from 1970-01-01 to the instant's date in Istanbul. */
 export function getDayNumber(instant: Date): number {
-  return Date.parse(formatIstanbulTime(instant).slice(0, 10)) / DAY_MS;
+  return Date.parse(formatIstanbulDate(instant)) / DAY_MS;
 }
 
 /** 0 is Sunday. */

@@ -16,7 +16,7 @@ const BASE_PRICES_LIRA: Record<ListedCategory, number[]> = {
 };
 /** The repeated factor makes ties common, as they are on the real sites. */
 const SELLER_PRICE_FACTORS = [1, 1, 1, 1.05, 1.1, 1.15, 1.25];
-const SELLER_COUNTS = [1, 2, 2, 2, 3, 3, 3, 4, 5];
+const SELLER_COUNTS = [1, 2, 2, 2, 2, 2, 2, 3, 3, 3, 4, 5];
 const SOLD_OUT_PROBABILITY = 0.08;
 const DAILY_DISCOUNT_FACTOR = 0.95;
 
@@ -32,7 +32,7 @@ export function createOffer(category: ListedCategory, [siteId, status, min, max]
   return { siteId, status, tiers };
 }
 
-/** A production has the same sellers at one venue; prices and availability vary by date. */
+/** A production always has the same sellers; prices and availability vary by venue and date. */
 export function generateOffers(production: Production, venue: Venue, dayNumber: number): Offer[] {
   const { id, category } = production;
   const basePrice =
@@ -40,7 +40,7 @@ export function generateOffers(production: Production, venue: Venue, dayNumber: 
     pickItem([0.9, 1, 1, 1.1], 'demand', id, dayNumber) *
     (venue.cityName === 'İstanbul' ? 1 : 0.85);
   const priceSpread = pickItem([1.5, 2, 2.5], 'spread', id);
-  return selectSellers(production, venue).map((siteId) => {
+  return selectSellers(production).map((siteId) => {
     const min = roundToTen(basePrice * pickItem(SELLER_PRICE_FACTORS, 'seller', id, venue.id, siteId));
     const max = venue.kind === 'club' && category === 'standup' ? undefined : roundToTen(min * priceSpread);
     const isSoldOut = getFraction('sold out', id, dayNumber, siteId) < SOLD_OUT_PROBABILITY;
@@ -59,14 +59,11 @@ export function discountOffers(offers: Offer[], dayCount: number): Offer[] {
   }));
 }
 
-function selectSellers(production: Production, venue: Venue): SiteId[] {
-  const sellerCount = pickItem(SELLER_COUNTS, 'seller count', production.id, venue.id);
-  // These two state every category and a festival's end time, which the other sites leave out.
-  const firstSeller = pickItem<SiteId>(['bubilet', 'passo'], 'first seller', production.id);
-  return [...new Set([firstSeller, ...shuffleItems(SITE_IDS, 'sellers', production.id)])].slice(
-    0,
-    sellerCount,
-  );
+function selectSellers({ id, category }: Production): SiteId[] {
+  // Biletinial files stand-up under theatre and festivals under music, so it is never their only seller.
+  const firstSeller = category === 'standup' || category === 'festival' ? 'bubilet' : 'biletinial';
+  const sellers = new Set<SiteId>([firstSeller, ...shuffleItems(SITE_IDS, 'sellers', id)]);
+  return [...sellers].slice(0, pickItem(SELLER_COUNTS, 'seller count', id));
 }
 
 export function roundToTen(priceLira: number): number {

@@ -5,14 +5,7 @@ import type { ListedCategory } from '../../src/vocabulary.ts';
 import { formatIstanbulTime } from '../catalogue/calendar.ts';
 import type { OfferStatus } from '../catalogue/types.ts';
 import { getPosterFileName } from '../posters/posters.ts';
-import {
-  getMinPriceLira,
-  getShow,
-  groupShows,
-  type FakeSite,
-  type Show,
-  type SitePerformance,
-} from './fakeSite.ts';
+import { getMinPriceLira, groupShows, type FakeSite, type Show, type SitePerformance } from './fakeSite.ts';
 import { createJsonLdPerformers, createJsonLdPlace, renderJsonLd, renderParagraphs } from './markup.ts';
 import { renderTicketPage, STATUS_LABELS } from './ticketPage.ts';
 
@@ -49,9 +42,10 @@ export const fakeBiletinial: FakeSite = {
       })
       .get('/tr-tr/:section/:slug', ({ params }, response) => {
         // The same path with a city's slug is a city page, which the adapter requests only for an empty city.
-        if (!shows.has(params.slug))
-          response.send(renderJsonLd({ '@type': 'ItemList', itemListElement: [] }));
-        else response.send(renderEventPage(getShow(shows, params.slug)));
+        const show = shows.get(params.slug);
+        response.send(
+          show ? renderEventPage(show) : renderJsonLd({ '@type': 'ItemList', itemListElement: [] }),
+        );
       });
   },
 };

@@ -7,6 +7,7 @@ import { fakeBubilet } from './bubilet.ts';
 import { selectSitePerformances } from './fakeSite.ts';
 import { fakeMobilet } from './mobilet.ts';
 import { fakePasso } from './passo.ts';
+import { TICKET_PAGE_STYLES } from './ticketPage.ts';
 
 const FAKE_SITES = [fakeBiletix, fakeBiletinial, fakePasso, fakeMobilet, fakeBubilet];
 
@@ -17,6 +18,9 @@ export function createCatalogueRouter(catalogue: Performance[]): Router {
   const router = Router()
     .get('/:host/robots.txt', (_request, response) => {
       response.type('text').send('User-agent: *\nAllow: /\n');
+    })
+    .get('/*directory/ticket.css', (_request, response) => {
+      response.type('css').send(TICKET_PAGE_STYLES);
     })
     .get('/*directory/:name.jpg', async ({ params }, response) => {
       const poster = await findPoster(`${params.name}.jpg`);

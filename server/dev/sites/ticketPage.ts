@@ -22,7 +22,7 @@ export const STATUS_LABELS: Record<OfferStatus, string> = {
   postponed: 'Ertelendi',
 };
 
-const STYLES = `
+export const TICKET_PAGE_STYLES = `
   body { margin: 0; font: 16px/1.5 system-ui, sans-serif; color: #1b1d27; background: #f3f4f8 }
   header { padding: 14px 20px; font-size: 20px; font-weight: 700; color: #fff; background: var(--site) }
   header small { float: right; font-size: 13px; font-weight: 400; line-height: 30px }
@@ -47,11 +47,11 @@ const dateFormat = new Intl.DateTimeFormat('tr', {
 export function renderTicketPage(show: Show, siteMarkup = ''): string {
   const [{ production, offer }] = show;
   const title = escapeHtml(production.title);
-  // The fake sites answer a poster's file name in any directory, so a relative URL is enough.
+  // The fake sites serve posters and ticket.css in every directory, so relative URLs are enough.
   const posterUrl = getPosterFileName(production.poster, 'landscape');
   return `<!doctype html><html lang="tr" style="--site: ${SITE_COLOURS[offer.siteId]}">
     <head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${title} | ${SITE_NAMES[offer.siteId]}</title><style>${STYLES}</style></head>
+    <title>${title} | ${SITE_NAMES[offer.siteId]}</title><link rel="stylesheet" href="ticket.css"></head>
     <body><header>${SITE_NAMES[offer.siteId]} <small>Deneme sayfası, bilet satılmaz</small></header>
     <main><img src="${posterUrl}" alt=""><h1>${title}</h1>
     ${show.map(renderPerformance).join('')}${renderParagraphs(production.description.tr)}</main>
