@@ -1,7 +1,9 @@
 import { useConnectivityMonitor } from './hooks/useConnectivityMonitor';
+import { useSocketConnection } from './hooks/useSocketConnection';
 
 /** Hosts the hooks that run for as long as the app does. */
 export function AppEffects(): null {
   useConnectivityMonitor();
+  useSocketConnection();
   return null;
 }
