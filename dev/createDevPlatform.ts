@@ -2,8 +2,14 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform, TextInput } from 'react-native';
 import type { AppPlatform } from '../src/platform/AppPlatform';
+import { shareLink } from '../src/platform/native/shareLink';
+import { WebViewTicketBrowser } from '../src/platform/native/WebViewTicketBrowser';
 import { getDevApiUrl } from './apiUrl';
+import { copyLink } from './copyLink';
+import { FrameTicketBrowser } from './FrameTicketBrowser';
 import { FakeDatePicker } from './datePicker/FakeDatePicker';
+
+const IS_BROWSER = Platform.OS === 'web';
 
 export function createDevPlatform(): AppPlatform {
   return {
@@ -11,7 +17,9 @@ export function createDevPlatform(): AppPlatform {
     crashReporter: { reportError: (error) => console.error(error) },
     DatePicker: FakeDatePicker,
     secureStorage: AsyncStorage,
+    shareLink: IS_BROWSER ? copyLink : shareLink,
+    TicketBrowser: IS_BROWSER ? FrameTicketBrowser : WebViewTicketBrowser,
     // BottomSheetTextInput throws in a browser.
-    SheetTextInput: Platform.OS === 'web' ? TextInput : BottomSheetTextInput,
+    SheetTextInput: IS_BROWSER ? TextInput : BottomSheetTextInput,
   };
 }

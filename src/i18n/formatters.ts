@@ -14,7 +14,7 @@ export interface Formatters {
   /** In Istanbul time. The `long` patterns add the year when it is not the current one. */
   formatDate(instant: Instant, pattern: DatePattern): string;
   /** "Today", "Tomorrow", "Yesterday", or the date in `pattern`. */
-  formatDay(instant: Instant, pattern: DatePattern): string;
+  formatDay(instant: Instant, pattern: DatePattern, options?: { isMidSentence: boolean }): string;
   /** A list timestamp: "now", "14 min", the time today, the weekday this week, then the date. */
   formatAge(instant: Instant): string;
   formatNumber(value: number): string;
@@ -48,11 +48,11 @@ function createFormatters(language: Language): Formatters {
 
   return {
     formatDate,
-    formatDay(instant, pattern) {
+    formatDay(instant, pattern, options) {
       const dayOffset = countDaysFromToday(instant);
-      return Math.abs(dayOffset) <= 1
-        ? t(RELATIVE_DAY_KEYS[dayOffset as -1 | 0 | 1])
-        : formatDate(instant, pattern);
+      if (Math.abs(dayOffset) > 1) return formatDate(instant, pattern);
+      const day = t(RELATIVE_DAY_KEYS[dayOffset as -1 | 0 | 1]);
+      return options?.isMidSentence ? day.toLowerCase() : day;
     },
     formatAge(instant) {
       const minuteCount = Math.floor((Date.now() - new Date(instant).getTime()) / MINUTE_MS);

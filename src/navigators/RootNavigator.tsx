@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { EventDetailScreen } from '../screens/event/EventDetailScreen';
+import { TicketBrowserScreen } from '../screens/event/TicketBrowserScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -10,6 +12,12 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen
+        name="TicketBrowser"
+        component={TicketBrowserScreen}
+        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

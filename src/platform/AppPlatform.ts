@@ -3,6 +3,7 @@ import type { TextInputProps } from 'react-native';
 import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
 import type { SecureStorage } from './secureStorage';
+import type { TicketBrowserProps } from './ticketBrowser';
 
 /** Everything that needs a phone, a key or a vendor. The entry point supplies it. */
 export interface AppPlatform {
@@ -10,6 +11,9 @@ export interface AppPlatform {
   crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;
   secureStorage: SecureStorage;
+  /** Opens the system's share sheet. */
+  shareLink(text: string, url: string): Promise<void>;
+  TicketBrowser: ComponentType<TicketBrowserProps>;
   /** A text input that lifts the enclosing bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -8,6 +8,7 @@ import { CategoryArtwork } from '../artwork/CategoryArtwork';
 interface EventImageProps {
   imageUrl: string | null | undefined;
   category: Category;
+  contentFit?: 'cover' | 'contain';
   /** Sets the size and the corner radius. */
   style?: StyleProp<ViewStyle>;
   /** Drawn over the image. */
@@ -15,7 +16,13 @@ interface EventImageProps {
 }
 
 /** The event's poster, or its category's artwork when there is none or it fails to load. */
-export function EventImage({ imageUrl, category, style, children }: EventImageProps): ReactElement {
+export function EventImage({
+  imageUrl,
+  category,
+  contentFit = 'cover',
+  style,
+  children,
+}: EventImageProps): ReactElement {
   const { tw } = useTheme();
   const [failedUrl, setFailedUrl] = useState<string>();
   return (
@@ -25,6 +32,7 @@ export function EventImage({ imageUrl, category, style, children }: EventImagePr
           source={imageUrl}
           recyclingKey={imageUrl}
           alt=""
+          contentFit={contentFit}
           transition={150}
           onError={() => setFailedUrl(imageUrl)}
           style={StyleSheet.absoluteFill}

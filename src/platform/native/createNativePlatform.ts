@@ -3,7 +3,9 @@ import type { AppPlatform } from '../AppPlatform';
 import { createBugsnagCrashReporter } from './bugsnagCrashReporter';
 import { getBuildSettings } from './buildSettings';
 import { keychainStorage } from './keychainStorage';
+import { shareLink } from './shareLink';
 import { SystemDatePicker } from './SystemDatePicker';
+import { WebViewTicketBrowser } from './WebViewTicketBrowser';
 
 export function createNativePlatform(): AppPlatform {
   const settings = getBuildSettings();
@@ -12,6 +14,8 @@ export function createNativePlatform(): AppPlatform {
     crashReporter: createBugsnagCrashReporter(settings.bugsnag.apiKey),
     DatePicker: SystemDatePicker,
     secureStorage: keychainStorage,
+    shareLink,
+    TicketBrowser: WebViewTicketBrowser,
     SheetTextInput: BottomSheetTextInput,
   };
 }

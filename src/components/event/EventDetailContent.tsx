@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { EventDetail } from '../../api/generated';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useTheme } from '../../hooks/useTheme';
+import { eventKeys } from '../../services/events';
+import { queryClient } from '../../services/queryClient';
+import { TicketBar } from '../prices/TicketBar';
+import { TicketSections } from '../prices/TicketSections';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { AboutSection } from './AboutSection';
+import { EventDetailHeader } from './EventDetailHeader';
+import { EventGallery } from './EventGallery';
+import { EventSummary } from './EventSummary';
+
+const GALLERY_HEIGHT = 184;
+const COLLAPSE_OFFSET = 96;
+
+export function EventDetailContent({
+  event,
+  savedAt,
+}: {
+  event: EventDetail;
+  savedAt: number;
+}): ReactElement {
+  const { tw } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const refreshControl = useRefreshControl(() =>
+    queryClient.invalidateQueries({ queryKey: eventKeys.detail(event.id) }),
+  );
+  const isListed = event.source === 'listed';
+
+  return (
+    <View style={tw`flex-1 bg-background`}>
+      <EventDetailHeader event={event} isCollapsed={isCollapsed} />
+      <ScrollView
+        refreshControl={refreshControl}
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={(scroll) => setIsCollapsed(scroll.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
+      >
+        <EventGallery event={event} height={GALLERY_HEIGHT + insets.top} />
+        <View
+          style={[tw`-mt-7 rounded-t-sheet bg-background px-5 pt-5`, { paddingBottom: insets.bottom + 16 }]}
+        >
+          <OfflineBanner savedAt={savedAt} style={tw`mx-0 mb-3 mt-0`} />
+          <EventSummary event={event} />
+          {isListed && <TicketSections event={event} />}
+          <AboutSection event={event} />
+        </View>
+      </ScrollView>
+      {isListed && event.status === 'scheduled' && <TicketBar offers={event.offers} />}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Modal, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Category } from '../../api/generated';
+import { useTheme } from '../../hooks/useTheme';
+import { IconButton } from '../ui/IconButton';
+import { EventImage } from './EventImage';
+
+interface ImageViewerProps {
+  imageUrls: string[];
+  category: Category;
+  initialIndex: number;
+  onClose: () => void;
+}
+
+export function ImageViewer({ imageUrls, category, initialIndex, onClose }: ImageViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <View style={tw`flex-1 bg-black`}>
+        <FlatList
+          horizontal
+          pagingEnabled
+          data={imageUrls}
+          initialScrollIndex={initialIndex}
+          keyExtractor={(imageUrl) => imageUrl}
+          getItemLayout={(_data, index) => ({ index, length: width, offset: width * index })}
+          renderItem={({ item }) => (
+            <EventImage
+              imageUrl={item}
+              category={category}
+              contentFit="contain"
+              style={[tw`bg-black`, { width, height }]}
+            />
+          )}
+        />
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          variant="overImage"
+          onPress={onClose}
+          style={[tw`absolute right-5`, { top: top + 8 }]}
+        />
+      </View>
+    </Modal>
+  );
+}

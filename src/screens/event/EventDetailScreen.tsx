@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getProblem } from '../../api/problem';
+import { EventDetailContent } from '../../components/event/EventDetailContent';
+import { EventDetailSkeleton } from '../../components/event/EventDetailSkeleton';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryContent } from '../../components/ui/QueryContent';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import type { ScreenProps } from '../../navigators/types';
+import { useEventDetail } from '../../services/events';
+
+export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useEventDetail(route.params.eventId);
+  // A link with a malformed id is refused as invalid input.
+  const isGone = ['not_found', 'invalid_input'].includes(getProblem(query.error)?.code ?? '');
+
+  if (query.data && !isGone) return <EventDetailContent event={query.data} savedAt={query.dataUpdatedAt} />;
+  return (
+    <Screen>
+      <ScreenHeader title="" />
+      {isGone ? (
+        <EmptyState
+          pose="searching"
+          title={t('event.gone.title')}
+          message={t('event.gone.message')}
+          action={{
+            label: t('event.gone.action'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
+          }}
+        />
+      ) : (
+        <QueryContent query={query} skeleton={<EventDetailSkeleton />}>
+          {() => null}
+        </QueryContent>
+      )}
+    </Screen>
+  );
+}
