@@ -32,7 +32,13 @@ export async function createDatabaseIfMissing(
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await withClient(replaceDatabaseName(databaseUrl, 'postgres'), (client) =>
-    client.query(`drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`),
-  );
+  const databaseName = getDatabaseName(databaseUrl);
+  await withClient(replaceDatabaseName(databaseUrl, 'postgres'), async (client) => {
+    // `with (force)` fails for an ordinary role while an autovacuum worker is connected.
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [databaseName],
+    );
+    await client.query(`drop database if exists ${pg.escapeIdentifier(databaseName)}`);
+  });
 }
