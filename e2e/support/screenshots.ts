@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 import { de } from '../../src/i18n/locales/de';
 import { en } from '../../src/i18n/locales/en';
@@ -66,10 +66,30 @@ export function defineScreenshots(title: string, runScenario: (scenario: Scenari
             device: { colorScheme, viewport, locale: language, deviceScaleFactor: 2, ...options.device },
           }),
         async capture(page, name) {
+          await page.locator('#root > *').first().waitFor();
           await page.waitForTimeout(SETTLE_DELAY_MS);
           await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
         },
       });
     });
   }
+}
+
+/** A `preparePage` that leaves matching requests unanswered, for a loading state. */
+export function stallRequests(url: RegExp) {
+  return (page: Page) => page.route(url, () => {});
+}
+
+/** A `preparePage` that answers matching requests with a 500 problem, for an error state. */
+export function failRequests(url: RegExp) {
+  return (page: Page) =>
+    page.route(url, (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
+}
+
+/** Scrolls `locator` to just below the header. */
+export function scrollToTop(locator: Locator) {
+  return locator.evaluate((element: HTMLElement) => {
+    element.style.scrollMarginTop = '120px';
+    element.scrollIntoView();
+  });
 }

@@ -95,7 +95,8 @@ export const EventListCard = memo(function EventListCard({
             <Tag
               label={formatDate(event.startsAt, 'dayMonth')}
               tone={isInactive ? 'neutral' : event.source === 'user' ? 'meetupFill' : 'accentFill'}
-              style={tw`m-1.5`}
+              isSmall
+              style={tw`m-1.5 px-1.5 py-0.5`}
             />
           </EventImage>
           <View style={tw`flex-1 gap-1`}>

@@ -9,11 +9,13 @@ interface TagProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  /** Keeps its size under large text, for a tag over a thumbnail. */
+  isSmall?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A small label that cannot be pressed. */
-export function Tag({ label, tone = 'accent', icon: Icon, style }: TagProps): ReactElement {
+export function Tag({ label, tone = 'accent', icon: Icon, isSmall, style }: TagProps): ReactElement {
   const { tw, colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
@@ -25,7 +27,14 @@ export function Tag({ label, tone = 'accent', icon: Icon, style }: TagProps): Re
       ]}
     >
       {Icon && <Icon size={13} color={colors[foreground]} />}
-      <AppText variant="tag" color={foreground} numberOfLines={1} style={tw`shrink`}>
+      <AppText
+        variant={isSmall ? 'tabLabel' : 'tag'}
+        weight="semibold"
+        allowFontScaling={!isSmall}
+        color={foreground}
+        numberOfLines={1}
+        style={tw`shrink`}
+      >
         {label}
       </AppText>
     </View>

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import type { Config } from '../../config.ts';
+import { renderHtmlPage } from '../../http/htmlPage.ts';
 import { accountDeletion } from './documents/accountDeletion.ts';
 import { privacy } from './documents/privacy.ts';
 import { terms } from './documents/terms.ts';
@@ -23,18 +24,8 @@ const LABELS = {
 };
 
 const STYLES = `
-  :root { color-scheme: light dark; --page: #F4FAF8; --text: #0A1F2E; --body: #35505A; --accent: #05735D; --line: #DCE9E5 }
-  @media (prefers-color-scheme: dark) {
-    :root { --page: #070B26; --text: #FFFFFF; --body: #C3CBF2; --accent: #2DF0C2; --line: #252E62 }
-  }
-  body { max-width: 40rem; margin: auto; padding: 8px 20px 32px; background: var(--page); color: var(--body); font: 1rem/1.6 system-ui, sans-serif }
-  header { display: flex; align-items: center; justify-content: space-between }
-  header strong { color: var(--accent); font-size: 1.25rem }
-  h1, h2 { color: var(--text); line-height: 1.25 }
-  h1 { margin: 16px 0 0; font-size: 1.7rem }
   h1 + p { font-size: 1.1rem }
   h2 { margin: 32px 0 0; font-size: 1.15rem }
-  p, li { margin: 8px 0 }
   ul { margin: 0; padding-left: 20px }
   a, li::marker { color: var(--accent) }
   header a, nav a { padding: 10px 0 }
@@ -51,16 +42,11 @@ export function renderLegalPage(
   const links = LEGAL_DOCUMENT_IDS.filter((id) => id !== documentId).map(
     (id) => `<a href="/legal/${id}?language=${language}">${escapeHtml(DOCUMENTS[id][language].title)}</a>`,
   );
-  return `<!doctype html>
-<html lang="${language}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(title)} · Fuaye</title>
-<style>${STYLES}</style>
-</head>
-<body>
-<header><strong>Fuaye</strong><a href="?language=${otherLanguage}" lang="${otherLanguage}">${otherLanguageName}</a></header>
+  return renderHtmlPage({
+    language,
+    title,
+    styles: STYLES,
+    body: `<header><strong>Fuaye</strong><a href="?language=${otherLanguage}" lang="${otherLanguage}">${otherLanguageName}</a></header>
 <main>
 <h1>${escapeHtml(title)}</h1>
 <p>${escapeHtml(summary)}</p>
@@ -68,9 +54,8 @@ ${sections.map(renderSection).join('\n')}
 <h2>${operator}</h2>
 <p>${escapeHtml(config.OPERATOR_NAME)}<br><a href="mailto:${email}">${email}</a></p>
 </main>
-<nav>${links.join('')}</nav>
-</body>
-</html>`;
+<nav>${links.join('')}</nav>`,
+  });
 }
 
 function renderSection({ heading, blocks }: LegalSection): string {

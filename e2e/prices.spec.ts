@@ -1,0 +1,45 @@
+import { EXAMPLE_TITLES } from '../server/dev/catalogue/exampleTitles';
+import { findListedEvent } from './support/events';
+import { expect, test, type OpenApp } from './support/fixtures';
+
+async function openConcert(openApp: OpenApp) {
+  const event = await findListedEvent(EXAMPLE_TITLES.priceComparison, { city: 'İstanbul' });
+  return openApp({ path: `/e/${event.id}` });
+}
+
+test('the bottom bar opens the cheapest site in the in-app browser', async ({ openApp }) => {
+  const page = await openConcert(openApp);
+  await page.getByRole('button', { name: 'Open Bubilet' }).click();
+  await expect(page.frameLocator('iframe').locator('body')).toContainText(/Gece Vapuru/i);
+});
+
+test('a broken ticket link shows an error and the offer stays listed', async ({ openApp }) => {
+  const page = await openConcert(openApp);
+  await page.route(/biletix/, (route) => route.abort());
+  await page.getByRole('link', { name: /^Biletix/ }).click();
+  await expect(page.getByText('This page didn’t open')).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('link', { name: /^Biletix/ })).toBeVisible();
+});
+
+test('the price history says for how long the price has been lowest', async ({ openApp }) => {
+  const page = await openConcert(openApp);
+  await expect(page.getByText(/^Lowest in 1\d days$/)).toBeVisible();
+});
+
+test('the cheapest other date opens with its own prices', async ({ openApp }) => {
+  const page = await openConcert(openApp);
+  await page.getByRole('button', { name: /Ankara.*Lowest$/ }).click();
+  await expect(page.getByTestId('lowest-price')).toHaveText(/^₺3\d\d$/);
+});
+
+test('the feed loads further pages while scrolling', async ({ openApp }) => {
+  const page = await openApp();
+  await page
+    .getByRole('button', { name: /, (Compare \d sites|On 1 site), / })
+    .first()
+    .hover();
+  const nextPageResponse = page.waitForResponse(/\/events\?.*cursor=/);
+  await page.mouse.wheel(0, 5000);
+  expect((await nextPageResponse).status()).toBe(200);
+});
