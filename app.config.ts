@@ -38,6 +38,17 @@ export const nativeConfig: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
+    '@rnmapbox/maps',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Fuaye uses your location to show events near you and how far away they are.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
   ],
 };
@@ -48,6 +59,7 @@ export default function createConfig(): ExpoConfig {
     extra: {
       apiUrl: readBuildSetting('API_URL'),
       bugsnag: { apiKey: readBuildSetting('BUGSNAG_API_KEY') },
+      mapboxAccessToken: readBuildSetting('MAPBOX_ACCESS_TOKEN'),
     },
   };
 }

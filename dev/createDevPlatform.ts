@@ -2,12 +2,14 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform, TextInput } from 'react-native';
 import type { AppPlatform } from '../src/platform/AppPlatform';
+import { expoLocation } from '../src/platform/native/expoLocation';
 import { shareLink } from '../src/platform/native/shareLink';
 import { WebViewTicketBrowser } from '../src/platform/native/WebViewTicketBrowser';
 import { getDevApiUrl } from './apiUrl';
 import { copyLink } from './copyLink';
 import { FrameTicketBrowser } from './FrameTicketBrowser';
 import { FakeDatePicker } from './datePicker/FakeDatePicker';
+import { FakeMapMarker, FakeMapView } from './map/FakeMapView';
 
 const IS_BROWSER = Platform.OS === 'web';
 
@@ -16,6 +18,9 @@ export function createDevPlatform(): AppPlatform {
     apiUrl: getDevApiUrl(),
     crashReporter: { reportError: (error) => console.error(error) },
     DatePicker: FakeDatePicker,
+    location: expoLocation,
+    MapMarker: FakeMapMarker,
+    MapView: FakeMapView,
     secureStorage: AsyncStorage,
     shareLink: IS_BROWSER ? copyLink : shareLink,
     TicketBrowser: IS_BROWSER ? FrameTicketBrowser : WebViewTicketBrowser,

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { FeedScreen } from '../screens/feed/FeedScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -10,6 +11,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
     </Tab.Navigator>
   );
 }

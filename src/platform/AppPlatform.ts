@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
+import type { LocationProvider } from './location';
+import type { MapMarkerProps, MapViewProps } from './mapView';
 import type { SecureStorage } from './secureStorage';
 import type { TicketBrowserProps } from './ticketBrowser';
 
@@ -10,6 +12,9 @@ export interface AppPlatform {
   apiUrl: string;
   crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;
+  location: LocationProvider;
+  MapMarker: ComponentType<MapMarkerProps>;
+  MapView: ComponentType<MapViewProps>;
   secureStorage: SecureStorage;
   /** Opens the system's share sheet. */
   shareLink(text: string, url: string): Promise<void>;

@@ -2,6 +2,7 @@ import { configureApiClient } from '../api/apiClient';
 import { i18n } from '../i18n/i18n';
 import { queryClient } from '../services/queryClient';
 import { useConnectivityStore } from '../store/connectivity';
+import { resetFilters } from '../store/filters';
 import { usePreferencesStore } from '../store/preferences';
 import { useSessionStore } from '../store/session';
 import { apiMock, TEST_API_URL } from './apiMock';
@@ -34,6 +35,7 @@ queryClient.setDefaultOptions({
 beforeEach(async () => {
   apiMock.reset();
   queryClient.clear();
+  resetFilters();
   useSessionStore.setState(useSessionStore.getInitialState());
   useConnectivityStore.setState({ isOffline: false });
   usePreferencesStore.setState({

@@ -14,6 +14,8 @@ export function createDatabase(config: Config, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
+    // The visibility subqueries inflate cost estimates past jit_above_cost, and compiling takes longer than the query.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without these listeners a dropped connection is an uncaught exception. The pool replaces it.

@@ -6,6 +6,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTheme } from '../../hooks/useTheme';
 import { eventKeys } from '../../services/events';
 import { queryClient } from '../../services/queryClient';
+import { VenueMap } from '../map/VenueMap';
 import { TicketBar } from '../prices/TicketBar';
 import { TicketSections } from '../prices/TicketSections';
 import { OfflineBanner } from '../ui/OfflineBanner';
@@ -49,6 +50,7 @@ export function EventDetailContent({
           <EventSummary event={event} />
           {isListed && <TicketSections event={event} />}
           <AboutSection event={event} />
+          <VenueMap event={event} />
         </View>
       </ScrollView>
       {isListed && event.status === 'scheduled' && <TicketBar offers={event.offers} />}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText } from '../ui/AppText';
+import { CitySwitch } from '../filters/CitySwitch';
 
 function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour >= 5 && hour < 12) return 'morning';
@@ -15,10 +15,7 @@ export function FeedHeader(): ReactElement {
   return (
     <View style={tw`flex-row items-center gap-2 px-5 py-2`}>
       <View style={tw`flex-1`}>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {t(`feed.greeting.${getPartOfDay(new Date().getHours())}`)}
-        </AppText>
-        <AppText variant="heading">Türkiye</AppText>
+        <CitySwitch caption={t(`feed.greeting.${getPartOfDay(new Date().getHours())}`)} />
       </View>
     </View>
   );

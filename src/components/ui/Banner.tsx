@@ -1,17 +1,22 @@
 import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { TONES, type Tone } from '../../constants/tones';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
-interface BannerProps {
+export interface BannerProps {
   icon: LucideIcon;
   tone?: Tone;
   title?: string;
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Adds a close button. */
+  onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,8 +26,10 @@ export function Banner({
   title,
   message,
   action,
+  onDismiss,
   style,
 }: BannerProps): ReactElement {
+  const { t } = useTranslation();
   const { tw, colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
@@ -45,6 +52,16 @@ export function Banner({
             {action.label}
           </AppText>
         </Touchable>
+      )}
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          variant="plain"
+          color={foreground}
+          onPress={onDismiss}
+          style={tw`-ml-2.5 -mr-3`}
+        />
       )}
     </View>
   );

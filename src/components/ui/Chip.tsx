@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -50,10 +50,11 @@ export function Chip({
 }
 
 /** One horizontally scrolling line of chips that starts at the page margin. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
   const { tw } = useTheme();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 export interface BuildSettings {
   apiUrl: string;
   bugsnag: { apiKey: string };
+  mapboxAccessToken: string;
 }
 
 export function getBuildSettings(): BuildSettings {

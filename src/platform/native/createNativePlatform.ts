@@ -2,17 +2,23 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { AppPlatform } from '../AppPlatform';
 import { createBugsnagCrashReporter } from './bugsnagCrashReporter';
 import { getBuildSettings } from './buildSettings';
+import { expoLocation } from './expoLocation';
 import { keychainStorage } from './keychainStorage';
+import { configureMapbox, MapboxMapView, MapboxMarker } from './MapboxMapView';
 import { shareLink } from './shareLink';
 import { SystemDatePicker } from './SystemDatePicker';
 import { WebViewTicketBrowser } from './WebViewTicketBrowser';
 
 export function createNativePlatform(): AppPlatform {
   const settings = getBuildSettings();
+  void configureMapbox(settings.mapboxAccessToken);
   return {
     apiUrl: settings.apiUrl,
     crashReporter: createBugsnagCrashReporter(settings.bugsnag.apiKey),
     DatePicker: SystemDatePicker,
+    location: expoLocation,
+    MapMarker: MapboxMarker,
+    MapView: MapboxMapView,
     secureStorage: keychainStorage,
     shareLink,
     TicketBrowser: WebViewTicketBrowser,

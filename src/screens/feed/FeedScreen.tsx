@@ -6,10 +6,13 @@ import { EventListSkeleton } from '../../components/event/EventListSkeleton';
 import { FeedHeader } from '../../components/feed/FeedHeader';
 import { createFeedRows, type FeedRow } from '../../components/feed/feedRows';
 import { FeedRowView } from '../../components/feed/FeedRowView';
+import { FilterBar } from '../../components/filters/FilterBar';
+import { FilteredEmptyState } from '../../components/filters/FilteredEmptyState';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { OfflineBanner } from '../../components/ui/OfflineBanner';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
+import { useFilterQuery } from '../../hooks/useFilterQuery';
 import { useFeed } from '../../services/events';
 
 function renderFeedRow({ item }: { item: FeedRow }): ReactElement {
@@ -18,7 +21,8 @@ function renderFeedRow({ item }: { item: FeedRow }): ReactElement {
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
-  const feed = useFeed({});
+  const filters = useFilterQuery('feed');
+  const feed = useFeed(filters);
   const rows = useMemo(() => feed.data && createFeedRows(feed.data), [feed.data]);
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   useScrollToTop(listRef);
@@ -26,8 +30,11 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen>
       <FeedHeader />
+      <FilterBar />
       <OfflineBanner savedAt={feed.dataUpdatedAt} />
       <PagedList
+        // New filters start a new list, at its top.
+        key={JSON.stringify(filters)}
         listRef={listRef}
         query={feed}
         rows={rows}
@@ -36,12 +43,14 @@ export function FeedScreen(): ReactElement {
         getItemType={(row) => row.type}
         skeleton={<EventListSkeleton />}
         empty={
-          <EmptyState
-            pose="sleeping"
-            title={t('feed.empty.title')}
-            message={t('feed.empty.message')}
-            action={{ label: t('common.refresh'), onPress: () => void feed.refetch() }}
-          />
+          <FilteredEmptyState scope="feed">
+            <EmptyState
+              pose="sleeping"
+              title={t('feed.empty.title')}
+              message={t('feed.empty.message')}
+              action={{ label: t('common.refresh'), onPress: () => void feed.refetch() }}
+            />
+          </FilteredEmptyState>
         }
       />
     </Screen>
