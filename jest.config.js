@@ -22,6 +22,8 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+    // The source is what Metro bundles; the CommonJS build makes worklets capture the whole react-native module.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/src/test/setup.ts'],
   };
