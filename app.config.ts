@@ -50,6 +50,7 @@ export const nativeConfig: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-image-picker', { microphonePermission: false }],
   ],
 };
 
@@ -58,6 +59,10 @@ export default function createConfig(): ExpoConfig {
     ...nativeConfig,
     extra: {
       apiUrl: readBuildSetting('API_URL'),
+      googleClientIds: {
+        ios: readBuildSetting('GOOGLE_IOS_CLIENT_ID'),
+        android: readBuildSetting('GOOGLE_ANDROID_CLIENT_ID'),
+      },
       bugsnag: { apiKey: readBuildSetting('BUGSNAG_API_KEY') },
       mapboxAccessToken: readBuildSetting('MAPBOX_ACCESS_TOKEN'),
     },

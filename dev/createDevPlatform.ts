@@ -5,6 +5,10 @@ import type { AppPlatform } from '../src/platform/AppPlatform';
 import { expoLocation } from '../src/platform/native/expoLocation';
 import { shareLink } from '../src/platform/native/shareLink';
 import { WebViewTicketBrowser } from '../src/platform/native/WebViewTicketBrowser';
+import { createPhotoPicker } from '../src/platform/native/photoPicker';
+import { temporaryFiles } from '../src/platform/native/temporaryFiles';
+import { browserFiles } from './accounts/browserFiles';
+import { createFakeGoogleSignIn } from './accounts/fakeGoogleSignIn';
 import { getDevApiUrl } from './apiUrl';
 import { copyLink } from './copyLink';
 import { FrameTicketBrowser } from './FrameTicketBrowser';
@@ -22,6 +26,8 @@ export function createDevPlatform(): AppPlatform {
     MapMarker: FakeMapMarker,
     MapView: FakeMapView,
     secureStorage: AsyncStorage,
+    googleSignIn: createFakeGoogleSignIn(getDevApiUrl()),
+    photoPicker: createPhotoPicker(Platform.OS === 'web' ? browserFiles : temporaryFiles),
     shareLink: IS_BROWSER ? copyLink : shareLink,
     TicketBrowser: IS_BROWSER ? FrameTicketBrowser : WebViewTicketBrowser,
     // BottomSheetTextInput throws in a browser.

@@ -4,6 +4,7 @@ import { AppEffects } from './AppEffects';
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { initializeApp } from './initializeApp';
+import { AccountGate } from './navigators/AccountGate';
 import { RootNavigator } from './navigators/RootNavigator';
 import type { AppPlatform } from './platform/AppPlatform';
 
@@ -26,7 +27,9 @@ export function App({ platform }: { platform: AppPlatform }): ReactElement | nul
   return (
     <AppProviders platform={platform}>
       <ErrorBoundary onError={platform.crashReporter.reportError}>
-        <RootNavigator />
+        <AccountGate>
+          <RootNavigator />
+        </AccountGate>
         <AppEffects />
       </ErrorBoundary>
     </AppProviders>

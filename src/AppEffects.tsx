@@ -1,9 +1,11 @@
 import { useConnectivityMonitor } from './hooks/useConnectivityMonitor';
+import { useSessionMonitor } from './hooks/useSessionMonitor';
 import { useSocketConnection } from './hooks/useSocketConnection';
 
 /** Hosts the hooks that run for as long as the app does. */
 export function AppEffects(): null {
   useConnectivityMonitor();
+  useSessionMonitor();
   useSocketConnection();
   return null;
 }

@@ -5,6 +5,7 @@ import { i18n } from './i18n/i18n';
 import type { AppPlatform } from './platform/AppPlatform';
 import { queryClient } from './services/queryClient';
 import { startQueryPersistence } from './services/queryPersistence';
+import { startSessionPersistence } from './services/sessionPersistence';
 import { usePreferencesStore } from './store/preferences';
 
 /** Restores everything that the first screen needs. The splash screen stays up meanwhile. */
@@ -12,6 +13,7 @@ export async function initializeApp(platform: AppPlatform): Promise<void> {
   configureApiClient(platform.apiUrl);
   await Promise.all([loadFonts(FONT_FILES), usePreferencesStore.persist.rehydrate()]);
   await followLanguagePreference();
+  await startSessionPersistence(platform);
   await startQueryPersistence();
 }
 

@@ -4,6 +4,7 @@ import { usePreferencesStore } from '../store/preferences';
 import { useSessionStore } from '../store/session';
 import { client } from './generated/client.gen';
 import { isUnreachableError } from './problem';
+import { handleSessionError } from './sessionErrors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -19,6 +20,7 @@ client.instance.interceptors.response.use(
   },
   (error: unknown) => {
     if (!isCancel(error)) setIsOffline(isUnreachableError(error));
+    handleSessionError(error);
     throw error;
   },
 );

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { TabBar } from './TabBar';
@@ -12,6 +13,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

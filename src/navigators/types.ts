@@ -10,7 +10,6 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EventDetail: { eventId: string };
   TicketBrowser: { url: string };

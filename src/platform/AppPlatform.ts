@@ -4,6 +4,8 @@ import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
 import type { LocationProvider } from './location';
 import type { MapMarkerProps, MapViewProps } from './mapView';
+import type { GoogleSignIn } from './googleSignIn';
+import type { PhotoPicker } from './photoPicker';
 import type { SecureStorage } from './secureStorage';
 import type { TicketBrowserProps } from './ticketBrowser';
 
@@ -16,6 +18,8 @@ export interface AppPlatform {
   MapMarker: ComponentType<MapMarkerProps>;
   MapView: ComponentType<MapViewProps>;
   secureStorage: SecureStorage;
+  googleSignIn: GoogleSignIn;
+  photoPicker: PhotoPicker;
   /** Opens the system's share sheet. */
   shareLink(text: string, url: string): Promise<void>;
   TicketBrowser: ComponentType<TicketBrowserProps>;

@@ -21,6 +21,7 @@ export function renderWithProviders(element: ReactElement, platform: Partial<App
         <Stack.Screen name="Test">{() => element}</Stack.Screen>
         <Stack.Screen name="EventDetail">{() => null}</Stack.Screen>
         <Stack.Screen name="TicketBrowser">{() => null}</Stack.Screen>
+        <Stack.Screen name="SignIn">{() => null}</Stack.Screen>
       </Stack.Navigator>
     </AppProviders>,
   );

@@ -1,4 +1,4 @@
-import { errors, UnsecuredJWT } from 'jose';
+import { decodeJwt, errors, UnsecuredJWT } from 'jose';
 import supertest from 'supertest';
 import { describe, expect, it, vi } from 'vitest';
 import { createFakeGoogleIssuer, FAKE_GOOGLE_CLIENT_ID } from '../../dev/fakeGoogleIssuer.ts';
@@ -78,6 +78,14 @@ describe('POST /auth/google', () => {
     await requestMe(body.token).expect(403);
   });
 
+  it('deletes an abandoned first sign-in after a day', async () => {
+    const member = await createMember(server);
+    await requestSignIn(server, { sub: 'abandoned' });
+    server.clock.now = addMilliseconds(TEST_NOW, DAY_MS);
+    await pruneAccountDataJob.run(server.context, {});
+    expect(await server.database.select().from(users)).toMatchObject([{ id: member.id }]);
+  });
+
   it('limits the attempts from one address', async () => {
     const config = { ...server.context.config, WRITES_PER_MINUTE: 2 };
     const visitor = supertest(createApp({ ...server.context, config }));
@@ -93,6 +101,16 @@ describe('sessions', () => {
     await member.api.post('/auth/sign-out').expect(204);
     await member.api.get('/me').expect(401);
     await requestMe(otherSession.token).expect(200);
+  });
+
+  it('revokes a session by its id, without the token', async () => {
+    const [member, otherMember] = [await createMember(server), await createMember(server)];
+    await server.visitor
+      .post('/auth/revoke')
+      .send({ sessionIds: [decodeJwt(member.token).jti] })
+      .expect(204);
+    await member.api.get('/me').expect(401);
+    await otherMember.api.get('/me').expect(200);
   });
 
   it('expires after 90 days', async () => {

@@ -12,11 +12,19 @@ interface ScreenHeaderProps {
   subtitle?: string;
   /** A tab's header has a large title and no back button. */
   isTab?: boolean;
+  /** Replaces going back in the navigator. */
+  onBack?: () => void;
   /** Buttons at the trailing edge. */
   children?: ReactNode;
 }
 
-export function BackButton({ variant }: { variant?: IconButtonVariant }): ReactElement {
+export function BackButton({
+  variant,
+  onPress,
+}: {
+  variant?: IconButtonVariant;
+  onPress?: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -24,17 +32,17 @@ export function BackButton({ variant }: { variant?: IconButtonVariant }): ReactE
       icon={ArrowLeft}
       label={t('common.back')}
       variant={variant}
-      onPress={() => navigation.goBack()}
+      onPress={onPress ?? (() => navigation.goBack())}
     />
   );
 }
 
-export function ScreenHeader({ title, subtitle, isTab, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, subtitle, isTab, onBack, children }: ScreenHeaderProps): ReactElement {
   const { tw } = useTheme();
   const stackVariant = subtitle ? 'cardTitle' : 'section';
   return (
     <View style={tw`min-h-15 flex-row items-center gap-2 px-5 py-2`}>
-      {!isTab && <BackButton />}
+      {!isTab && <BackButton onPress={onBack} />}
       <View style={tw.style('flex-1', !isTab && 'pl-1')}>
         <AppText
           role="heading"

@@ -3,7 +3,10 @@ import type { AppPlatform } from '../AppPlatform';
 import { createBugsnagCrashReporter } from './bugsnagCrashReporter';
 import { getBuildSettings } from './buildSettings';
 import { expoLocation } from './expoLocation';
+import { createGoogleSignIn } from './googleSignIn';
 import { keychainStorage } from './keychainStorage';
+import { createPhotoPicker } from './photoPicker';
+import { temporaryFiles } from './temporaryFiles';
 import { configureMapbox, MapboxMapView, MapboxMarker } from './MapboxMapView';
 import { shareLink } from './shareLink';
 import { SystemDatePicker } from './SystemDatePicker';
@@ -20,6 +23,8 @@ export function createNativePlatform(): AppPlatform {
     MapMarker: MapboxMarker,
     MapView: MapboxMapView,
     secureStorage: keychainStorage,
+    googleSignIn: createGoogleSignIn(settings.googleClientIds),
+    photoPicker: createPhotoPicker(temporaryFiles),
     shareLink,
     TicketBrowser: WebViewTicketBrowser,
     SheetTextInput: BottomSheetTextInput,

@@ -4,9 +4,9 @@ import { closeSockets } from '../../realtime/publish.ts';
 import type { Language } from '../../vocabulary.ts';
 import { hashGoogleSub, verifyGoogleIdToken } from './googleIdentity.ts';
 import { mapUser } from './profile.ts';
-import { deleteSession, isIdentityBanned, upsertUser } from './repository.ts';
+import { deleteSessions, isIdentityBanned, upsertUser } from './repository.ts';
 import type { SignInResult } from './schemas.ts';
-import { createSession, type Viewer } from './sessions.ts';
+import { createSession } from './sessions.ts';
 
 /** Starts a session, creating the account with `language` on the first sign-in. */
 export async function signInWithGoogle(
@@ -32,9 +32,9 @@ export async function signInWithGoogle(
   return { token, user: mapUser(user) };
 }
 
-export async function signOut({ database }: AppContext, viewer: Viewer): Promise<void> {
-  await database.transaction(async (transaction) => {
-    await deleteSession(transaction, viewer.sessionId);
-    await closeSockets(transaction, { sessionId: viewer.sessionId });
+export function revokeSessions({ database }: AppContext, sessionIds: string[]): Promise<void> {
+  return database.transaction(async (transaction) => {
+    for (const { id } of await deleteSessions(transaction, sessionIds))
+      await closeSockets(transaction, { sessionId: id });
   });
 }

@@ -1,10 +1,10 @@
 import type { Job } from '../../jobs/job.ts';
 import { addMilliseconds, DAY_MS } from '../../time/istanbulTime.ts';
 import { deleteUnusedImages } from '../images/repository.ts';
-import { deleteExpiredSessions } from './repository.ts';
+import { deleteExpiredSessions, deleteIncompleteUsers } from './repository.ts';
 
-/** An upload precedes the request that attaches it, so a recent unused image is kept. */
-const UNUSED_IMAGE_RETENTION_MS = DAY_MS;
+/** Within this period an upload may still be attached and a first sign-in completed. */
+const GRACE_PERIOD_MS = DAY_MS;
 
 export const pruneAccountDataJob: Job = {
   name: 'prune_account_data',
@@ -12,6 +12,8 @@ export const pruneAccountDataJob: Job = {
   async run({ database, clock }) {
     const now = clock.getNow();
     await deleteExpiredSessions(database, now);
-    await deleteUnusedImages(database, addMilliseconds(now, -UNUSED_IMAGE_RETENTION_MS));
+    const createdBefore = addMilliseconds(now, -GRACE_PERIOD_MS);
+    await deleteUnusedImages(database, createdBefore);
+    await deleteIncompleteUsers(database, createdBefore);
   },
 };

@@ -1,4 +1,4 @@
-import { and, eq, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, ne, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.ts';
 import { bannedIdentities, sessions, users } from '../../db/schema/users.ts';
 
@@ -50,8 +50,18 @@ export async function assignPushToken(
   await transaction.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
 }
 
-export async function deleteSession(executor: Executor, sessionId: string): Promise<void> {
-  await executor.delete(sessions).where(eq(sessions.id, sessionId));
+/** Returns the sessions that existed. */
+export function deleteSessions(executor: Executor, sessionIds: string[]): Promise<{ id: string }[]> {
+  return executor.delete(sessions).where(inArray(sessions.id, sessionIds)).returning({ id: sessions.id });
+}
+
+/** Deletes the accounts whose first sign-in was abandoned. */
+export async function deleteIncompleteUsers(executor: Executor, createdBefore: Date): Promise<void> {
+  await executor
+    .delete(users)
+    .where(
+      and(isNull(users.termsAcceptedAt), eq(users.status, 'active'), lte(users.createdAt, createdBefore)),
+    );
 }
 
 export async function deleteExpiredSessions(executor: Executor, now: Date): Promise<void> {

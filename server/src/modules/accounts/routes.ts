@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.ts';
-import { signInWithGoogle, signOut } from './authentication.ts';
+import { revokeSessions, signInWithGoogle } from './authentication.ts';
+import { deleteAccount } from './deleteAccount.ts';
 import { getUser, updateUser } from './profile.ts';
 import { signInResultSchema, userChangesSchema, userSchema } from './schemas.ts';
 
@@ -21,7 +22,16 @@ export const accountRoutes: Route[] = [
     method: 'post',
     path: '/auth/sign-out',
     access: 'session',
-    handle: ({ context, viewer }) => signOut(context, viewer),
+    handle: ({ context, viewer }) => revokeSessions(context, [viewer.sessionId]),
+  }),
+  defineRoute({
+    operationId: 'revokeSessions',
+    summary: "Completes offline sign-outs. A session's id is its token's `jti`, which only its holder knows",
+    method: 'post',
+    path: '/auth/revoke',
+    access: 'anonymous',
+    body: z.strictObject({ sessionIds: z.array(z.uuid()).min(1).max(100) }),
+    handle: ({ context, body }) => revokeSessions(context, body.sessionIds),
   }),
   defineRoute({
     operationId: 'getMe',
@@ -41,5 +51,15 @@ export const accountRoutes: Route[] = [
     body: userChangesSchema,
     result: userSchema,
     handle: ({ context, viewer, body }) => updateUser(context, viewer, body),
+  }),
+  defineRoute({
+    operationId: 'deleteMe',
+    summary: "Deletes the caller's account and cancels the upcoming meetups that they host",
+    method: 'delete',
+    path: '/me',
+    access: 'session',
+    query: z.strictObject({ eraseMessages: z.enum(['true', 'false']).optional() }),
+    handle: ({ context, viewer, query }) =>
+      deleteAccount(context, viewer.id, { shouldEraseText: query.eraseMessages === 'true' }),
   }),
 ];

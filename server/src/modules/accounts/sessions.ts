@@ -35,6 +35,7 @@ export async function createSession(
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
     .setJti(session.id)
+    .setIssuedAt(createdAt)
     .setExpirationTime(session.expiresAt)
     .sign(Buffer.from(config.JWT_SECRET));
 }

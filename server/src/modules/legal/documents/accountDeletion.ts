@@ -28,7 +28,7 @@ export const accountDeletion: TranslatedDocument = {
         heading: 'Kalanlar',
         blocks: [
           [
-            'Mesajların “Silinmiş kullanıcı” adıyla sohbetlerde kalır. Silme ekranındaki kutuyu işaretlersen metinleri ve önerdiğin buluşma noktaları da silinir.',
+            'Mesajların “Silinmiş kullanıcı” adıyla sohbetlerde kalır. Silme ekranındaki kutuyu işaretlersen metinleri de silinir; önerdiğin buluşma noktalarından yalnızca haritadaki işaret kalır.',
             'Düzenlediğin buluşmaların başlığı, açıklaması, yeri ve zamanı; adın ve fotoğrafın olmadan.',
             'Şikâyet ve moderasyon kayıtları; adın ve Google kimlik numaran olmadan.',
             'Hesabın askıya alınmışsa Google kimlik numaranın gizli anahtarla üretilmiş özeti (hash). Bu durumda aynı Google hesabıyla yeniden kaydolamazsın.',
@@ -65,7 +65,7 @@ export const accountDeletion: TranslatedDocument = {
         heading: 'What remains',
         blocks: [
           [
-            'Your messages stay in their chats under “Deleted user”. If you tick the box on the deletion screen, their text and the meeting points you suggested are erased too.',
+            'Your messages stay in their chats under “Deleted user”. If you tick the box on the deletion screen, their text is erased too, and only the map pin remains of a meeting point that you suggested.',
             'The title, description, place and time of meetups that you hosted, without your name and photos.',
             'Report and moderation records, without your name and Google id.',
             'If your account is suspended, a keyed hash of your Google id. The same Google account then cannot sign up again.',

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import type { SignInResult, User, UserChanges } from '../../src/api/generated';
+import { requestApi } from './api';
+
+export type Account = SignInResult;
+
+const SESSION_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+/** Signs in through the fake issuer; `sub` may be a dev login such as `dev-moderator`. */
+export async function signInAccount(sub: string): Promise<Account> {
+  const body = await requestApi('POST', '/dev/id-token', { body: { sub } });
+  return requestApi('POST', '/auth/google', { body });
+}
+
+/** A new member. The app takes its interests and home city from the account, so set them in `changes`. */
+export async function createAccount(displayName: string, changes: UserChanges = {}): Promise<Account> {
+  const { token } = await signInAccount(randomUUID());
+  const defaults = {
+    termsAccepted: true,
+    language: 'en',
+    interests: ['concert', 'theatre'],
+    homeCity: 'İstanbul',
+  };
+  const user = await requestApi<User>('PATCH', '/me', {
+    token,
+    body: { ...defaults, displayName, ...changes },
+  });
+  return { token, user };
+}
+
+/** Starts the app signed in: `openApp({ storage: createSessionStorage(account) })`. */
+export function createSessionStorage(account: Account, expiresAt = Date.now() + SESSION_LIFETIME_MS) {
+  return { 'fuaye.session': JSON.stringify({ session: { ...account, expiresAt }, suspension: null }) };
+}
+
+/** Completes the open sign-in screen, in English, as a new user. */
+export async function signUpInApp(page: Page, displayName: string) {
+  await page.getByRole('button', { name: 'Continue with Google' }).click();
+  await page.getByRole('button', { name: 'New user' }).click();
+  await page.getByRole('textbox', { name: 'Display name' }).fill(displayName);
+  await page.getByRole('checkbox').click();
+  await page.getByRole('button', { name: 'Create account' }).click();
+}

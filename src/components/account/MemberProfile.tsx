@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { useMyEvents, type MyEventsRole } from '../../services/myEvents';
+import type { Member } from '../../store/session';
+import { EventListCard } from '../event/EventListCard';
+import { EventListSkeleton } from '../event/EventListSkeleton';
+import { Chip, ChipRow } from '../ui/Chip';
+import { EmptyState } from '../ui/EmptyState';
+import { OfflineBanner } from '../ui/OfflineBanner';
+import { PagedList } from '../ui/PagedList';
+import { SectionHeader } from '../ui/SectionHeader';
+import { ProfileSummary } from './ProfileSummary';
+
+const ROLES: MyEventsRole[] = ['hosting', 'going', 'past'];
+const EMPTY_POSES = { hosting: 'chatting', going: 'searching', past: 'sleeping' } as const;
+
+/** The member's summary above their meetups. */
+export function MemberProfile({ member }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const navigation = useNavigation();
+  const [selectedRole, setSelectedRole] = useState<MyEventsRole>('hosting');
+  const myEvents = useMyEvents(selectedRole);
+  const emptyAction =
+    selectedRole === 'hosting'
+      ? { label: t('account.myEvents.hosting.action'), onPress: () => navigation.navigate('MeetupForm') }
+      : {
+          label: t('account.myEvents.browse'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Feed' }),
+        };
+
+  const header = (
+    <View style={tw`pb-2`}>
+      <ProfileSummary member={member} />
+      <SectionHeader title={t('account.myEvents.title')} style={tw`px-5 pb-1.5`} />
+      <ChipRow>
+        {ROLES.map((role) => (
+          <Chip
+            key={role}
+            label={t(`account.myEvents.${role}.label`)}
+            isSelected={role === selectedRole}
+            onPress={() => setSelectedRole(role)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+
+  return (
+    <>
+      <OfflineBanner savedAt={myEvents.dataUpdatedAt} />
+      <PagedList
+        query={myEvents}
+        rows={myEvents.data}
+        keyExtractor={(event) => event.id}
+        renderItem={({ item }) => <EventListCard event={item} style={tw`mx-5 mb-3`} />}
+        ListHeaderComponent={header}
+        skeleton={<EventListSkeleton cardCount={2} />}
+        empty={
+          <EmptyState
+            isCompact
+            pose={EMPTY_POSES[selectedRole]}
+            title={t(`account.myEvents.${selectedRole}.empty`)}
+            action={emptyAction}
+          />
+        }
+      />
+    </>
+  );
+}

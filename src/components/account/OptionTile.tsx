@@ -1,0 +1,48 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+
+interface OptionTileProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  /** Shown above the label. */
+  children?: ReactNode;
+}
+
+/** A radio button that takes half a row of an OptionGrid. */
+export function OptionTile({ label, isSelected, onPress, children }: OptionTileProps): ReactElement {
+  const { tw, colors } = useTheme();
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={tw.style(
+        'min-h-14 grow basis-2/5 justify-center gap-3 rounded-button border-2 p-3',
+        isSelected ? 'border-accent bg-accent-soft' : 'border-border bg-surface',
+      )}
+    >
+      {children}
+      <View style={tw`flex-row items-center justify-between gap-1`}>
+        <AppText weight="semibold" style={tw`shrink`}>
+          {label}
+        </AppText>
+        {isSelected && <Check size={18} strokeWidth={2.5} color={colors.accent} />}
+      </View>
+    </Touchable>
+  );
+}
+
+export function OptionGrid({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={tw`flex-row flex-wrap gap-2.5`}>
+      {children}
+    </View>
+  );
+}

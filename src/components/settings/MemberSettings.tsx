@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Member } from '../../store/session';
+import { Avatar } from '../ui/Avatar';
+import { ListRow } from '../ui/ListRow';
+
+/** The rows of the Account section for a signed-in member. */
+export function MemberSettings({ member }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <ListRow
+        leading={<Avatar name={member.displayName} imageUrl={member.avatarUrl} />}
+        title={member.displayName}
+        subtitle={t('account.profile.edit')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    </>
+  );
+}
