@@ -78,6 +78,15 @@ describe('Biletix listing', () => {
     expect([listings.length, malformedItems.length]).toEqual([1, 4]);
   });
 
+  it('skips a show whose description overflows the HTML parser and continues', async () => {
+    const documents = [createDocument({ id: 'A1', description: '<q>'.repeat(30_000) }), createDocument()];
+    const { listings, malformedItems } = await crawlBiletix({
+      [SEARCH_ROUTE]: createSearchResponse(documents),
+    });
+    expect(listings.map((listing) => listing.listingId)).toEqual(['7AB12']);
+    expect(malformedItems).toHaveLength(1);
+  });
+
   it('takes the city from city, not region', async () => {
     const { listings } = await crawlDocument({ region: 'ANKARA' }, { [PERFORMANCES_ROUTE]: undefined });
     expect(listings[0]?.venue.cityId).toBe(38);
@@ -183,6 +192,15 @@ describe('Biletix prices', () => {
       [getPricesRoute()]: createEnvelope(profiles),
     });
     expect(listings).toMatchObject([{ priceMinKurus: 68400, tiers: [{ priceKurus: 68400 }] }]);
+  });
+
+  it('reads amounts and the campaign factor when they arrive as text', async () => {
+    const tiers = [
+      { description: 'Genel', minPrice: '68400', campaignFactorValue: '1' },
+      { description: 'Genel', minPrice: '34200', campaignFactorValue: '2' },
+    ];
+    const { listings } = await crawlBiletix({ [getPricesRoute()]: createEnvelope({ '1': tiers }) });
+    expect(listings).toMatchObject([{ priceMinKurus: 68400 }]);
   });
 
   it('has no price when only a campaign is on offer', async () => {

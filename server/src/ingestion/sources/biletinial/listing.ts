@@ -8,6 +8,7 @@ import { liraPriceSchema } from '../parsing/money.ts';
 import {
   flagSchema,
   itemsSchema,
+  numberSchema,
   optionalTextSchema,
   pathSegmentSchema,
   textSchema,
@@ -29,7 +30,7 @@ const itemSchema = z.object({
   imageUrl: optionalTextSchema,
   cityName: optionalTextSchema,
   saloonName: optionalTextSchema,
-  saloonCount: z.number().catch(0),
+  saloonCount: numberSchema.catch(0),
   minTicketAmount: liraPriceSchema,
   isFree: flagSchema,
   seances: z.array(istanbulTimeSchema).nullish(),

@@ -6,9 +6,11 @@ import {
   itemsSchema,
   makeLenient,
   makeLenientArray,
+  numberSchema,
   optionalTextSchema,
   pathSegmentSchema,
   textSchema,
+  totalSchema,
 } from '../parsing/schemas.ts';
 import { epochMillisecondsSchema, isoTimeSchema } from '../parsing/time.ts';
 import type { SiteTier } from '../siteAdapter.ts';
@@ -23,7 +25,7 @@ const solrTextSchema = z
   .union([z.tuple([z.string()], z.unknown()).transform(([first]) => first), z.string()])
   .transform((text) => /^\[(['"])(.*)\1\]$/s.exec(text)?.[2]?.replace(/(\\r)?\\n/g, '\n') ?? text);
 
-const searchResponseSchema = z.object({ response: z.object({ numFound: z.number(), docs: itemsSchema }) });
+const searchResponseSchema = z.object({ response: z.object({ numFound: totalSchema, docs: itemsSchema }) });
 const groupSchema = z.object({ type: z.literal('group') });
 
 const documentSchema = z.object({
@@ -61,7 +63,7 @@ const tierSchema = z
   .object({
     description: optionalTextSchema,
     minPrice: kurusPriceSchema,
-    campaignFactorValue: z.number().catch(1),
+    campaignFactorValue: numberSchema.catch(1),
   })
   .transform((tier): SiteTier => ({
     name: tier.description,

@@ -8,6 +8,7 @@ import {
   itemsSchema,
   makeLenient,
   makeLenientArray,
+  numberSchema,
   optionalTextSchema,
   pathSegmentSchema,
   textSchema,
@@ -27,7 +28,7 @@ const saleSchema = z.object({
   promoteOnly: flagSchema,
   isSoldOut: flagSchema,
   isMarkedSoldOut: flagSchema,
-  remainingTickets: makeLenient(z.number()),
+  remainingTickets: makeLenient(numberSchema),
 });
 
 const eventSchema = saleSchema.extend({
@@ -36,9 +37,9 @@ const eventSchema = saleSchema.extend({
   slug: pathSegmentSchema,
   dates: z.array(isoTimeSchema),
   currency: currencySchema,
-  venues: makeLenientArray(z.object({ name: textSchema, cityId: makeLenient(z.number()) })),
+  venues: makeLenientArray(z.object({ name: textSchema, cityId: makeLenient(numberSchema) })),
   performers: performerNamesSchema,
-  tags: makeLenientArray(z.object({ id: z.number() })),
+  tags: makeLenientArray(z.object({ id: numberSchema })),
   files: makeLenientArray(z.object({ url: textSchema, displayArea: optionalTextSchema })),
 });
 
@@ -47,13 +48,13 @@ const sessionSchema = saleSchema.extend({
   date: isoTimeSchema,
   eventEndDate: makeLenient(isoTimeSchema),
   venueName: textSchema,
-  cityId: makeLenient(z.number()),
+  cityId: makeLenient(numberSchema),
 });
 
 const ticketSchema = saleSchema.extend({
   seatGroupName: optionalTextSchema,
   isActive: z.boolean().catch(true),
-  minimumOrderQuantity: z.number().catch(1),
+  minimumOrderQuantity: numberSchema.catch(1),
 });
 
 const eventPageSchema = z.object({

@@ -11,6 +11,7 @@ import {
   parseJson,
   pathSegmentSchema,
   textSchema,
+  totalSchema,
 } from '../parsing/schemas.ts';
 import { epochSecondsSchema, isoTimeSchema } from '../parsing/time.ts';
 
@@ -18,7 +19,7 @@ export const API_ORIGIN = 'https://api-v2.mobilet.com';
 const PAGE_SIZE = 20;
 
 const searchResponseSchema = z.object({
-  data: z.object({ hits: itemsSchema, estimatedTotalHits: makeLenient(z.number()) }),
+  data: z.object({ hits: itemsSchema, estimatedTotalHits: totalSchema }),
 });
 const containerSchema = z.object({ isParent: z.literal(true) });
 const eventDatesSchema = makeLenientArray(
@@ -100,7 +101,7 @@ export async function fetchHits(crawl: Crawl): Promise<MobiletHit[]> {
       offset,
       limit: PAGE_SIZE,
     });
-    return { items: data.hits, hasMore: offset + data.hits.length < (data.estimatedTotalHits ?? Infinity) };
+    return { items: data.hits, hasMore: offset + data.hits.length < data.estimatedTotalHits };
   });
   const eventItems = items.filter((item) => !containerSchema.safeParse(item).success);
   return parseItems(crawl, hitSchema, eventItems);

@@ -15,8 +15,19 @@ export function makeLenientArray<Output>(schema: z.ZodType<Output>): z.ZodType<O
 
 export const textSchema = z.string().trim().min(1);
 export const optionalTextSchema = makeLenient(textSchema);
+export const numberSchema = z.union([
+  z.number(),
+  z
+    .string()
+    .regex(/^-?\d+(\.\d+)?$/)
+    .transform(Number)
+    .pipe(z.number()),
+]);
 export const flagSchema = z.boolean().catch(false);
 export const itemsSchema = z.array(z.unknown());
+
+/** Without a usable total, paging continues until an empty page. */
+export const totalSchema = numberSchema.catch(Infinity);
 
 /** An id or slug that is interpolated into a URL path, kept exactly as the site wrote it. */
 export const pathSegmentSchema = z

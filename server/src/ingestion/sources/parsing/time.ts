@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { DAY_MS, parseIstanbulTime } from '../../../time/istanbulTime.ts';
 import { normalizeText } from '../../../text/normalizeText.ts';
+import { DAY_MS, parseIstanbulTime } from '../../../time/istanbulTime.ts';
+import { numberSchema } from './schemas.ts';
 
 const OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 const MONTH_NAMES = 'ocak subat mart nisan mayis haziran temmuz agustos eylul ekim kasim aralik'.split(' ');
@@ -28,15 +29,13 @@ export const istanbulTimeSchema = isoTextSchema
   .transform((text) => text.replace(/Z$/, ''))
   .pipe(isoTimeSchema);
 
-export const epochMillisecondsSchema = z
-  .number()
+export const epochMillisecondsSchema = numberSchema
   .transform((milliseconds) => new Date(milliseconds))
   .pipe(plausibleDateSchema);
 
-export const epochSecondsSchema = z
-  .number()
-  .transform((seconds) => seconds * 1000)
-  .pipe(epochMillisecondsSchema);
+export const epochSecondsSchema = numberSchema
+  .transform((seconds) => new Date(seconds * 1000))
+  .pipe(plausibleDateSchema);
 
 /**
  * Converts `19 Kasım Perşembe` and `20:00` to a local ISO 8601 time. A missing year is the one near

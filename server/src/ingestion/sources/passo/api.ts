@@ -7,9 +7,11 @@ import {
   itemsSchema,
   makeLenient,
   makeLenientArray,
+  numberSchema,
   optionalTextSchema,
   pathSegmentSchema,
   textSchema,
+  totalSchema,
 } from '../parsing/schemas.ts';
 import { isoTimeSchema } from '../parsing/time.ts';
 
@@ -18,7 +20,7 @@ const API_URL = `${API_ORIGIN}/api/passoweb`;
 const LANGUAGE_IDS = { tr: 118, en: 618 };
 const PAGE_SIZE = 200;
 
-const listingResponseSchema = z.object({ totalItemCount: z.number(), valueList: itemsSchema });
+const listingResponseSchema = z.object({ totalItemCount: totalSchema, valueList: itemsSchema });
 
 /** A group of events, or an event whose date is not public. */
 const undatedItemSchema = z.union([
@@ -33,7 +35,7 @@ const eventSchema = z.object({
   date: isoTimeSchema,
   endDate: makeLenient(isoTimeSchema),
   venueName: textSchema,
-  genreId: makeLenient(z.number()),
+  genreId: makeLenient(numberSchema),
   homePageImagePath: optionalTextSchema,
   cancelled: flagSchema,
 });
