@@ -72,7 +72,7 @@ export const CONCERT_ROWS: ProductionRow[] = [
   [
     'Pas ve Kadife',
     ['Pas ve Kadife'],
-    'guitar',
+    'vinyl',
     'Grup, onuncu yılını dinleyicilerin seçtiği şarkılarla kutluyor.',
   ],
   [
@@ -99,7 +99,7 @@ export const CONCERT_ROWS: ProductionRow[] = [
   [
     'Kerem Yelkovan Akustik',
     ['Kerem Yelkovan'],
-    'hourglass',
+    'guitar',
     'Bir gitar, bir çello ve şarkıların ilk yazıldığı hâlleri.',
   ],
   [
@@ -139,7 +139,7 @@ export const CONCERT_ROWS: ProductionRow[] = [
   [
     'Plak Arası',
     ['Plak Arası', 'DJ Ayla Frekans'],
-    'vinyl',
+    'mirrorball',
     'Yalnızca plaktan: Anadolu funk, soul ve nadir kayıtlar.',
   ],
   [
@@ -148,5 +148,5 @@ export const CONCERT_ROWS: ProductionRow[] = [
     'balloons',
     'Beyaz perdenin unutulmaz temaları, altmış müzisyenle.',
   ],
-  ['Üçüncü Cemre', ['Üçüncü Cemre'], 'baglama', 'Kemençe ve tulumla Karadeniz’den horon dolu bir akşam.'],
+  ['Üçüncü Cemre', ['Üçüncü Cemre'], 'umbrella', 'Kemençe ve tulumla Karadeniz’den horon dolu bir akşam.'],
 ];

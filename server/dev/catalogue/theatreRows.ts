@@ -68,7 +68,12 @@ export const THEATRE_ROWS: ProductionRow[] = [
     'Kapanmak üzere olan bir lunaparkın son gecesi, canlı orkestrayla.',
     'A funfair’s last night, with a live orchestra.',
   ],
-  ['Kapı Aralığı', ['Tiyatro Eşik'], 'door', 'Yirmi yıl sonra eve dönen bir kadın, eşikten içeri giremez.'],
+  [
+    'Kapı Aralığı',
+    ['Tiyatro Eşik'],
+    'curtain',
+    'Yirmi yıl sonra eve dönen bir kadın, eşikten içeri giremez.',
+  ],
   ['Prova Bitmedi', ['Tiyatro Eşik'], 'masks', 'Prömiyere iki saat kala başrol oyuncusu ortadan kaybolur.'],
   [
     'İskelede Bekleyenler',

@@ -182,6 +182,11 @@ describe('after two concurrent calls of POST /dev/advance-day', () => {
     expect(countTitle('newEvents', EXAMPLE_TITLES.newDate)).toEqual([1, 1]);
   });
 
+  test('each added dates of other acts', () => {
+    for (const { newEvents } of results)
+      expect(new Set(newEvents.map(({ title }) => title)).size).toBeGreaterThan(3);
+  });
+
   test('each lowered the price of all three dates of the price-drop example', () => {
     expect(countTitle('priceDrops', EXAMPLE_TITLES.priceDrop)).toEqual([3, 3]);
   });

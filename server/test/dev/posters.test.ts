@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { EXAMPLE_PRODUCTIONS } from '../../dev/catalogue/exampleProductions.ts';
+import { FESTIVALS, TOURING_PRODUCTIONS } from '../../dev/catalogue/productions.ts';
 import { findPoster, getPosterFileName, MOTIF_NAMES } from '../../dev/posters/posters.ts';
 
 test('every motif renders a distinct image', async () => {
@@ -20,4 +22,11 @@ test.each([
 
 test('an unknown file name has no poster', () => {
   expect(findPoster('ferry-unknown-square.jpg')).toBeUndefined();
+});
+
+test('no two productions share a poster', () => {
+  const productions = [...Object.values(EXAMPLE_PRODUCTIONS), ...TOURING_PRODUCTIONS, ...FESTIVALS];
+  expect(new Set(productions.map(({ poster }) => getPosterFileName(poster, 'square'))).size).toBe(
+    productions.length,
+  );
 });
