@@ -346,7 +346,7 @@ CREATE INDEX "events_listed_event_index" ON "events" USING btree ("listed_event_
 CREATE INDEX "images_owner_index" ON "images" USING btree ("owner_id","created_at");--> statement-breakpoint
 CREATE INDEX "ingestion_runs_site_index" ON "ingestion_runs" USING btree ("site_id","id");--> statement-breakpoint
 CREATE INDEX "listings_show_index" ON "listings" USING btree ("listing_id","site_id");--> statement-breakpoint
-CREATE INDEX "listings_city_index" ON "listings" USING btree ("city_id");--> statement-breakpoint
+CREATE INDEX "listings_city_index" ON "listings" USING btree ("city_id","starts_at");--> statement-breakpoint
 CREATE INDEX "listings_event_index" ON "listings" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "production_keys_production_index" ON "production_keys" USING btree ("production_id");--> statement-breakpoint
 CREATE INDEX "favourites_event_index" ON "favourites" USING btree ("event_id");--> statement-breakpoint

@@ -31,3 +31,11 @@ export function findBest<Item>(
       return (candidate.ranks[index] ?? 0) > (best.ranks[index] ?? 0) ? candidate : best;
     }).item;
 }
+
+export function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    if (!results.has(text)) results.set(text, compute(text));
+    return results.get(text) as Result;
+  };
+}

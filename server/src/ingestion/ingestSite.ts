@@ -83,7 +83,9 @@ async function fetchAndSaveListings(
       for (const row of show.map((listing) => toListingRow(listing, now))) {
         const defect = findListingDefect(row);
         if (defect) countError('malformedItemCount', `listing ${row.listingId}: ${defect}`);
-        if (defect || hasEnded(row, now)) continue;
+        // A festival without an end may be in progress according to another site.
+        const mayBeInProgress = row.category === 'festival' && !row.endsAt;
+        if (defect || (hasEnded(row, now) && !mayBeInProgress)) continue;
         pendingRows.push(row);
         summary.listingCount++;
       }

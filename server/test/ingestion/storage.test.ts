@@ -58,6 +58,20 @@ describe('offers', () => {
     expect(await selectOnlyEvent()).toMatchObject({ offerCount: 1, minPriceKurus: 40_000 });
   });
 
+  it('keeps an offer for a festival in progress whose end only another site gives', async () => {
+    const festival = [
+      createListing('biletix', { category: 'festival', endsAt: getStartAfter(5 * 24 * 60) }),
+      createListing('bubilet', { category: 'festival', performanceId: null }),
+    ];
+    server.clock.now = getStartAfter(24 * 60);
+
+    await ingest(...festival);
+    const summaries = await ingestNextDay(...festival);
+
+    expect(await selectOnlyEvent()).toMatchObject({ status: 'scheduled', offerCount: 2 });
+    expect(summaries).toMatchObject([{ newListingCount: 0 }, { newListingCount: 0 }]);
+  });
+
   it('never changes isHidden', async () => {
     await ingest(createListing('biletix'));
     await server.database.update(events).set({ isHidden: true });

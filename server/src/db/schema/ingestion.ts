@@ -47,7 +47,7 @@ export const listings = pgTable(
   },
   (table) => [
     index('listings_show_index').on(table.listingId, table.siteId),
-    index('listings_city_index').on(table.cityId),
+    index('listings_city_index').on(table.cityId, table.startsAt),
     index('listings_event_index').on(table.eventId),
   ],
 );

@@ -11,7 +11,7 @@ const MAX_SAME_DAY_MOVE_MS = 6 * HOUR_MS;
 type KeyFunction = (row: ListingRow) => string | null;
 
 const getIdKey: KeyFunction = (row) => row.performanceId;
-const getStartKey: KeyFunction = (row) => row.startsAt.toISOString();
+const getStartKey: KeyFunction = (row) => `@${row.startsAt.getTime()}`;
 const getIdAndStartKey: KeyFunction = (row) => row.performanceId && row.performanceId + getStartKey(row);
 const getVenueAndStartKey: KeyFunction = (row) => normalizeText(row.venueName) + getStartKey(row);
 
@@ -22,15 +22,14 @@ export function pairListings(
   now: Date,
 ): Map<ListingRow, ListingRow> {
   const pairs = new Map<ListingRow, ListingRow>();
-  // A site may reuse the id of a performance that took place; only a postponed one can return.
-  const unpairedRows = new Set(
-    storedRows.filter((row) => !hasEnded(row, now) || row.saleNotice === 'postponed'),
-  );
+  if (storedRows.length === 0) return pairs;
+  const unpairedRows = new Set(storedRows);
   const listUnpairedFetchedRows = (): ListingRow[] => fetchedRows.filter((row) => !pairs.has(row));
   const addPair = (fetchedRow: ListingRow, storedRow: ListingRow | undefined): void => {
     if (storedRow && unpairedRows.delete(storedRow)) pairs.set(fetchedRow, storedRow);
   };
   const pairByKey = (getKey: KeyFunction, isEligible: (row: ListingRow) => boolean = () => true): void => {
+    if (unpairedRows.size === 0) return;
     const storedRowsByKey = groupBy(unpairedRows, getKey);
     for (const row of listUnpairedFetchedRows().filter(isEligible)) {
       const key = getKey(row);
@@ -39,6 +38,10 @@ export function pairListings(
   };
 
   pairByKey(getIdAndStartKey);
+  pairByKey(getVenueAndStartKey, (row) => hasEnded(row, now));
+  // A site may reuse the id of a performance that took place; only a postponed one can get a new date.
+  for (const row of unpairedRows)
+    if (hasEnded(row, now) && row.saleNotice !== 'postponed') unpairedRows.delete(row);
   // Without its detail response an adapter may have guessed the id, so the start decides first.
   pairByKey(getIdKey, (row) => !row.isDetailMissing);
   pairByKey(getVenueAndStartKey);

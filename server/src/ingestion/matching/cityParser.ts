@@ -1,4 +1,7 @@
 import { getCity } from '../../modules/places/cities.ts';
+import { DISTRICTS } from '../../modules/places/placeData.ts';
+import { normalizeText } from '../../text/normalizeText.ts';
+import { memoize } from '../collections.ts';
 import type { ParsedPerformance } from './scoreMatch.ts';
 import { parseTitle, type ParsedTitle } from './titles.ts';
 import { parseVenueName, type ParsedVenueName } from './venueNames.ts';
@@ -9,6 +12,8 @@ export interface Performance {
   title: string;
   venueName: string;
   startsAt: Date;
+  lat?: number | null;
+  lng?: number | null;
 }
 
 export interface CityParser {
@@ -17,26 +22,20 @@ export interface CityParser {
   parsePerformance(performance: Performance): ParsedPerformance;
 }
 
-function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, Result>();
-  return (text) => {
-    if (!results.has(text)) results.set(text, compute(text));
-    return results.get(text) as Result;
-  };
-}
-
 /** Parses each distinct title and venue name of a city once. */
 export function createCityParser(cityId: number): CityParser {
   const cityName = getCity(cityId).name;
-  const isAreaName = (): boolean => false;
+  const districts = DISTRICTS.filter((district) => district.cityId === cityId);
+  const districtNames = new Set(districts.map((district) => normalizeText(district.name)));
   const parser: CityParser = {
     parseTitle: memoize((title) => parseTitle(title, cityName)),
-    parseVenueName: memoize((name) => parseVenueName(name, cityName, isAreaName)),
-    parsePerformance: ({ title, venueName, startsAt }) => ({
+    parseVenueName: memoize((name) => parseVenueName(name, cityName, districtNames)),
+    parsePerformance: ({ title, venueName, startsAt, lat, lng }) => ({
       cityId,
       title: parser.parseTitle(title),
       venueName: parser.parseVenueName(venueName),
       startTime: startsAt.getTime(),
+      point: lat && lng ? { lat, lng } : null,
     }),
   };
   return parser;

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../time/istanbulTime.ts';
 import { compareText } from '../collections.ts';
 import type { CityParser, Performance } from './cityParser.ts';
-import { scoreMatch, type ParsedPerformance } from './scoreMatch.ts';
+import { areVenuesInConflict, scoreMatch, type ParsedPerformance } from './scoreMatch.ts';
 import { createTitleKey } from './titles.ts';
 import { compareVenueNames } from './venueNames.ts';
 
@@ -116,7 +116,7 @@ function canMergeGroups<Item>(firstGroup: Session<Item>[], secondGroup: Session<
       (second) =>
         first.siteId !== second.siteId &&
         Math.abs(first.startTime - second.startTime) <= MATCH_WINDOW_MS &&
-        compareVenueNames(first.venueName, second.venueName) !== 'conflicting',
+        !areVenuesInConflict(first, second),
     ),
   );
 }

@@ -1,3 +1,4 @@
+import { getDistanceMeters, type Point } from '../../modules/places/geometry.ts';
 import { compareTitles, type ParsedTitle, type TitleSimilarity } from './titles.ts';
 import { compareVenueNames, type ParsedVenueName, type VenueSimilarity } from './venueNames.ts';
 
@@ -6,10 +7,12 @@ export interface ParsedPerformance {
   title: ParsedTitle;
   venueName: ParsedVenueName;
   startTime: number;
+  point: Point | null;
 }
 
 /** İstanbul, Ankara and İzmir, where two companies can stage one play at the same hour. */
 const METROPOLIS_IDS = [34, 6, 35];
+const MAX_VENUE_DISTANCE_METERS = 1000;
 
 /** A weaker title needs a stronger venue. A combination that is not listed is no match. */
 const SCORES: Record<TitleSimilarity, Partial<Record<VenueSimilarity, number>>> = {
@@ -25,17 +28,29 @@ export function scoreMatch(first: ParsedPerformance, second: ParsedPerformance):
   const titleSimilarity = compareTitles(first.title, second.title, placeWords);
   if (titleSimilarity === 'different') return 0;
   const venueSimilarity = compareVenueNames(first.venueName, second.venueName);
-  if (titleSimilarity === 'equal' && venueSimilarity === 'unrelated') {
-    return isOneVenueWithTwoNames(first, second) ? 1 : 0;
-  }
-  return SCORES[titleSimilarity][venueSimilarity] ?? 0;
+  const score = SCORES[titleSimilarity][venueSimilarity];
+  if (score) return score;
+  const isTitleSufficient = titleSimilarity === 'equal' && venueSimilarity !== 'otherHall';
+  return isTitleSufficient && isOneVenueWithTwoNames(first, second) ? 1 : 0;
 }
 
-/** Sites name one place by its building, hall or operator. A smaller city has one such show per minute. */
+/** Two halls or two branches, which a third listing that names only the building or the chain must not join. */
+export function areVenuesInConflict(first: ParsedPerformance, second: ParsedPerformance): boolean {
+  const venueSimilarity = compareVenueNames(first.venueName, second.venueName);
+  return ['overlapping', 'otherHall'].includes(venueSimilarity) && scoreMatch(first, second) === 0;
+}
+
+/**
+ * Sites name one place by its building, hall or operator. Outside a metropolis, one title of several words at
+ * one minute is one performance, unless the sites' coordinates disagree.
+ */
 function isOneVenueWithTwoNames(first: ParsedPerformance, second: ParsedPerformance): boolean {
   return (
     first.startTime === second.startTime &&
     !METROPOLIS_IDS.includes(first.cityId) &&
-    Math.min(first.title.words.length, second.title.words.length) > 1
+    Math.min(first.title.words.length, second.title.words.length) > 1 &&
+    (!first.point ||
+      !second.point ||
+      getDistanceMeters(first.point, second.point) <= MAX_VENUE_DISTANCE_METERS)
   );
 }

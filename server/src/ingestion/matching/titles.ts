@@ -15,7 +15,7 @@ export interface ParsedTitle {
 const GENERIC_WORDS = createWordSet(`
   konser konseri konserleri concert live canlı oyun oyunu tiyatro tiyatrosu müzikal müzikali müzikli musical
   gösteri gösterisi show stand up standup gecesi etkinliği bileti biletleri turnesi tour sunar presents
-  kişilik çocuk ve ile and with by the feat ft x i adlı
+  kişilik çocuk matine suare özel sevgililer ve ile and with by the feat ft x i adlı
   pazartesi salı çarşamba perşembe cuma cumartesi pazar`);
 
 /** Words that make a different product of the same name, so both titles must have them or neither. */
@@ -40,7 +40,6 @@ const NUMBER_WORDS = new Map(
 
 const SEPARATOR = /[-–—|:/()"“”,·]|\s[IXx]\s|\s(?:ile|İle|with|by)\s/;
 const CLOCK_TIME = /\b\d{1,2}[:.]\d{2}\b/g;
-const MIN_OVERLAP_RATIO = 0.6;
 
 export function parseTitle(title: string, cityName: string): ParsedTitle {
   const cityWords = splitWords(cityName);
@@ -101,7 +100,7 @@ export function compareTitles(
     const isAnchored = sharedNameWords.some((word) => longerTitle.leadingWords.includes(word));
     return sharedWords.length > 1 || isAnchored ? 'contained' : 'different';
   }
+  // Two extra words on both sides can be two acts of one series.
   const extraCount = Math.min(firstExtras.length, secondExtras.length);
-  const overlapRatio = sharedNameWords.length / (sharedNameWords.length + extraCount);
-  return overlapRatio >= MIN_OVERLAP_RATIO ? 'overlapping' : 'different';
+  return extraCount === 1 && sharedNameWords.length > 1 ? 'overlapping' : 'different';
 }

@@ -1,13 +1,13 @@
 import { createWordSet, findUnsharedWords, isNumber, joinCompounds, splitWords } from './words.ts';
 
-/** `conflicting` names are two halls or branches of one business; `unrelated` names share nothing. */
-export type VenueSimilarity = 'same' | 'similar' | 'unrelated' | 'conflicting';
+/** `overlapping` names share a proper name and each adds another, as two branches of a chain do. */
+export type VenueSimilarity = 'same' | 'similar' | 'overlapping' | 'unrelated' | 'otherHall';
 
 export interface ParsedVenueName {
   /** Every word except the city's name, with abbreviations expanded. */
   words: string[];
-  /** The words that name a district or neighbourhood of the city. */
-  areaWords: string[];
+  /** The words that name a district of the city. */
+  districtWords: string[];
 }
 
 const ABBREVIATIONS = new Map(
@@ -16,11 +16,13 @@ const ABBREVIATIONS = new Map(
     akm: 'ataturk kultur merkezi',
     ksm: 'kultur sanat merkezi',
     kkm: 'kongre kultur merkezi',
-    psm: 'performans sanatlari merkezi',
     merk: 'merkezi',
     mrk: 'merkezi',
     bb: 'buyuksehir belediyesi',
     ibb: 'buyuksehir belediyesi',
+    bel: 'belediyesi',
+    dt: 'devlet tiyatro',
+    tiyatrolari: 'tiyatro',
     bld: 'belediyesi',
     uni: 'universitesi',
     univ: 'universitesi',
@@ -39,8 +41,8 @@ const ABBREVIATIONS = new Map(
 /** Words that say what kind of place it is or who runs it. */
 const GENERIC_WORDS = createWordSet(`
   sahne salon tiyatro oditoryum kültür sanat sanatları merkezi kongre gösteri sergi etkinlik alanı konferans
-  performans hall center sarayı açıkhava amfi büyükşehir belediyesi belediye üniversitesi kampüsü uluslararası
-  hotel resort resorts cafe bar pub club restaurant avm ve and the of by avrupa anadolu yakası`);
+  psm performans hall center sarayı açıkhava amfi büyükşehir belediyesi belediye devlet üniversitesi kampüsü uluslararası
+  hotel resort resorts cafe kafe stage bar pub club restaurant avm ve and the of by avrupa anadolu yakası`);
 
 /** Words that tell the halls of one building apart. */
 const HALL_WORDS = createWordSet('a b c d büyük küçük ana yan alt üst mavi kırmızı oda teras bahçe fuaye');
@@ -50,7 +52,7 @@ const MIN_ACRONYM_LENGTH = 3;
 export function parseVenueName(
   name: string,
   cityName: string,
-  isAreaName: (word: string) => boolean,
+  districtNames: ReadonlySet<string>,
 ): ParsedVenueName {
   const cityWords = splitWords(cityName);
   const words = splitWords(name)
@@ -60,23 +62,26 @@ export function parseVenueName(
     .split(' ')
     .flatMap((word) => (ABBREVIATIONS.get(word) ?? word).split(' '))
     .filter((word) => !cityWords.includes(word));
-  return { words, areaWords: words.filter(isAreaName) };
+  return { words, districtWords: words.filter((word) => districtNames.has(word)) };
 }
 
 /** Equal for names that differ only in case, punctuation, word order, abbreviations and the city's name. */
 export function createVenueKey(venueName: ParsedVenueName): string {
-  return [...[...new Set(venueName.words)].filter((word) => word !== 've')].sort().join(' ');
+  return [...new Set(venueName.words)]
+    .filter((word) => word !== 've')
+    .sort()
+    .join(' ');
 }
 
 function isHallWord(word: string): boolean {
   return HALL_WORDS.has(word) || (isNumber(word) && word.length === 1);
 }
 
-/** Replaces a run of `words` by the acronym that `otherWords` has for it: `CKM`, `HoP`. */
+/** Replaces a run of `words` by the acronym that either name has for it: `CKM`, `HoP`. */
 function abbreviateLike(words: string[], otherWords: string[]): string[] {
   const initials = words.map((word) => word[0]).join('');
-  const acronym = otherWords.find(
-    (word) => word.length >= MIN_ACRONYM_LENGTH && !words.includes(word) && initials.includes(word),
+  const acronym = [...otherWords, ...words].find(
+    (word) => word.length >= MIN_ACRONYM_LENGTH && initials.includes(word),
   );
   return acronym ? words.toSpliced(initials.indexOf(acronym), acronym.length, acronym) : words;
 }
@@ -92,34 +97,39 @@ function qualifiesHall(words: string[], otherWords: string[]): boolean {
   );
 }
 
+/** An acronym can hide the district that tells two branches apart. */
+function hidesDistrict({ districtWords }: ParsedVenueName, abbreviatedWords: string[]): boolean {
+  return districtWords.some((word) => !abbreviatedWords.join('').includes(word));
+}
+
+function isProperName(word: string): boolean {
+  return !GENERIC_WORDS.has(word) && !isHallWord(word);
+}
+
 export function compareVenueNames(first: ParsedVenueName, second: ParsedVenueName): VenueSimilarity {
   if (first.words.join('') === second.words.join('')) return 'same';
   const firstWords = abbreviateLike(joinCompounds(first.words, second.words), second.words);
   const secondWords = abbreviateLike(joinCompounds(second.words, first.words), first.words);
-  const firstUnshared = findUnsharedWords(firstWords, secondWords);
-  const secondUnshared = findUnsharedWords(secondWords, firstWords);
-  if (firstUnshared.length === 0 && secondUnshared.length === 0) return 'same';
+  const firstExtras = findUnsharedWords(firstWords, secondWords);
+  const secondExtras = findUnsharedWords(secondWords, firstWords);
+  const sharedWords = firstWords.filter((word) => !firstExtras.includes(word));
+  if (firstExtras.length === 0 && secondExtras.length === 0) return 'same';
+  if (sharedWords.length === 0) return 'unrelated';
+  if (firstExtras.some(isHallWord) && secondExtras.some(isHallWord)) return 'otherHall';
 
-  const isName = (word: string): boolean => !GENERIC_WORDS.has(word) && !isHallWord(word);
-  const isArea = (word: string): boolean => first.areaWords.includes(word) || second.areaWords.includes(word);
-  const sharedWords = firstWords.filter((word) => !firstUnshared.includes(word));
-  const firstExtras = firstUnshared.filter(isName);
-  const secondExtras = secondUnshared.filter(isName);
-
-  if (!sharedWords.some((word) => isName(word) && !isArea(word))) {
+  if (!sharedWords.some((word) => isProperName(word) && !first.districtWords.includes(word))) {
     // Without a proper name in common, the kind of place must agree: `Denizli Açıkhava (Tiyatrosu)`.
-    const isContained = firstUnshared.length === 0 || secondUnshared.length === 0;
-    const extraCount = firstExtras.length + secondExtras.length;
-    const sharesKind = sharedWords.some((word) => !isName(word));
-    const isSimilar = extraCount === 0 ? sharesKind || isContained : isContained && sharedWords.length > 2;
+    const isContained = firstExtras.length === 0 || secondExtras.length === 0;
+    const isSimilar = [...firstExtras, ...secondExtras].some(isProperName)
+      ? isContained && sharedWords.length > 2
+      : isContained || !sharedWords.every(isProperName);
     return isSimilar ? 'similar' : 'unrelated';
   }
-  const areHallsDifferent =
-    (firstUnshared.some(isHallWord) && secondUnshared.some(isHallWord)) ||
-    qualifiesHall(firstWords, secondWords) ||
-    qualifiesHall(secondWords, firstWords);
-  const areBranchesDifferent = firstExtras.length > 0 && secondExtras.length > 0;
-  return areHallsDifferent || areBranchesDifferent ? 'conflicting' : 'similar';
+  if (qualifiesHall(firstWords, secondWords) || qualifiesHall(secondWords, firstWords)) return 'otherHall';
+  const doBothAddNames =
+    (firstExtras.some(isProperName) || hidesDistrict(first, firstWords)) &&
+    (secondExtras.some(isProperName) || hidesDistrict(second, secondWords));
+  return doBothAddNames ? 'overlapping' : 'similar';
 }
 
 export function areVenueNamesSimilar(first: ParsedVenueName, second: ParsedVenueName): boolean {

@@ -4,7 +4,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/client.ts';
 
 /** Rows per statement, and events per step of a run. */
-export const BATCH_SIZE = 1000;
+export const BATCH_SIZE = 500;
 
 /** Like `inArray`, with one parameter for any number of values. */
 export function isAnyOf(column: Column, values: unknown[]): SQL {

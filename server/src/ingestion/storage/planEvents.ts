@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '../../time/istanbulTime.ts';
 import { findBest, groupBy } from '../collections.ts';
+import { isExpired } from '../lifetimes.ts';
 import type { CityParser } from '../matching/cityParser.ts';
 import { groupPerformances } from '../matching/groupPerformances.ts';
 import { compareTitles } from '../matching/titles.ts';
@@ -11,11 +12,12 @@ const MAX_DISAGREEMENT_MS = 3 * HOUR_MS;
 
 export interface EventPlan {
   eventId: string;
-  listings: CityListing[];
+  listingIds: string[];
+  venueNames: string[];
   /** False for a stored event and for one that splits off a stored event. */
   isNewPerformance: boolean;
   /** Stored events that turned out to be this performance. */
-  duplicateEvents: ListingEvent[];
+  duplicateEvents: { id: string; hasMoved: boolean }[];
 }
 
 interface Group {
@@ -24,14 +26,11 @@ interface Group {
 }
 
 /** Matches a city's listings afresh, then gives each performance the event id that its listings had. */
-export function planEvents(
-  liveListings: CityListing[],
-  expiredListings: CityListing[],
-  parser: CityParser,
-): EventPlan[] {
+export function planEvents(cityListings: CityListing[], parser: CityParser, now: Date): EventPlan[] {
+  const liveListings = cityListings.filter((listing) => !isExpired(listing, now));
   const groups = groupPerformances(liveListings, parser).map((listings): Group => ({ listings, events: [] }));
   const claimedEventIds = assignStoredEvents(groups, parser);
-  const dormantListings = expiredListings.filter(({ event }) => event && !claimedEventIds.has(event.id));
+  const dormantListings = cityListings.filter(({ event }) => event && !claimedEventIds.has(event.id));
   assignDormantEvents(groups, dormantListings, parser);
 
   return groups
@@ -45,9 +44,12 @@ export function planEvents(
       ]);
       return {
         eventId: event?.id ?? randomUUID(),
-        listings,
+        listingIds: listings.map((listing) => listing.id),
+        venueNames: [...new Set(listings.map((listing) => listing.venueName))],
         isNewPerformance: !event && listings.every((listing) => !listing.event),
-        duplicateEvents: events.filter((otherEvent) => otherEvent !== event),
+        duplicateEvents: events
+          .filter((otherEvent) => otherEvent !== event)
+          .map(({ id, startsAt }) => ({ id, hasMoved: !hasStart(listings, startsAt) })),
       };
     });
 }

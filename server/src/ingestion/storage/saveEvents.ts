@@ -48,16 +48,16 @@ export async function saveEvents(
   const { now, parser, getVenue, artistRegistry } = update;
   await mergeDuplicateEvents(transaction, plans, now);
   const storedEventIds = plans.filter((plan) => !plan.isNewPerformance).map((plan) => plan.eventId);
-  const listingIds = plans.flatMap((plan) => plan.listings.map((listing) => listing.id));
-  const { rowsById, rowsByEvent } = await selectListingRows(transaction, listingIds, storedEventIds);
+  const liveListingIds = plans.flatMap((plan) => plan.listingIds);
+  const { rowsById, rowsByEvent } = await selectListingRows(transaction, liveListingIds, storedEventIds);
   const storedEvents = new Map(
     (await selectEventRows(transaction, storedEventIds)).map((row) => [row.id, row]),
   );
   const getOfferState = await selectOfferStates(transaction, storedEventIds);
 
-  const drafts = plans.map(({ eventId, listings }) => {
+  const drafts = plans.map(({ eventId, listingIds }) => {
     const stored = storedEvents.get(eventId);
-    const liveRows = sortBySite(listings.map((listing) => rowsById.get(listing.id)!));
+    const liveRows = sortBySite(listingIds.map((id) => rowsById.get(id)!));
     // Expired listings still describe the show, so its text and artists survive a site's outage.
     const expiredRows = (rowsByEvent.get(eventId) ?? []).filter((row) => isExpired(row, now));
     const allRows = sortBySite([...liveRows, ...expiredRows]);

@@ -3,13 +3,13 @@ import { notifyArtistEvents } from '../../modules/notifications/notify.ts';
 import type { SiteId } from '../../vocabulary.ts';
 import { loadArtistRegistry } from '../artists/artistRegistry.ts';
 import { splitIntoBatches } from '../collections.ts';
-import { isExpired } from '../lifetimes.ts';
 import { withCatalogueLock } from '../locks.ts';
 import { createCityParser } from '../matching/cityParser.ts';
 import { resolveVenues } from '../venues/resolveVenues.ts';
 import { BATCH_SIZE } from './bulkSql.ts';
 import { selectCityListings, selectListedCityIds } from './cityListings.ts';
-import { planEvents } from './planEvents.ts';
+import { partitionDays } from './partitionDays.ts';
+import { planEvents, type EventPlan } from './planEvents.ts';
 import { saveEvents } from './saveEvents.ts';
 
 /**
@@ -22,12 +22,11 @@ export function updateCatalogue(context: AppContext, recoveringSiteIds: SiteId[]
     const newEventIds: string[] = [];
     for (const cityId of await selectListedCityIds(transaction)) {
       const parser = createCityParser(cityId);
-      const listings = await selectCityListings(transaction, cityId, now);
-      const plans = planEvents(
-        listings.filter((listing) => !isExpired(listing, now)),
-        listings.filter((listing) => isExpired(listing, now)),
-        parser,
-      );
+      const plans: EventPlan[] = [];
+      for (const days of await partitionDays(transaction, cityId)) {
+        const listings = await selectCityListings(transaction, cityId, days, now);
+        for (const plan of planEvents(listings, parser, now)) plans.push(plan);
+      }
       const getVenue = await resolveVenues(transaction, { cityId, parser, plans, now });
       for (const batch of splitIntoBatches(plans, BATCH_SIZE)) {
         await saveEvents(transaction, batch, { now, recoveringSiteIds, parser, getVenue, artistRegistry });

@@ -1,4 +1,7 @@
 import { getCity } from '../../modules/places/cities.ts';
+import { getDistanceMeters, type Point } from '../../modules/places/geometry.ts';
+import { findDistrict, resolveLocation } from '../../modules/places/locations.ts';
+import { DISTRICTS, type District } from '../../modules/places/placeData.ts';
 import { findBest, groupBy } from '../collections.ts';
 import type { ListingRow } from '../listings/toListingRow.ts';
 import type { CityParser } from '../matching/cityParser.ts';
@@ -12,9 +15,13 @@ type VenueLocation = Pick<Venue, 'address' | 'district' | 'lat' | 'lng' | 'isLoc
 /** A point that one site gives to this many unrelated venues is an operator's office or a default. */
 const PLACEHOLDER_VENUE_COUNT = 3;
 
-function isInCity(lat: number, lng: number, cityId: number): boolean {
-  const city = getCity(cityId);
-  return Math.hypot(lat - city.lat, lng - city.lng) < 2;
+/** `resolveLocation` can name the neighbouring province for a point near the boundary. */
+const MAX_BOUNDARY_DISTANCE_METERS = 15_000;
+
+function isInCity(point: Point, cityId: number): boolean {
+  const isNearDistrict = (district: District): boolean =>
+    district.cityId === cityId && getDistanceMeters(point, district) <= MAX_BOUNDARY_DISTANCE_METERS;
+  return DISTRICTS.some(isNearDistrict) || resolveLocation(point)?.cityId === cityId;
 }
 
 function countUnrelatedNames(records: VenueRecord[], parser: CityParser): number {
@@ -41,7 +48,7 @@ export function removeImplausiblePoints(
     const isPlausible =
       lat !== null &&
       lng !== null &&
-      isInCity(lat, lng, cityId) &&
+      isInCity({ lat, lng }, cityId) &&
       countUnrelatedNames(pointRecords, parser) < PLACEHOLDER_VENUE_COUNT;
     return isPlausible ? pointRecords : pointRecords.map((record) => ({ ...record, lat: null, lng: null }));
   });
@@ -59,6 +66,15 @@ export function locateVenue(
   const point =
     findBest(points, ({ lat, lng }) => [lat === stored?.lat && lng === stored.lng]) ??
     (stored?.isLocationApproximate === false ? stored : undefined);
-  const { lat, lng } = point ?? getCity(cityId);
-  return { address, district: null, lat, lng, isLocationApproximate: !point };
+  const districtTexts = [
+    ...records.map((record) => record.district),
+    address,
+    ...records.map((record) => record.venueName),
+    stored?.district,
+  ];
+  const district = districtTexts.map((text) => text && findDistrict(cityId, text)).find(Boolean) || undefined;
+  const { lat, lng } = point ?? district ?? getCity(cityId);
+  const pointLocation = point && !district ? resolveLocation(point) : null;
+  const districtName = pointLocation?.cityId === cityId ? pointLocation.district : district?.name;
+  return { address, district: districtName ?? null, lat, lng, isLocationApproximate: !point };
 }

@@ -39,7 +39,7 @@ export async function resolveVenues(
   const storedVenuesById = new Map(storedVenues.map((venue) => [venue.id, venue]));
   const storedIdsByAlias = new Map(storedAliases.map((alias) => [alias.normalizedName, alias.venueId]));
 
-  const nameLists = plans.map((plan) => plan.listings.map((listing) => listing.venueName));
+  const nameLists = plans.map((plan) => plan.venueNames);
   const names = [...new Set([...records.map((record) => record.venueName), ...nameLists.flat()])];
   const idsByName = assignVenueIds(names, nameLists, storedIdsByAlias, parser);
   const recordsByVenue = groupBy(records, (record) => idsByName.get(record.venueName));

@@ -1,0 +1,187 @@
+import { describe, expect, it } from 'vitest';
+import { events } from '../../src/db/schema/events.ts';
+import { ingestionRuns, listings } from '../../src/db/schema/ingestion.ts';
+import { expireCatalogueJob, ingestListingsJob } from '../../src/ingestion/jobs.ts';
+import { createMeetup, createMember } from '../support/factories.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { createIngestionDriver, createListing, createSource, getStartAfter } from './support.ts';
+
+const server = await startTestServer();
+const {
+  ingest,
+  ingestNextDay,
+  runSources,
+  advanceHours,
+  selectOnlyEvent,
+  selectOffers,
+  selectHistoryPrices,
+} = createIngestionDriver(server);
+
+const NO_DROP = { previousMinPriceKurus: null, priceDroppedAt: null };
+const dearerListing = createListing('passo', { priceMinKurus: 50_000 });
+const runExpiryJob = () => expireCatalogueJob.run(server.context, {});
+
+describe('price history', () => {
+  it('stores one entry per change of the lowest price', async () => {
+    await ingest(createListing('biletix'));
+    await ingestNextDay(createListing('biletix'));
+    await ingestNextDay(createListing('biletix', { priceMinKurus: 35_000 }));
+    await ingestNextDay(createListing('biletix', { availability: 'sold_out' }));
+
+    expect(await selectHistoryPrices()).toEqual([40_000, 35_000, null]);
+  });
+
+  it('keeps a drop on the event while the price stays', async () => {
+    await ingest(createListing('biletix'));
+    await ingestNextDay(createListing('biletix', { priceMinKurus: 35_000 }));
+    const priceDroppedAt = server.clock.now;
+
+    await ingestNextDay(createListing('biletix', { priceMinKurus: 35_000 }));
+
+    expect(await selectOnlyEvent()).toMatchObject({ previousMinPriceKurus: 40_000, priceDroppedAt });
+  });
+
+  it('clears a drop when the price rises', async () => {
+    await ingest(createListing('biletix'));
+    await ingestNextDay(createListing('biletix', { priceMinKurus: 35_000 }));
+
+    await ingestNextDay(createListing('biletix', { priceMinKurus: 36_000 }));
+
+    expect(await selectOnlyEvent()).toMatchObject(NO_DROP);
+  });
+
+  it('counts a cheaper new seller as a drop', async () => {
+    await ingest(dearerListing);
+
+    await ingestNextDay(dearerListing, createListing('biletix'));
+
+    expect((await selectOnlyEvent()).previousMinPriceKurus).toBe(50_000);
+  });
+});
+
+describe('after an outage', () => {
+  async function ingestThroughOutage(failingSource = createSource('biletix', [], new Error('HTTP 503'))) {
+    await ingest(createListing('biletix'), dearerListing);
+    for (let day = 0; day < 3; day++) {
+      advanceHours(24);
+      await runSources([failingSource, createSource('passo', [dearerListing])]);
+    }
+    expect((await selectOnlyEvent()).minPriceKurus).toBe(50_000);
+  }
+
+  it.each([
+    ['the site', undefined],
+    [
+      'its detail requests',
+      createSource('biletix', [
+        createListing('biletix', { isDetailMissing: true, priceMinKurus: null, availability: 'unknown' }),
+      ]),
+    ],
+  ])('of %s, the old price is no drop on the card or in the history', async (_name, failingSource) => {
+    await ingestThroughOutage(failingSource);
+
+    await ingestNextDay(createListing('biletix'), dearerListing);
+
+    expect(await selectOnlyEvent()).toMatchObject({ minPriceKurus: 40_000, ...NO_DROP });
+    expect(await selectHistoryPrices()).toEqual([40_000]);
+  });
+
+  it('a lower price is a drop from the price before the outage', async () => {
+    await ingestThroughOutage();
+
+    await ingestNextDay(createListing('biletix', { priceMinKurus: 30_000 }), dearerListing);
+
+    expect((await selectOnlyEvent()).previousMinPriceKurus).toBe(40_000);
+    expect(await selectHistoryPrices()).toEqual([40_000, 30_000]);
+  });
+
+  it('the first price of a site that had always failed is no drop', async () => {
+    await runSources([
+      createSource('biletix', [], new Error('HTTP 503')),
+      createSource('passo', [dearerListing]),
+    ]);
+
+    await ingestNextDay(createListing('biletix'), dearerListing);
+
+    expect(await selectOnlyEvent()).toMatchObject({ minPriceKurus: 40_000, ...NO_DROP });
+  });
+});
+
+describe('the expiry job', () => {
+  it('keeps an offer that is younger than 48 hours', async () => {
+    await ingest(createListing('biletix'));
+    advanceHours(47.9);
+
+    await runExpiryJob();
+
+    expect(await selectOffers()).toHaveLength(1);
+  });
+
+  it('drops an offer after 48 hours and recomputes the lowest price', async () => {
+    await ingest(createListing('biletix'), dearerListing);
+    await ingestNextDay(dearerListing);
+    advanceHours(24);
+
+    await runExpiryJob();
+
+    expect(await selectOnlyEvent()).toMatchObject({ minPriceKurus: 50_000, offerCount: 1 });
+  });
+
+  it('takes an event without offers off the feed and leaves it reachable', async () => {
+    await ingest(createListing('biletix'));
+    advanceHours(48);
+
+    await runExpiryJob();
+
+    expect((await server.visitor.get('/events')).body.items).toEqual([]);
+    expect((await server.visitor.get(`/events/${(await selectOnlyEvent()).id}`)).body.offers).toEqual([]);
+  });
+
+  it.each([
+    ['before its start plus 4 hours', null, 239, 'scheduled'],
+    ['at its start plus 4 hours', null, 240, 'past'],
+    ['before its end', getStartAfter(600), 599, 'scheduled'],
+    ['at its end', getStartAfter(60), 60, 'past'],
+  ])('leaves an event %s in the right status', async (_name, endsAt, minutes, expectedStatus) => {
+    await ingest(createListing('biletix', { endsAt }));
+    server.clock.now = getStartAfter(minutes);
+
+    await runExpiryJob();
+
+    expect((await selectOnlyEvent()).status).toBe(expectedStatus);
+  });
+
+  it('marks an ended meetup as past and leaves a cancelled one cancelled', async () => {
+    const host = await createMember(server);
+    await createMeetup(server, host);
+    await createMeetup(server, host, [], { status: 'cancelled' });
+    advanceHours(30 * 24);
+
+    await runExpiryJob();
+
+    const rows = await server.database.select().from(events).orderBy(events.status);
+    expect(rows.map((row) => row.status)).toEqual(['cancelled', 'past']);
+  });
+});
+
+describe('the daily job', () => {
+  it('ingests every source', async () => {
+    await ingestListingsJob.run(
+      { ...server.context, ticketSources: [createSource('passo', [dearerListing])] },
+      {},
+    );
+
+    expect((await selectOnlyEvent()).minPriceKurus).toBe(50_000);
+  });
+
+  it('prunes runs, listings and history 90 days after the performance', async () => {
+    await ingest(createListing('biletix'));
+    advanceHours(120 * 24);
+
+    await ingestListingsJob.run(server.context, {});
+
+    expect(await server.database.$count(ingestionRuns)).toBe(0);
+    expect(await server.database.$count(listings)).toBe(0);
+    expect(await selectHistoryPrices()).toEqual([]);
+  });
+});
