@@ -1,4 +1,5 @@
 import { useConnectivityMonitor } from './hooks/useConnectivityMonitor';
+import { useMeetupSync } from './hooks/useMeetupSync';
 import { useSessionMonitor } from './hooks/useSessionMonitor';
 import { useSocketConnection } from './hooks/useSocketConnection';
 
@@ -7,5 +8,6 @@ export function AppEffects(): null {
   useConnectivityMonitor();
   useSessionMonitor();
   useSocketConnection();
+  useMeetupSync();
   return null;
 }

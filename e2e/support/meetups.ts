@@ -1,5 +1,8 @@
+import type { Page } from '@playwright/test';
 import type { EventDetail, NewMeetup } from '../../src/api/generated';
+import { createSessionStorage, type Account } from './accounts';
 import { requestApi } from './api';
+import type { OpenApp } from './fixtures';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -35,4 +38,20 @@ export function joinMeetup({ token }: Member, eventId: string) {
 
 export function cancelMeetup({ token }: Member, eventId: string) {
   return requestApi<EventDetail>('POST', `/events/${eventId}/cancel`, { token });
+}
+
+/** Opens the app on Event detail, as a visitor when `account` is omitted. */
+export function openEventDetail(openApp: OpenApp, eventId: string, account?: Account) {
+  return openApp({ path: `/e/${eventId}`, storage: account && createSessionStorage(account) });
+}
+
+/** Opens the form from the tab bar and fills the required fields, in English. */
+export async function fillNewMeetup(page: Page, title: string) {
+  await page.getByRole('button', { name: 'New event' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page.getByRole('button', { name: 'Place, Search or drop a pin' }).click();
+  await page.getByRole('button', { name: 'Search a district or venue' }).click();
+  await page.getByRole('textbox', { name: 'Search a district or venue' }).fill('kadikoy');
+  await page.getByRole('button', { name: /^Kadıköy, District/ }).click();
+  await page.getByRole('button', { name: 'Use this location' }).click();
 }

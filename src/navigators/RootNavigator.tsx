@@ -6,6 +6,8 @@ import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { EventDetailScreen } from '../screens/event/EventDetailScreen';
 import { TicketBrowserScreen } from '../screens/event/TicketBrowserScreen';
+import { AttendeesScreen } from '../screens/meetups/AttendeesScreen';
+import { MeetupFormScreen } from '../screens/meetups/MeetupFormScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -26,6 +28,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="MeetupForm" component={MeetupFormScreen} />
+      <Stack.Screen name="Attendees" component={AttendeesScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useOpenMeetupForm } from '../hooks/useOpenMeetupForm';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -9,10 +10,22 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const openMeetupForm = useOpenMeetupForm();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen
+        name="Create"
+        listeners={{
+          tabPress(event) {
+            event.preventDefault();
+            openMeetupForm();
+          },
+        }}
+      >
+        {() => null}
+      </Tab.Screen>
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

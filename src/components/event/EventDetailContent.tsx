@@ -7,6 +7,9 @@ import { useTheme } from '../../hooks/useTheme';
 import { eventKeys } from '../../services/events';
 import { queryClient } from '../../services/queryClient';
 import { VenueMap } from '../map/VenueMap';
+import { GoTogetherSection } from '../meetups/GoTogetherSection';
+import { MeetupBar } from '../meetups/MeetupBar';
+import { MeetupSections } from '../meetups/MeetupSections';
 import { TicketBar } from '../prices/TicketBar';
 import { TicketSections } from '../prices/TicketSections';
 import { OfflineBanner } from '../ui/OfflineBanner';
@@ -48,12 +51,14 @@ export function EventDetailContent({
         >
           <OfflineBanner savedAt={savedAt} style={tw`mx-0 mb-3 mt-0`} />
           <EventSummary event={event} />
-          {isListed && <TicketSections event={event} />}
+          {isListed ? <TicketSections event={event} /> : <MeetupSections meetup={event} />}
+          {isListed && event.status === 'scheduled' && <GoTogetherSection listedEventId={event.id} />}
           <AboutSection event={event} />
           <VenueMap event={event} />
         </View>
       </ScrollView>
       {isListed && event.status === 'scheduled' && <TicketBar offers={event.offers} />}
+      {!isListed && <MeetupBar meetup={event} />}
     </View>
   );
 }

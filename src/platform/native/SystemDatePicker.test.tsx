@@ -5,6 +5,11 @@ import { renderWithProviders } from '../../test/renderWithProviders';
 import type { DatePickerProps } from '../datePicker';
 import { SystemDatePicker } from './SystemDatePicker';
 
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+
 const INITIAL_VALUE = new Date('2027-01-17T07:00:00Z');
 const PICKED_DAY = new Date('2027-01-20T07:00:00Z');
 const PICKED_TIME = new Date('2027-01-20T16:30:00Z');

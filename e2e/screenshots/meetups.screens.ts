@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+import type { EventDetail } from '../../src/api/generated';
+import { createAccount, createSessionStorage } from '../support/accounts';
+import { requestApi } from '../support/api';
+import { findListedEvent } from '../support/events';
+import { cancelMeetup, createMeetup, openEventDetail } from '../support/meetups';
+import { defineScreenshots } from '../support/screenshots';
+
+const GUEST_NAMES = ['Ece', 'Mert', 'Selin Aydın', 'Kerem', 'Şerife Nurgül Büyükçekmeceli', 'Umut'];
+
+/** Presses the button whose name starts with `label`. */
+const pressButton = (page: Page, label: string) =>
+  page
+    .getByRole('button', { name: new RegExp(`^${label}`) })
+    .last()
+    .click();
+
+async function createBusyMeetup(capacity = 12) {
+  const host = await createAccount('Deniz');
+  const guests = await Promise.all(GUEST_NAMES.map((name) => createAccount(name)));
+  return { host, guest: guests[0]!, meetup: await createMeetup(host, { capacity }, guests) };
+}
+
+async function captureDetail(page: Page, name: string, capture: (page: Page, name: string) => Promise<void>) {
+  await page
+    .getByText(/\d+ \/ \d+/)
+    .first()
+    .waitFor();
+  await capture(page, `meetups-detail-${name}`);
+}
+
+defineScreenshots('meetup form', async ({ openApp, t, capture }) => {
+  const page = await openApp({ storage: createSessionStorage(await createAccount('Deniz')) });
+  await pressButton(page, t('common.tabs.Create'));
+  await capture(page, 'meetups-form-empty');
+  await page.getByRole('textbox', { name: t('meetups.form.capacity') }).fill('1');
+  await pressButton(page, t('meetups.form.create'));
+  await capture(page, 'meetups-form-errors');
+  await pressButton(page, `${t('meetups.form.ends')},`);
+  await capture(page, 'meetups-form-date');
+  await pressButton(page, t('common.done'));
+  await page.context().setOffline(true);
+  await capture(page, 'meetups-form-offline');
+  await pressButton(page, t('common.back'));
+  await capture(page, 'meetups-form-discard');
+});
+
+defineScreenshots('meetup for its host', async ({ openApp, t, capture }) => {
+  const { host, meetup } = await createBusyMeetup();
+  const page = await openEventDetail(openApp, meetup.id, host);
+  await pressButton(page, t('meetups.attendees.title'));
+  await capture(page, 'meetups-attendees');
+  await pressButton(page, t('meetups.attendees.remove', { name: 'Umut' }));
+  await capture(page, 'meetups-attendees-remove');
+  await page.goto(`/e/${meetup.id}`);
+  await pressButton(page, t('meetups.manage.action'));
+  await capture(page, 'meetups-host-menu');
+  await pressButton(page, t('meetups.form.editTitle'));
+  await capture(page, 'meetups-form-edit');
+});
+
+defineScreenshots('meetup without guests', async ({ openApp, t, capture }) => {
+  const host = await createAccount('Deniz');
+  const page = await openEventDetail(openApp, (await createMeetup(host)).id, host);
+  await pressButton(page, t('meetups.attendees.title'));
+  await capture(page, 'meetups-attendees-alone');
+});
+
+defineScreenshots('meetup for a visitor', async ({ openApp, capture }) => {
+  const page = await openEventDetail(openApp, (await createBusyMeetup()).meetup.id);
+  await captureDetail(page, 'visitor', capture);
+  await page.context().setOffline(true);
+  await captureDetail(page, 'offline', capture);
+  await captureDetail(await openEventDetail(openApp, (await createBusyMeetup(7)).meetup.id), 'full', capture);
+});
+
+defineScreenshots('meetup for a guest', async ({ openApp, capture }) => {
+  const { host, guest, meetup } = await createBusyMeetup();
+  const page = await openEventDetail(openApp, meetup.id, guest);
+  await captureDetail(page, 'going', capture);
+  await requestApi('DELETE', `/events/${meetup.id}/attendees/${guest.user.id}`, host);
+  await page.reload();
+  await captureDetail(page, 'removed', capture);
+  await cancelMeetup(host, meetup.id);
+  await captureDetail(await openEventDetail(openApp, meetup.id, host), 'cancelled', capture);
+});
+
+defineScreenshots('meetup that is past or under review', async ({ openApp, capture }) => {
+  const { host, meetup } = await createBusyMeetup();
+  const page = await openEventDetail(openApp, meetup.id, host);
+  for (const status of ['past', 'hidden'] satisfies EventDetail['status'][]) {
+    await page.route(`**/events/${meetup.id}`, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), status } });
+    });
+    await page.reload();
+    await captureDetail(page, status, capture);
+  }
+});
+
+defineScreenshots('go together', async ({ openApp, t, capture }) => {
+  const page = await openEventDetail(
+    openApp,
+    (await findListedEvent('Gece Vapuru')).id,
+    await createAccount('Kaan'),
+  );
+  await page
+    .getByRole('button', { name: t('meetups.goTogether.start') })
+    .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await capture(page, 'meetups-go-together');
+  await pressButton(page, t('meetups.goTogether.start'));
+  await capture(page, 'meetups-form-go-together');
+  await pressButton(page, t('common.back'));
+  await pressButton(page, 'Gece Vapuru’na birlikte gidelim');
+  await capture(page, 'meetups-detail-linked');
+});
