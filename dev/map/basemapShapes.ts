@@ -30,6 +30,11 @@ function projectLine(coordinates: number[]): Line {
   }));
 }
 
+const CITIES_FIRST = labels as LabelRow[];
+const CITIES_LAST = [...CITIES_FIRST].sort(
+  (first, second) => Number(first[3] === 0) - Number(second[3] === 0),
+);
+
 export const COASTLINE = outlines.coastline.map(projectLine);
 export const BORDER = [projectLine(outlines.border)];
 export const ROADS = outlines.roads.map(projectLine);
@@ -62,9 +67,9 @@ export function createPath(lines: Line[], camera: MapCamera, { width, height }: 
 
 /** The names in view, leaving out each one that would overlap an earlier one. */
 export function placeLabels(camera: MapCamera, size: Size, language: string): PlacedLabel[] {
+  const isCityView = camera.zoom >= CITY_LABEL_MAX_ZOOM;
   const placed: PlacedLabel[] = [];
-  for (const [name, lat, lng, minZoom, russianName] of labels as LabelRow[]) {
-    const isCity = minZoom === 0;
+  for (const [name, lat, lng, minZoom, russianName] of isCityView ? CITIES_LAST : CITIES_FIRST) {
     if (camera.zoom < minZoom) continue;
     const offset = getOffset(camera, { lat, lng });
     if (Math.abs(offset.x) > size.width / 2 + 60 || Math.abs(offset.y) > size.height / 2 + 10) continue;
@@ -72,7 +77,7 @@ export function placeLabels(camera: MapCamera, size: Size, language: string): Pl
     const label = {
       key: `${name}${lat}`,
       text,
-      isCity: isCity && camera.zoom < CITY_LABEL_MAX_ZOOM,
+      isCity: minZoom === 0 && !isCityView,
       x: offset.x + size.width / 2,
       y: offset.y + size.height / 2,
     };

@@ -1,6 +1,6 @@
 import type { Bounds, City, Place } from '../api/generated';
 
-export const DEFAULT_CITY: City = { name: 'İstanbul', label: 'İstanbul', lat: 41.0138, lng: 28.9497 };
+export const DEFAULT_CITY: City = { name: 'İstanbul', label: 'İstanbul', lat: 41.03, lng: 28.985 };
 export const TURKIYE_BOUNDS: Bounds = { west: 25.6, south: 35.8, east: 44.9, north: 42.2 };
 
 export const PLACE_ZOOMS: Record<Place['kind'], number> = {

@@ -7,6 +7,9 @@ export const CAPITAL_NAMES: Record<string, string> = {
   Sakarya: 'Adapazarı',
 };
 
+/** GeoNames puts İstanbul in the old city, from where a map of the city misses the Asian side. */
+export const CITY_CENTRES: Record<number, [lat: number, lng: number]> = { 34: [41.03, 28.985] };
+
 /** Town centres, by city id, of urban districts that the sources omit or place kilometres away. */
 // prettier-ignore
 export const DISTRICT_CENTRES: Record<number, Record<string, [lat: number, lng: number]>> = {

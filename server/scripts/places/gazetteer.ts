@@ -2,7 +2,7 @@ import type { City } from '../../src/modules/places/cities.ts';
 import { findNearest, getDistanceMeters, type Point } from '../../src/modules/places/geometry.ts';
 import type { District, Locality, NeighbourhoodNames } from '../../src/modules/places/placeData.ts';
 import { getCityTranslations } from './cityTranslations.ts';
-import { CAPITAL_NAMES, DISTRICT_CENTRES, WELL_KNOWN_QUARTERS } from './corrections.ts';
+import { CAPITAL_NAMES, CITY_CENTRES, DISTRICT_CENTRES, WELL_KNOWN_QUARTERS } from './corrections.ts';
 import {
   createNameKey,
   createPoint,
@@ -37,7 +37,8 @@ function readProvinces(): { id: number; name: string; neighbourhoods: Record<str
 
 export function buildCities(settlements: Settlement[]): City[] {
   return readProvinces().map(({ id, name }) => {
-    const { lat, lng } = findCapital(settlements, name);
+    const correction = CITY_CENTRES[id];
+    const { lat, lng } = correction ? createPoint(...correction) : findCapital(settlements, name);
     return { id, name, translations: getCityTranslations(name), lat, lng };
   });
 }

@@ -112,6 +112,14 @@ describe('GET /events/map', () => {
     expect(marker?.pin).toEqual({ category: 'walk', minPriceKurus: 0, attendeeCount: 1, capacity: 12 });
   });
 
+  it("shows a venue's ticket price rather than a meetup held there", async () => {
+    await createListedEvent(server);
+    await createMeetup(server, await createMember(server));
+    expect(await fetchMarkers(server, ISTANBUL_VIEWPORT)).toMatchObject([
+      { eventCount: 2, pin: { minPriceKurus: 40_000 } },
+    ]);
+  });
+
   it("applies the feed's filters to counts and pins", async () => {
     await createEvents(server, [{ minPriceKurus: 100 }, { category: 'theatre', minPriceKurus: 30_000 }]);
     expect(await fetchMarkers(server, { ...ISTANBUL_VIEWPORT, category: 'theatre' })).toMatchObject([

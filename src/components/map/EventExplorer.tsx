@@ -22,10 +22,14 @@ import { OfflineBanner } from '../ui/OfflineBanner';
 import { LoadErrorBanner } from './LoadErrorBanner';
 import { LocationBanner } from './LocationBanner';
 import { MapFooter } from './MapFooter';
+import { MapTopShade } from './MapTopShade';
 import { getMarkerKey, MarkerView } from './MarkerView';
 import { NearbyList } from './NearbyList';
 import { PlaceSearch } from './PlaceSearch';
 import { PlaceSearchButton } from './PlaceSearchButton';
+import { OVERLAY_STYLE } from './overlayStyle';
+
+const CONTROLS_HEIGHT = 124;
 
 /** The map of events with its controls, and the list and search that cover it. */
 export function EventExplorer({ size }: { size: Size }): ReactElement {
@@ -106,23 +110,21 @@ export function EventExplorer({ size }: { size: Size }): ReactElement {
               />
             ))}
           </MapView>
+          <MapTopShade height={top + CONTROLS_HEIGHT} />
         </View>
       )}
       <View
         aria-hidden={isSearching}
-        style={[
-          tw.style('flex-1', view !== 'map' && 'bg-background'),
-          { paddingTop: top, pointerEvents: 'box-none' },
-        ]}
+        style={[tw.style('flex-1', view !== 'map' && 'bg-background'), { paddingTop: top }, OVERLAY_STYLE]}
       >
-        <View style={[tw`flex-row items-center gap-2 px-5 pb-1 pt-2`, { pointerEvents: 'box-none' }]}>
+        <View style={[tw`flex-row items-center gap-2 px-5 pb-1 pt-2`, OVERLAY_STYLE]}>
           <PlaceSearchButton onPress={() => setIsSearching(true)} />
           <FilterButton scope="map" />
         </View>
         <FilterBar scope="map" />
         {renderBanner()}
         {view === 'map' ? (
-          <View onLayout={handleFooterLayout} style={[tw`mt-auto pb-3`, { pointerEvents: 'box-none' }]}>
+          <View testID="map-footer" onLayout={handleFooterLayout} style={[tw`mt-auto pb-3`, OVERLAY_STYLE]}>
             <MapFooter
               eventMap={eventMap}
               locate={locate}

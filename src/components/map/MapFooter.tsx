@@ -11,6 +11,7 @@ import { EmptyAreaCard } from './EmptyAreaCard';
 import { LocateButton } from './LocateButton';
 import { getMarkerKey } from './MarkerView';
 import { PinCarousel } from './PinCarousel';
+import { OVERLAY_STYLE } from './overlayStyle';
 
 interface MapFooterProps {
   eventMap: EventMap;
@@ -41,8 +42,8 @@ export function MapFooter({ eventMap, locate, listLabel, width, onShowList }: Ma
 
   const isEmpty = markers?.length === 0 && !markerQuery.isError;
   return (
-    <View style={[tw`gap-2`, { pointerEvents: 'box-none' }]}>
-      <View style={[tw`flex-row items-end justify-end gap-3 px-5`, { pointerEvents: 'box-none' }]}>
+    <View style={[tw`gap-2`, OVERLAY_STYLE]}>
+      <View style={[tw`flex-row items-end justify-end gap-3 px-5`, OVERLAY_STYLE]}>
         {!isEmpty && (
           <Button
             label={!markers && markerQuery.isPending ? t('common.loading') : listLabel}

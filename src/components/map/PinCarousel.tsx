@@ -15,6 +15,7 @@ import { IconButton } from '../ui/IconButton';
 import { Skeleton } from '../ui/Skeleton';
 import { LoadErrorBanner } from './LoadErrorBanner';
 import { NearbyEventCard } from './NearbyEventCard';
+import { OVERLAY_STYLE } from './overlayStyle';
 
 const PAGE_MARGIN = 20;
 const CARD_GAP = 10;
@@ -50,8 +51,8 @@ export function PinCarousel({ marker, filters, userPoint, width, onClose }: PinC
   }
 
   return (
-    <View style={[tw`gap-2`, { pointerEvents: 'box-none' }]}>
-      <View style={[tw`flex-row justify-between px-5`, { pointerEvents: 'box-none' }]}>
+    <View style={[tw`gap-2`, OVERLAY_STYLE]}>
+      <View style={[tw`flex-row justify-between px-5`, OVERLAY_STYLE]}>
         {totalCount > 1 && (
           <View style={tw`flex-row items-center rounded-full border border-border bg-surface`}>
             <IconButton

@@ -39,7 +39,7 @@ export async function selectCells(
   return rows;
 }
 
-/** The cheapest event within each of `boundsList`; the soonest among equals. */
+/** The cheapest event within each of `boundsList`. A ticket price precedes a free meetup at the same venue. */
 export async function selectCheapestEvents(
   executor: Executor,
   condition: SQL | undefined,
@@ -63,7 +63,7 @@ export async function selectCheapestEvents(
       select category, min_price_kurus as "minPriceKurus", is_sold_out as "isSoldOut",
         attendee_count as "attendeeCount", capacity
       from ${events} where ${and(condition, isWithinPin)}
-      order by min_price_kurus nulls last, is_sold_out, starts_at limit 1) cheapest`);
+      order by min_price_kurus is null, source = 'user', min_price_kurus, is_sold_out, starts_at limit 1) cheapest`);
   return rows;
 }
 
