@@ -1,3 +1,4 @@
+import { useChatSync } from './hooks/chat/useChatSync';
 import { useConnectivityMonitor } from './hooks/useConnectivityMonitor';
 import { useMeetupSync } from './hooks/useMeetupSync';
 import { useSessionMonitor } from './hooks/useSessionMonitor';
@@ -8,6 +9,7 @@ export function AppEffects(): null {
   useConnectivityMonitor();
   useSessionMonitor();
   useSocketConnection();
+  useChatSync();
   useMeetupSync();
   return null;
 }

@@ -4,6 +4,7 @@ import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { ChatRoomScreen } from '../screens/chat/ChatRoomScreen';
 import { EventDetailScreen } from '../screens/event/EventDetailScreen';
 import { TicketBrowserScreen } from '../screens/event/TicketBrowserScreen';
 import { AttendeesScreen } from '../screens/meetups/AttendeesScreen';
@@ -25,6 +26,7 @@ export function RootNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
       />
       <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="ChatRoom" component={ChatRoomScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

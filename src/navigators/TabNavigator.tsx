@@ -2,14 +2,17 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useOpenMeetupForm } from '../hooks/useOpenMeetupForm';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { ChatsScreen } from '../screens/chat/ChatsScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { useUnreadMessageCount } from '../services/chats';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const unreadMessageCount = useUnreadMessageCount();
   const openMeetupForm = useOpenMeetupForm();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -26,6 +29,7 @@ export function TabNavigator(): ReactElement {
       >
         {() => null}
       </Tab.Screen>
+      <Tab.Screen name="Chats" component={ChatsScreen} options={{ tabBarBadge: unreadMessageCount }} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

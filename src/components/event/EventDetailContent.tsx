@@ -6,6 +6,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTheme } from '../../hooks/useTheme';
 import { eventKeys } from '../../services/events';
 import { queryClient } from '../../services/queryClient';
+import { EventMeetingPoint } from '../chat/EventMeetingPoint';
 import { VenueMap } from '../map/VenueMap';
 import { GoTogetherSection } from '../meetups/GoTogetherSection';
 import { MeetupBar } from '../meetups/MeetupBar';
@@ -53,6 +54,7 @@ export function EventDetailContent({
           <EventSummary event={event} />
           {isListed ? <TicketSections event={event} /> : <MeetupSections meetup={event} />}
           {isListed && event.status === 'scheduled' && <GoTogetherSection listedEventId={event.id} />}
+          {event.attendanceState === 'going' && <EventMeetingPoint eventId={event.id} style={tw`mt-3`} />}
           <AboutSection event={event} />
           <VenueMap event={event} />
         </View>

@@ -1,6 +1,4 @@
-import { z } from 'zod';
 import type { Executor } from '../../db/client.ts';
-import { createPage, decodeCursor, type PageQuery } from '../../http/pagination.ts';
 import {
   selectChangedMessages,
   selectSyncState,
@@ -9,11 +7,9 @@ import {
 } from './messageReads.ts';
 import { mapMessage, mapRemovedMessage } from './messageRow.ts';
 import { createAccessError, type RoomMember } from './roomAccess.ts';
-import { sequenceSchema, type MessageChanges, type MessagePage } from './schemas.ts';
+import type { MessageChanges, MessagePage } from './schemas.ts';
 
 export const MAX_CHANGE_COUNT = 500;
-
-const cursorSchema = z.tuple([sequenceSchema]);
 
 /** Read before the messages, so that a concurrent change is repeated by the next catch-up, never skipped. */
 async function requireSyncState(executor: Executor, member: RoomMember): Promise<SyncState> {
@@ -25,16 +21,12 @@ async function requireSyncState(executor: Executor, member: RoomMember): Promise
 export async function listMessages(
   executor: Executor,
   member: RoomMember,
-  { cursor, limit }: PageQuery,
+  { cursor, limit }: { cursor?: number; limit: number },
 ): Promise<MessagePage> {
   const syncState = await requireSyncState(executor, member);
-  const rows = await selectVisibleMessages(
-    executor,
-    member,
-    decodeCursor(cursor, cursorSchema)?.[0],
-    limit + 1,
-  );
-  return { ...createPage(rows, limit, (row) => [row.sequence], mapMessage), ...syncState };
+  const rows = await selectVisibleMessages(executor, member, cursor, limit + 1);
+  const items = rows.slice(0, limit).map(mapMessage);
+  return { items, nextCursor: rows.length > limit ? String(items.at(-1)!.sequence) : null, ...syncState };
 }
 
 export async function listMessageChanges(

@@ -14,7 +14,7 @@ import {
   messagePageSchema,
   messageSchema,
   readInputShape,
-  sequenceSchema,
+  sequenceParameterSchema,
   textInputShape,
 } from './schemas.ts';
 import { sendText } from './sendMessage.ts';
@@ -51,7 +51,12 @@ export const chatRoutes: Route[] = [
     path: '/events/:id/messages',
     access: 'member',
     params: idParamsSchema,
-    query: z.strictObject(pageQueryShape),
+    query: z.strictObject({
+      ...pageQueryShape,
+      cursor: sequenceParameterSchema
+        .optional()
+        .meta({ description: 'Lists messages with a lower sequence.' }),
+    }),
     result: messagePageSchema,
     handle: (input) => listMessages(input.context.database, getMember(input), input.query),
   }),
@@ -62,7 +67,7 @@ export const chatRoutes: Route[] = [
     path: '/events/:id/messages/changes',
     access: 'member',
     params: idParamsSchema,
-    query: z.strictObject({ after: z.coerce.number().pipe(sequenceSchema) }),
+    query: z.strictObject({ after: sequenceParameterSchema }),
     result: messageChangesSchema,
     handle: (input) => listMessageChanges(input.context.database, getMember(input), input.query.after),
   }),

@@ -6,8 +6,9 @@ import { eventCardSchema } from '../events/eventCard.ts';
 
 const MAX_TEXT_LENGTH = 1000;
 const MAX_NOTE_LENGTH = 200;
+const MAX_SEQUENCE = 2 ** 31 - 1;
 
-export const sequenceSchema = z.int32().min(0);
+export const sequenceParameterSchema = z.coerce.number().int().min(0).max(MAX_SEQUENCE);
 
 export const clientMessageIdSchema = z
   .uuid()
@@ -28,7 +29,12 @@ export const pointInputShape = {
 };
 
 export const readInputShape = {
-  sequence: sequenceSchema.optional().meta({ description: 'Defaults to the latest message.' }),
+  sequence: z
+    .int()
+    .min(0)
+    .max(MAX_SEQUENCE)
+    .optional()
+    .meta({ description: 'Defaults to the latest message.' }),
 };
 
 const messageVersionShape = {
