@@ -1,0 +1,78 @@
+import { createAccount, createSessionStorage, signInAccount } from '../support/accounts';
+import { getApiUrl } from '../support/api';
+import { defineScreenshots } from '../support/screenshots';
+
+defineScreenshots('onboarding', async ({ openApp, t, capture }) => {
+  const page = await openApp({ preferences: null });
+  const continueButton = page.getByRole('button', { name: t('common.continue') });
+  await continueButton.waitFor();
+  await capture(page, 'account-01-onboarding-language');
+  await continueButton.click();
+  await page.getByRole('checkbox', { name: t('onboarding.interests.concert') }).click();
+  await page.getByRole('checkbox', { name: t('onboarding.interests.standup') }).click();
+  await page.getByRole('button', { name: t('common.categories.walk') }).click();
+  await capture(page, 'account-02-onboarding-interests');
+  await continueButton.click();
+  await page.getByRole('radio').nth(1).click();
+  await capture(page, 'account-03-onboarding-city');
+});
+
+defineScreenshots('sign-in', async ({ openApp, t, capture }) => {
+  const page = await openApp({ path: '/profile' });
+  const signInButton = page.getByRole('button', { name: t('account.signIn.action') });
+  await signInButton.waitFor();
+  await capture(page, 'account-04-profile-visitor');
+  await signInButton.click();
+  await capture(page, 'account-05-sign-in');
+  await page.getByRole('button', { name: t('account.signIn.withGoogle') }).click();
+  await page.getByRole('button', { name: 'New user' }).click();
+  await page.getByRole('button', { name: t('account.firstSignIn.submit') }).click();
+  await capture(page, 'account-06-first-sign-in-errors');
+});
+
+defineScreenshots('profile and settings', async ({ openApp, t, capture }) => {
+  const page = await openApp({
+    path: '/profile',
+    storage: createSessionStorage(await signInAccount('dev-host')),
+  });
+  const pressButton = (name: string) => page.getByRole('button', { name }).first().click();
+  await page.getByRole('heading', { name: t('account.myEvents.title') }).waitFor();
+  await capture(page, 'account-07-profile');
+  await pressButton(t('account.settings.title'));
+  await capture(page, 'account-08-settings');
+  for (const [name, title] of [
+    ['09-interests', t('account.settings.interests')],
+    ['10-appearance', t('account.settings.appearance.title')],
+    ['11-data-sources', t('account.attribution.title')],
+  ]) {
+    await pressButton(title!);
+    await capture(page, `account-${name}`);
+    await page.mouse.click(160, 20);
+  }
+  await pressButton(t('account.deletion.title'));
+  await capture(page, 'account-12-delete');
+});
+
+defineScreenshots('empty profile', async ({ openApp, t, capture }) => {
+  const account = await createAccount('Zeynep Nur Karaosmanoğlu Aydın');
+  const page = await openApp({ path: '/profile', storage: createSessionStorage(account) });
+  await page.getByText(t('account.myEvents.hosting.empty')).waitFor();
+  await capture(page, 'account-13-profile-empty');
+  await page.getByRole('button', { name: t('account.profile.edit') }).click();
+  await capture(page, 'account-14-edit-profile');
+  await page.context().setOffline(true);
+  await capture(page, 'account-15-edit-profile-offline');
+});
+
+defineScreenshots('suspension', async ({ openApp, t, capture }) => {
+  const json = {
+    code: 'account_suspended',
+    reason: 'Repeatedly advertising resale tickets in meetup chats.',
+  };
+  const page = await openApp({
+    storage: createSessionStorage(await createAccount('Kaan')),
+    preparePage: (page) => page.route(`${getApiUrl()}/me`, (route) => route.fulfill({ status: 403, json })),
+  });
+  await page.getByText(t('account.suspended.title')).waitFor();
+  await capture(page, 'account-16-suspended');
+});
