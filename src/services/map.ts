@@ -1,5 +1,4 @@
 import {
-  skipToken,
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
@@ -22,19 +21,17 @@ export type NearbyQuery = NonNullable<ListNearbyEventsData['query']>;
 
 /** They extend the feed's key, so whatever refreshes the feed (a join, a block) refreshes the map. */
 export const mapKeys = {
-  markers: (viewport: Viewport | null, filters: EventFilterQuery) =>
+  markers: (viewport: Viewport, filters: EventFilterQuery) =>
     [...eventKeys.feeds, 'markers', viewport, filters] as const,
   nearby: (query: NearbyQuery) => [...eventKeys.feeds, 'nearby', query] as const,
 };
 
 /** A request for an earlier viewport is aborted, so its response cannot replace a newer one. */
-export function useMarkers(viewport: Viewport | null, filters: EventFilterQuery): UseQueryResult<Marker[]> {
+export function useMarkers(viewport: Viewport, filters: EventFilterQuery): UseQueryResult<Marker[]> {
   return useQuery({
     queryKey: mapKeys.markers(viewport, filters),
-    queryFn: viewport
-      ? async ({ signal }) =>
-          (await listMapMarkers({ query: { ...filters, ...viewport }, signal })).data.items
-      : skipToken,
+    queryFn: async ({ signal }) =>
+      (await listMapMarkers({ query: { ...filters, ...viewport }, signal })).data.items,
     gcTime: VIEWPORT_CACHE_TIME_MS,
   });
 }

@@ -45,3 +45,6 @@ beforeEach(async () => {
   });
   await i18n.changeLanguage('en');
 });
+
+// A pending garbage collection timeout would keep Jest running.
+afterAll(() => queryClient.clear());

@@ -76,6 +76,17 @@ it('uses the Istanbul date of a picked day, and moves the last day along with a 
   await expectFeedQuery({ dateFrom: '2099-01-15', dateTo: '2099-01-15' });
 });
 
+it('clears every field of the draft with the sheet’s Reset', async () => {
+  updateFilters({ categories: ['theatre'], city: 'Ankara', date: 'week', priceMaxKurus: 30_000 });
+  await renderFeed();
+  await pressButton('Filters, 4 active');
+  await screen.findByRole('button', { name: 'City, Ankara' });
+  await pressButton('Reset');
+  expect(screen.getByRole('button', { name: 'City, All of Türkiye' })).toBeOnTheScreen();
+  await pressButton(/^Show .*events$/);
+  await expectFeedQuery({});
+});
+
 it('removes only the filter whose chip is pressed', async () => {
   updateFilters({ categories: ['theatre', ...MEETUP_CATEGORIES], priceMaxKurus: 0 });
   await renderFeed();

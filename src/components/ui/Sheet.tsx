@@ -3,8 +3,9 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +26,7 @@ export interface SheetProps {
   footer?: ReactNode;
   /** By default the sheet is as tall as its content. */
   isFullHeight?: boolean;
+  scrollRef?: Ref<BottomSheetScrollViewMethods>;
   children: ReactNode;
 }
 
@@ -49,6 +51,7 @@ export function Sheet({
   title,
   footer,
   isFullHeight = false,
+  scrollRef,
   children,
 }: SheetProps): ReactElement {
   const { tw } = useTheme();
@@ -93,6 +96,7 @@ export function Sheet({
     >
       <IsInSheetContext value>
         <BottomSheetScrollView
+          ref={scrollRef}
           aria-modal={!footer}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={tw.style('px-5 pt-1', {
