@@ -49,6 +49,13 @@ export const nativeConfig: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    'expo-background-task',
+    './plugins/withNotificationIcon',
+    // notifee ships its Android core as a local Maven repository.
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-image-picker', { microphonePermission: false }],
   ],

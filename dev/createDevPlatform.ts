@@ -14,6 +14,8 @@ import { copyLink } from './copyLink';
 import { FrameTicketBrowser } from './FrameTicketBrowser';
 import { FakeDatePicker } from './datePicker/FakeDatePicker';
 import { FakeMapMarker, FakeMapView } from './map/FakeMapView';
+import { fakeNotificationDisplay } from './notifications/fakeNotificationDisplay';
+import { fakePushGateway } from './notifications/fakePushGateway';
 
 const IS_BROWSER = Platform.OS === 'web';
 
@@ -25,6 +27,8 @@ export function createDevPlatform(): AppPlatform {
     location: expoLocation,
     MapMarker: FakeMapMarker,
     MapView: FakeMapView,
+    notificationDisplay: fakeNotificationDisplay,
+    pushGateway: fakePushGateway,
     secureStorage: AsyncStorage,
     googleSignIn: createFakeGoogleSignIn(getDevApiUrl()),
     photoPicker: createPhotoPicker(Platform.OS === 'web' ? browserFiles : temporaryFiles),

@@ -2,26 +2,29 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppEffects } from './AppEffects';
 import { AppProviders } from './AppProviders';
+import { NotificationOverlays } from './components/notifications/NotificationOverlays';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
-import { initializeApp } from './initializeApp';
 import { AccountGate } from './navigators/AccountGate';
 import { RootNavigator } from './navigators/RootNavigator';
 import type { AppPlatform } from './platform/AppPlatform';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App({ platform }: { platform: AppPlatform }): ReactElement | null {
+interface AppProps {
+  platform: AppPlatform;
+  /** The result of `initializeApp`. The splash screen stays up until it resolves. */
+  initialization: Promise<void>;
+}
+
+export function App({ platform, initialization }: AppProps): ReactElement | null {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    // A failed step leaves its defaults in place, so the app still opens.
-    void initializeApp(platform)
-      .catch(platform.crashReporter.reportError)
-      .then(() => {
-        setIsReady(true);
-        SplashScreen.hide();
-      });
-  }, [platform]);
+    void initialization.then(() => {
+      setIsReady(true);
+      SplashScreen.hide();
+    });
+  }, [initialization]);
 
   if (!isReady) return null;
   return (
@@ -29,6 +32,7 @@ export function App({ platform }: { platform: AppPlatform }): ReactElement | nul
       <ErrorBoundary onError={platform.crashReporter.reportError}>
         <AccountGate>
           <RootNavigator />
+          <NotificationOverlays />
         </AccountGate>
         <AppEffects />
       </ErrorBoundary>

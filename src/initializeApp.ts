@@ -3,15 +3,26 @@ import { configureApiClient } from './api/apiClient';
 import { FONT_FILES } from './constants/fonts';
 import { i18n } from './i18n/i18n';
 import type { AppPlatform } from './platform/AppPlatform';
+import { startNotifications } from './services/push/startNotifications';
 import { queryClient } from './services/queryClient';
 import { startQueryPersistence } from './services/queryPersistence';
 import { startSessionPersistence } from './services/sessionPersistence';
 import { usePreferencesStore } from './store/preferences';
 
-/** Restores everything that the first screen needs. The splash screen stays up meanwhile. */
+/**
+ * Call it from the entry point, because a background task starts the process without a UI. Resolves when
+ * the first screen can render. A failed step leaves its defaults in place, so the app still opens.
+ */
 export async function initializeApp(platform: AppPlatform): Promise<void> {
+  const { reportError } = platform.crashReporter;
+  const stateRestored = restoreState(platform).catch(reportError);
+  startNotifications(platform, stateRestored);
+  await Promise.all([stateRestored, loadFonts(FONT_FILES).catch(reportError)]);
+}
+
+async function restoreState(platform: AppPlatform): Promise<void> {
   configureApiClient(platform.apiUrl);
-  await Promise.all([loadFonts(FONT_FILES), usePreferencesStore.persist.rehydrate()]);
+  await usePreferencesStore.persist.rehydrate();
   await followLanguagePreference();
   await startSessionPersistence(platform);
   await startQueryPersistence();

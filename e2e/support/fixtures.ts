@@ -23,6 +23,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   homeCity: 'İstanbul',
   hasCompletedOnboarding: true,
 };
+export const FAKE_SYSTEM_STORAGE_KEY = 'fuaye.dev.notificationSystem';
 const EXTERNAL_URL = /^(?!(https?|wss?):\/\/(localhost|127\.0\.0\.1)[:/]|blob:|data:)/;
 
 export const test = base.extend<{ openApp: OpenApp }>({
@@ -40,6 +41,8 @@ export const test = base.extend<{ openApp: OpenApp }>({
             state: { ...DEFAULT_PREFERENCES, ...preferences },
           }),
         }),
+        // With the permission granted, no explanation sheet follows a join.
+        [FAKE_SYSTEM_STORAGE_KEY]: JSON.stringify({ version: 0, state: { permission: 'granted' } }),
         ...storage,
       };
       const localStorage = Object.entries(entries).map(([name, value]) => ({ name, value }));

@@ -200,7 +200,8 @@ CREATE TABLE "notifications" (
 	"price_kurus" integer,
 	"previous_price_kurus" integer,
 	"dispatched_revision" integer DEFAULT 0 NOT NULL,
-	"pushed_at" timestamp (3) with time zone,
+	"dispatched_at" timestamp (3) with time zone,
+	"is_pushed" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "notifications_one_per_group_and_user" UNIQUE("group_key","user_id"),
 	CONSTRAINT "notifications_columns_match_type" CHECK (case type
         when 'event_changed' then change is not null

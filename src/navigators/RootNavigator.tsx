@@ -9,6 +9,8 @@ import { EventDetailScreen } from '../screens/event/EventDetailScreen';
 import { TicketBrowserScreen } from '../screens/event/TicketBrowserScreen';
 import { AttendeesScreen } from '../screens/meetups/AttendeesScreen';
 import { MeetupFormScreen } from '../screens/meetups/MeetupFormScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -32,6 +34,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="MeetupForm" component={MeetupFormScreen} />
       <Stack.Screen name="Attendees" component={AttendeesScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     </Stack.Navigator>
   );
 }

@@ -6,6 +6,8 @@ import type { LocationProvider } from './location';
 import type { MapMarkerProps, MapViewProps } from './mapView';
 import type { GoogleSignIn } from './googleSignIn';
 import type { PhotoPicker } from './photoPicker';
+import type { NotificationDisplay } from './notificationDisplay';
+import type { PushGateway } from './pushGateway';
 import type { SecureStorage } from './secureStorage';
 import type { TicketBrowserProps } from './ticketBrowser';
 
@@ -17,6 +19,8 @@ export interface AppPlatform {
   location: LocationProvider;
   MapMarker: ComponentType<MapMarkerProps>;
   MapView: ComponentType<MapViewProps>;
+  notificationDisplay: NotificationDisplay;
+  pushGateway: PushGateway;
   secureStorage: SecureStorage;
   googleSignIn: GoogleSignIn;
   photoPicker: PhotoPicker;

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
+import { messages } from '../../src/db/schema/messages.ts';
 import type { NotificationItem, Push } from '../../src/modules/notifications/schemas.ts';
-import { connectMember, flushFrames } from '../chat/support.ts';
+import { connectMember, flushFrames, postMessage } from '../chat/support.ts';
 import type { TestMember } from '../support/factories.ts';
 import type { TestServer } from '../support/testServer.ts';
 import { createEnglishMember } from './fixtures.ts';
@@ -29,6 +30,27 @@ export async function joinAsNewMember(server: TestServer, eventId: string, displ
   const member = await createEnglishMember(server, displayName);
   await member.api.post(`/events/${eventId}/join`).expect(200);
   return member;
+}
+
+/** Fills an empty room with `messageCount` messages, all but the first inserted directly. */
+export async function createBacklog(
+  server: TestServer,
+  sender: TestMember,
+  eventId: string,
+  messageCount: number,
+) {
+  const { createdAt } = await postMessage(sender, eventId, 'First');
+  const message = {
+    eventId,
+    senderId: sender.id,
+    kind: 'text' as const,
+    text: 'More',
+    createdAt: new Date(createdAt),
+  };
+  const sequences = Array.from({ length: messageCount - 1 }, (_, index) => index + 2);
+  await server.database
+    .insert(messages)
+    .values(sequences.map((sequence) => ({ ...message, sequence, changeSequence: sequence })));
 }
 
 /** Also runs the delayed jobs. */

@@ -10,11 +10,19 @@ import {
   notifyEventChanged,
   notifyPriceAlerts,
 } from '../../src/modules/notifications/notify.ts';
-import { addMilliseconds, HOUR_MS } from '../../src/time/istanbulTime.ts';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../src/time/istanbulTime.ts';
 import { createBlock, postMessage } from '../chat/support.ts';
 import { createListedEvent, type TestMember } from '../support/factories.ts';
 import { startTestServer, TEST_NOW as now } from '../support/testServer.ts';
-import { connectDevice, fetchLines, fetchPushes, joinAsNewMember, readRoom, runDispatch } from './actions.ts';
+import {
+  connectDevice,
+  createBacklog,
+  fetchLines,
+  fetchPushes,
+  joinAsNewMember,
+  readRoom,
+  runDispatch,
+} from './actions.ts';
 import { createFollowedArtist, createRoom, createSaver } from './fixtures.ts';
 
 const server = await startTestServer();
@@ -66,6 +74,18 @@ describe('dispatch', () => {
     expect(await devices[1]!.collectPushes()).toMatchObject([{ title: '2 новых сообщения' }]);
   });
 
+  it('pushes at most once a minute after the unread count reaches its limit', async () => {
+    const { host, ece, eventId } = await createRoom(server);
+    const device = await connectDevice(server, host);
+    await createBacklog(server, ece, eventId, 100);
+    await runDispatch(server);
+    await postMessage(ece, eventId, 'Within the minute');
+    await runDispatch(server);
+    server.clock.now = addMilliseconds(now, MINUTE_MS);
+    await postMessage(ece, eventId, 'After a minute');
+    expect(await device.collectPushes()).toMatchObject([{ revision: 100 }, { revision: 102 }]);
+  });
+
   it('reaches every device of the account', async () => {
     const { host, ece, eventId } = await createRoom(server);
     const devices = [await connectDevice(server, host), await connectDevice(server, await signInAgain(host))];
@@ -86,9 +106,7 @@ describe('dispatch', () => {
     const { host, ece, eventId } = await createRoom(server);
     const device = await connectDevice(server, host);
     await postMessage(ece, eventId, 'Hi');
-    await database.execute(
-      sql`alter table notifications add constraint fail_dispatch check (pushed_at is null)`,
-    );
+    await database.execute(sql`alter table notifications add constraint fail_dispatch check (not is_pushed)`);
     expect(await device.collectPushes()).toEqual([]);
     await database.execute(sql`alter table notifications drop constraint fail_dispatch`);
     expect(await device.collectPushes()).toHaveLength(1);

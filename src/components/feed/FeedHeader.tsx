@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { CitySwitch } from '../filters/CitySwitch';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 function getPartOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour >= 5 && hour < 12) return 'morning';
@@ -17,6 +18,7 @@ export function FeedHeader(): ReactElement {
       <View style={tw`flex-1`}>
         <CitySwitch caption={t(`feed.greeting.${getPartOfDay(new Date().getHours())}`)} />
       </View>
+      <NotificationBell />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Member } from '../../store/session';
@@ -16,6 +17,11 @@ export function MemberSettings({ member }: { member: Member }): ReactElement {
         title={member.displayName}
         subtitle={t('account.profile.edit')}
         onPress={() => navigation.navigate('EditProfile')}
+      />
+      <ListRow
+        icon={Bell}
+        title={t('notifications.title')}
+        onPress={() => navigation.navigate('NotificationSettings')}
       />
     </>
   );

@@ -62,8 +62,9 @@ export const notifications = pgTable(
 
     /** The last revision that the dispatch job handled. */
     dispatchedRevision: integer().notNull().default(0),
-    /** Null unless that revision was allowed as a push. */
-    pushedAt: createInstantColumn(),
+    dispatchedAt: createInstantColumn(),
+    /** Whether that revision was allowed as a push. */
+    isPushed: boolean().notNull().default(false),
   },
   (table) => [
     unique('notifications_one_per_group_and_user').on(table.groupKey, table.userId),

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, lt, not, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/client.ts';
 import { notifications } from '../../db/schema/notifications.ts';
@@ -6,6 +6,7 @@ import { sessions } from '../../db/schema/users.ts';
 import { enqueueJob, type Job } from '../../jobs/job.ts';
 import { publishFrame, publishFrames } from '../../realtime/publish.ts';
 import type { FrameDelivery } from '../../realtime/signals.ts';
+import { addMilliseconds, MINUTE_MS } from '../../time/istanbulTime.ts';
 import { mapPush } from './mapNotification.ts';
 import {
   findMessagePreviews,
@@ -14,10 +15,13 @@ import {
   revision,
   type NotificationRow,
 } from './repository.ts';
+import { MAX_MESSAGE_COUNT } from './roomItems.ts';
 import { getWording } from './wording.ts';
 
 /** Lets a burst of messages share one push, and lets readers of an open room mark it read first. */
 const ROOM_DISPATCH_DELAY_MS = 500;
+/** Between pushes to a recipient whose unread count is at its limit, and so no longer changes. */
+const BACKLOG_DISPATCH_INTERVAL_MS = MINUTE_MS;
 
 interface Dispatch {
   groupKeys: string[];
@@ -53,8 +57,7 @@ async function dispatchGroup(
     const now = clock.getNow();
     const filter = and(
       eq(notifications.groupKey, groupKey),
-      sequence === undefined ? undefined : lt(notifications.dispatchedRevision, sequence),
-      sequence === undefined ? undefined : lt(notifications.readSequence, sequence),
+      sequence === undefined ? undefined : isRoomDispatchDue(sequence, now),
       gt(revision, notifications.dispatchedRevision),
       not(isRead),
     );
@@ -78,15 +81,23 @@ async function dispatchGroup(
   });
 }
 
+/** Reads only the row's own columns, so that a job with nothing to do aggregates no messages. */
+function isRoomDispatchDue(sequence: number, now: Date): SQL {
+  const { type, readSequence, dispatchedRevision, dispatchedAt } = notifications;
+  return sql`(${readSequence} < ${sequence} and ${dispatchedRevision} < ${sequence}
+    and (${type} = 'join' or ${dispatchedRevision} < ${readSequence} + ${MAX_MESSAGE_COUNT}
+      or ${dispatchedAt} <= ${addMilliseconds(now, -BACKLOG_DISPATCH_INTERVAL_MS)}))`;
+}
+
 async function recordDispatch(executor: Executor, rows: NotificationRow[], now: Date): Promise<void> {
   const outcomes = rows.map((row) => ({
     id: row.id,
     revision: row.revision,
-    pushed_at: row.isPushAllowed ? now : null,
+    is_pushed: row.isPushAllowed,
   }));
   await executor.execute(sql`
-    update notifications set dispatched_revision = outcome.revision, pushed_at = outcome.pushed_at
-    from json_to_recordset(${JSON.stringify(outcomes)}::json) as outcome(id uuid, revision integer, pushed_at timestamptz)
+    update notifications set dispatched_revision = outcome.revision, is_pushed = outcome.is_pushed, dispatched_at = ${now}
+    from json_to_recordset(${JSON.stringify(outcomes)}::json) as outcome(id uuid, revision integer, is_pushed boolean)
     where notifications.id = outcome.id`);
 }
 

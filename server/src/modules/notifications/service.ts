@@ -58,7 +58,8 @@ export async function listOutstandingPushes(
   const now = clock.getNow();
   const filter = and(
     eq(notifications.userId, viewer.id),
-    sql`${notifications.pushedAt} >= (select ${sessions.createdAt} from ${sessions}
+    eq(notifications.isPushed, true),
+    sql`${notifications.dispatchedAt} >= (select ${sessions.createdAt} from ${sessions}
       where ${sessions.id} = ${viewer.sessionId} and ${sessions.pushToken} is not null)`,
     not(isRead),
     isPushAllowed(now),

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { NotificationItem } from '../../api/generated';
+import { TONES } from '../../constants/tones';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTheme } from '../../hooks/useTheme';
+import { readNotification } from '../../services/notifications';
+import { requestTargetScreen } from '../../store/notifications';
+import { EventImage } from '../event/EventImage';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { NOTIFICATION_ICONS } from './notificationIcons';
+
+export function NotificationCard({ notification }: { notification: NotificationItem }): ReactElement {
+  const { t } = useTranslation();
+  const { tw, colors } = useTheme();
+  const { formatAge } = useFormatters();
+  const { title, body, read: isRead } = notification;
+  const { icon: Icon, tone } = NOTIFICATION_ICONS[notification.change ?? notification.type];
+  const age = formatAge(notification.createdAt);
+
+  function openNotification(): void {
+    if (!isRead) void readNotification(notification.groupKey);
+    requestTargetScreen(notification.target);
+  }
+
+  return (
+    <Touchable
+      label={[!isRead && t('notifications.unread'), title, body, age].filter(Boolean).join(', ')}
+      onPress={openNotification}
+      style={tw.style(
+        'mx-5 mb-2 flex-row items-center gap-3 rounded-card border p-3',
+        isRead ? 'border-transparent' : 'border-border bg-surface',
+      )}
+    >
+      <View>
+        <EventImage
+          imageUrl={notification.imageUrl}
+          category={notification.category}
+          style={tw`h-13 w-13 rounded-button`}
+        />
+        <View
+          style={[
+            tw.style(
+              'absolute -bottom-1.5 -right-1.5 h-7 w-7 items-center justify-center rounded-full border-2',
+              isRead ? 'border-background' : 'border-surface',
+            ),
+            { backgroundColor: colors[TONES[tone].background] },
+          ]}
+        >
+          <Icon size={13} color={colors[TONES[tone].foreground]} />
+        </View>
+      </View>
+      <View style={tw`flex-1 gap-0.5 pl-0.5`}>
+        <View style={tw`flex-row items-baseline gap-2`}>
+          <AppText weight="semibold" numberOfLines={3} style={tw`flex-1`}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textMuted" isTabular>
+            {age}
+          </AppText>
+        </View>
+        <View style={tw`flex-row gap-3`}>
+          <AppText variant="caption" color="textMuted" numberOfLines={3} style={tw`flex-1`}>
+            {body}
+          </AppText>
+          {!isRead && <View style={tw`mt-1.5 h-2 w-2 rounded-full bg-accent`} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
