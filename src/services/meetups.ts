@@ -20,6 +20,7 @@ import {
   type NewMeetup,
 } from '../api/generated';
 import { getProblem } from '../api/problem';
+import { recordNewAttendance } from '../store/notifications';
 import { eventKeys } from './events';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { queryClient } from './queryClient';
@@ -96,16 +97,24 @@ function useMeetupMutation<Variables>(
 }
 
 export function useSaveMeetup(): UseMutationResult<EventDetail, Error, MeetupSubmission> {
-  return useMeetupMutation((submission) =>
-    submission.kind === 'create'
-      ? createMeetup({ body: submission.body })
-      : editMeetup({ path: { id: submission.eventId }, body: submission.body }),
+  return useMeetupMutation(
+    (submission) =>
+      submission.kind === 'create'
+        ? createMeetup({ body: submission.body })
+        : editMeetup({ path: { id: submission.eventId }, body: submission.body }),
+    recordNewAttendance,
   );
 }
 
 /** `onJoined` also runs when the caller has unmounted, as the Join button does on success. */
 export function useJoinMeetup(onJoined: () => void): UseMutationResult<EventDetail, Error, string> {
-  return useMeetupMutation((id) => joinMeetup({ path: { id } }), onJoined);
+  return useMeetupMutation(
+    (id) => joinMeetup({ path: { id } }),
+    () => {
+      recordNewAttendance();
+      onJoined();
+    },
+  );
 }
 
 export function useLeaveMeetup(): UseMutationResult<EventDetail, Error, string> {

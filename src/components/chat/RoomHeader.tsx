@@ -6,6 +6,7 @@ import type { EventCard } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { countDaysFromToday } from '../../utils/istanbulTime';
+import { RoomMuteButton } from '../notifications/RoomMuteButton';
 import { AppText } from '../ui/AppText';
 import { BackButton } from '../ui/ScreenHeader';
 import { Touchable } from '../ui/Touchable';
@@ -39,6 +40,7 @@ export function RoomHeader({ event }: { event: EventCard }): ReactElement {
           {subtitle}
         </AppText>
       </Touchable>
+      <RoomMuteButton eventId={event.id} />
     </View>
   );
 }
