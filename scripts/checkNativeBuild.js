@@ -5,6 +5,8 @@ const { readFileSync, statSync } = require('node:fs');
 
 const MAX_BUNDLE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE = /^\/?(server\/)?(dev|e2e|test|src\/test)\//;
+/** expo-dev-client adds it, and removes it again in a release build. */
+const DEV_CLIENT_PERMISSION = 'NSLocalNetworkUsageDescription';
 
 function checkBundles() {
   const { fileMetadata } = JSON.parse(readFileSync('dist/metadata.json', 'utf8'));
@@ -30,7 +32,7 @@ function checkIosPermissions() {
   const { ios: translations } = JSON.parse(readFileSync('src/i18n/native/en.json', 'utf8'));
   const listPermissions = (entries) =>
     Object.keys(entries)
-      .filter((key) => key.endsWith('UsageDescription'))
+      .filter((key) => key.endsWith('UsageDescription') && key !== DEV_CLIENT_PERMISSION)
       .sort();
   assert.deepEqual(
     listPermissions(config.ios.infoPlist),
