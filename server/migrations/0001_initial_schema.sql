@@ -338,6 +338,7 @@ CREATE INDEX "attendances_user_index" ON "attendances" USING btree ("user_id");-
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "events_feed_index" ON "events" USING btree ("starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX "events_city_feed_index" ON "events" USING btree ("city_id","starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX "events_category_feed_index" ON "events" USING btree ("category","starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX "events_map_index" ON "events" USING btree ("lat","lng","effective_ends_at","starts_at","host_id","min_price_kurus","city_id","category") WHERE status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user');--> statement-breakpoint
 CREATE INDEX "events_search_index" ON "events" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "events_production_index" ON "events" USING btree ("production_id","starts_at");--> statement-breakpoint
@@ -359,4 +360,5 @@ CREATE INDEX "notifications_event_index" ON "notifications" USING btree ("event_
 CREATE INDEX "notifications_artist_index" ON "notifications" USING btree ("artist_id") WHERE artist_id is not null;--> statement-breakpoint
 CREATE INDEX "room_mutes_user_index" ON "room_mutes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "offers_fetched_at_index" ON "offers" USING btree ("fetched_at");--> statement-breakpoint
-CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "venues_search_index" ON "venues" USING gin ("search_text" gin_trgm_ops);

@@ -85,6 +85,9 @@ export const events = pgTable(
     index('events_city_feed_index')
       .on(table.cityId, table.startsAt, table.id)
       .where(sql`status = 'scheduled'`),
+    index('events_category_feed_index')
+      .on(table.category, table.startsAt, table.id)
+      .where(sql`status = 'scheduled'`),
     // Covers every column that the map's filters read, so that clustering is an index-only scan.
     index('events_map_index')
       .on(

@@ -33,6 +33,16 @@ const eventDetailColumns = {
 export type EventDetailRow = SelectResultFields<typeof eventDetailColumns> &
   Pick<EventDetail, 'attendanceState'>;
 
+/** The selection that `mapEventDetail` reads. */
+export function createEventDetailColumns(
+  viewerId: string | null,
+): typeof eventDetailColumns & { attendanceState: SQL<EventDetail['attendanceState']> } {
+  return {
+    ...eventDetailColumns,
+    attendanceState: sql`(select state from attendances where event_id = events.id and user_id = ${viewerId})`,
+  };
+}
+
 /** Events that meet `condition` in start order, after the `[startsAt, id]` sort key if one is given. */
 export function selectEventCards(
   executor: Executor,
@@ -58,11 +68,8 @@ export async function selectEventDetail(
   eventId: string,
   viewerId: string | null,
 ): Promise<EventDetailRow | undefined> {
-  const attendanceState = sql<
-    EventDetail['attendanceState']
-  >`(select state from attendances where event_id = events.id and user_id = ${viewerId})`;
   const [row] = await executor
-    .select({ ...eventDetailColumns, attendanceState })
+    .select(createEventDetailColumns(viewerId))
     .from(events)
     .where(and(eq(events.id, eventId), isEventAccessible(viewerId)));
   return row;

@@ -14,7 +14,13 @@ import { SITE_NAMES } from '../../vocabulary.ts';
 import { findCheapestOffer, sortOffers } from '../prices/cheapestOffer.ts';
 import { mapEventCard, type EventCard, type Reader } from './eventCard.ts';
 import { matchesEventFilters, type EventFilters } from './eventFilters.ts';
-import { countEventRows, selectEventCards, selectEventDetail, type OfferRow } from './repository.ts';
+import {
+  countEventRows,
+  selectEventCards,
+  selectEventDetail,
+  type EventDetailRow,
+  type OfferRow,
+} from './repository.ts';
 import type { EventDetail, Offer } from './schemas.ts';
 
 /** One page of the events that meet `condition`, in start order. `condition` must include visibility. */
@@ -57,6 +63,14 @@ export async function getEventDetail(
 ): Promise<EventDetail> {
   const row = await selectEventDetail(database, eventId, reader.viewerId);
   if (!row) throw new ProblemError('not_found', `event (${eventId}) does not exist`);
+  return mapEventDetail(row, config, reader);
+}
+
+export function mapEventDetail(
+  row: EventDetailRow,
+  config: AppContext['config'],
+  reader: Reader,
+): EventDetail {
   const description = selectText(row.description, reader.language);
   return {
     ...mapEventCard(row, reader),

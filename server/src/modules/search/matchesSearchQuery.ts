@@ -1,8 +1,51 @@
-import { and, like, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, like, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { normalizeText } from '../../text/normalizeText.ts';
+import { createTypoPattern } from './typoPattern.ts';
 
-/** Every word of `query` occurs in `searchText`. Normalisation removes the LIKE wildcards. */
+/** Bounds the size of the condition. The longest words are kept, because they are the most selective. */
+const MAX_WORD_COUNT = 8;
+/** A shorter word matches only at the start of a word. */
+const MIN_INFIX_LENGTH = 4;
+const MIN_TYPO_QUERY_LENGTH = 4;
+
+/**
+ * Conditions on a `normalizeText` column, from the best match to the worst; each includes the previous one:
+ * the text starts with the query; every word starts a word; every word occurs; one word has a typo.
+ * Normalisation leaves only letters and digits, so nothing in `query` acts as a wildcard or an operator.
+ */
+export function createMatchTiers(searchText: Column, query: string): SQL[] {
+  const phrase = normalizeText(query);
+  if (!phrase) return [];
+  const words = [...new Set(phrase.split(' '))]
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_WORD_COUNT);
+
+  const startsWord = (word: string): SQL => or(like(searchText, `${word}%`), like(searchText, `% ${word}%`))!;
+  const containsWord = (word: string): SQL =>
+    word.length < MIN_INFIX_LENGTH ? startsWord(word) : like(searchText, `%${word}%`);
+  const containsAllWords = and(...words.map(containsWord))!;
+  const typoConditions = words.map((word) => {
+    const pattern = phrase.length < MIN_TYPO_QUERY_LENGTH ? undefined : createTypoPattern(word);
+    const otherWords = words.filter((otherWord) => otherWord !== word);
+    return pattern ? and(...otherWords.map(containsWord), sql`${searchText} ~ ${pattern}`) : undefined;
+  });
+
+  return [
+    like(searchText, `${phrase}%`),
+    and(...words.map(startsWord))!,
+    containsAllWords,
+    or(containsAllWords, ...typoConditions)!,
+  ];
+}
+
+/** Every word of `query` occurs in `searchText`, in any order and with at most one typo in all. */
 export function matchesSearchQuery(searchText: Column, query: string): SQL {
-  const words = normalizeText(query).split(' ').filter(Boolean);
-  return and(...words.map((word) => like(searchText, `%${word}%`))) ?? sql`false`;
+  return createMatchTiers(searchText, query).at(-1) ?? sql`false`;
+}
+
+/** Sort keys that put the best match first. */
+export function createMatchOrder(searchText: Column, query: string): SQL[] {
+  return createMatchTiers(searchText, query)
+    .slice(0, -1)
+    .map((tier) => sql`(${tier}) desc`);
 }

@@ -1,0 +1,61 @@
+import { and } from 'drizzle-orm';
+import type { AppContext } from '../../context.ts';
+import type { Executor } from '../../db/client.ts';
+import type { Page, PageQuery } from '../../http/pagination.ts';
+import { ProblemError } from '../../http/problem.ts';
+import type { EventCard, Reader } from '../events/eventCard.ts';
+import type { Artist } from '../events/schemas.ts';
+import { listEventCards } from '../events/service.ts';
+import { isEventDiscoverable } from '../visibility/visibility.ts';
+import {
+  addToFollowerCount,
+  deleteFollow,
+  insertFollow,
+  isEventOfArtist,
+  lockFollower,
+  selectArtist,
+  selectMatchingArtists,
+  selectPopularArtists,
+} from './repository.ts';
+
+export function listArtists(
+  { database, clock }: AppContext,
+  { q, limit }: { q?: string; limit: number },
+): Promise<Artist[]> {
+  return q
+    ? selectMatchingArtists(database, q, limit)
+    : selectPopularArtists(database, clock.getNow(), limit);
+}
+
+export async function getArtist(executor: Executor, artistId: string): Promise<Artist> {
+  const artist = await selectArtist(executor, artistId);
+  if (!artist) throw new ProblemError('not_found', `artist (${artistId}) does not exist`);
+  return artist;
+}
+
+export function listArtistEvents(
+  executor: Executor,
+  artistId: string,
+  query: PageQuery,
+  reader: Reader,
+): Promise<Page<EventCard>> {
+  const condition = and(isEventOfArtist(artistId), isEventDiscoverable(reader.viewerId, reader.now));
+  return listEventCards(executor, condition, query, reader);
+}
+
+/** The follower count changes only when a row does, so repeated and concurrent calls keep it exact. */
+export function setFollow(
+  { database, clock }: AppContext,
+  key: { userId: string; artistId: string },
+  isFollowed: boolean,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    if (!(await lockFollower(transaction, key.userId)))
+      throw new ProblemError('unauthorized', `user (${key.userId}) does not exist`);
+    if (isFollowed) await getArtist(transaction, key.artistId);
+    const change = isFollowed
+      ? await insertFollow(transaction, key, clock.getNow())
+      : -(await deleteFollow(transaction, key));
+    if (change !== 0) await addToFollowerCount(transaction, key.artistId, change);
+  });
+}
