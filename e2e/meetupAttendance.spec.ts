@@ -22,7 +22,7 @@ test("a visitor must sign in to see the attendees' names", async ({ openApp }) =
   const page = await openEventDetail(openApp, (await createMeetupWithGuest()).eventId);
   await getButton(page, /^Attendees, 2 \/ 12 going/).click();
   await signUpInApp(page, 'Kaan');
-  await expect(page.getByText('Selin')).toBeVisible();
+  await expect(page.getByText('Selin', { exact: true })).toBeVisible();
 });
 
 test('leaving frees the seat', async ({ openApp }) => {

@@ -66,13 +66,12 @@ test('a dropped pin needs a name', async ({ openApp }) => {
 test('a photo from the library becomes the meetup image', async ({ openApp }) => {
   const { host, page } = await openAsNewHost(openApp);
   const poster = await fetch((await findListedEvent('Gece Vapuru')).imageUrl!);
+  const buffer = Buffer.from(await poster.arrayBuffer());
   await fillNewMeetup(page, 'Photo walk');
   await pressButton(page, 'Add photo');
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose from library');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(await poster.arrayBuffer()) });
+  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
   await saveNewMeetup(page);
 
@@ -127,7 +126,7 @@ test("an edit appears on the host's and an attendee's open detail", async ({ ope
   await pressButton(hostPage, 'Save changes');
 
   for (const page of [hostPage, guestPage])
-    await expect(page.getByText('Maçka upper gate').first()).toBeVisible();
+    await expect(page.getByText('Maçka upper gate').filter({ visible: true }).first()).toBeVisible();
 });
 
 test('a duplicate is a new meetup one week later', async ({ openApp }) => {

@@ -10,6 +10,6 @@ test('Acceptance check 4: a capacity of 1 is refused with "Capacity must be 2–
   await page.getByRole('textbox', { name: 'Capacity, including you' }).fill('1');
   await page.getByRole('button', { name: 'Create event' }).click();
 
-  await expect(page.getByText('Capacity must be 2–500')).toBeVisible();
+  await expect(page.getByText('Capacity must be 2–500')).toBeInViewport({ ratio: 1 });
   expect(await requestApi('GET', '/me/events?role=hosting', member)).toMatchObject({ items: [] });
 });

@@ -23,7 +23,7 @@ async function createBusyMeetup(capacity = 12) {
 
 async function captureDetail(page: Page, name: string, capture: (page: Page, name: string) => Promise<void>) {
   await page
-    .getByText(/\d+ \/ \d+/)
+    .getByRole('button', { name: /\d+ \/ \d+/ })
     .first()
     .waitFor();
   await capture(page, `meetups-detail-${name}`);

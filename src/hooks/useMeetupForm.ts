@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { getProblem } from '../api/problem';
@@ -20,7 +20,10 @@ interface MeetupFormState {
 }
 
 /** Validates and saves the form, then leaves it for the meetup's detail. A failed save keeps the values. */
-export function useMeetupForm(source: MeetupSource): MeetupFormState {
+export function useMeetupForm(
+  source: MeetupSource,
+  revealFields: (invalidFields: string[]) => void,
+): MeetupFormState {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isEditing = source.mode === 'edit';
@@ -42,14 +45,23 @@ export function useMeetupForm(source: MeetupSource): MeetupFormState {
     );
   }, [savedMeetup, isEditing, navigation]);
 
+  function showErrors(errors: FieldErrors<MeetupFormValues>): void {
+    showToast('error', t('meetups.form.invalid'));
+    revealFields(Object.keys(errors));
+  }
+
+  function setFieldError(field: keyof MeetupFormValues, message: string): void {
+    form.setError(field, { message });
+    revealFields([field]);
+  }
+
   /** Shows the rules that only the server can check beside their fields. */
   function showRefusal(error: Error): void {
     const problem = getProblem(error);
-    const invalidPaths = problem?.errors?.map(({ path }) => path) ?? [];
-    if (invalidPaths.includes('lat'))
-      form.setError('location', { message: t('meetups.rules.locationAbroad') });
+    if (problem?.errors?.some(({ path }) => path === 'lat'))
+      setFieldError('location', t('meetups.rules.locationAbroad'));
     if (problem?.code === 'capacity_below_attendee_count')
-      form.setError('capacity', { message: t('errors.capacity_below_attendee_count') });
+      setFieldError('capacity', t('errors.capacity_below_attendee_count'));
   }
 
   function saveValues(values: ValidMeetupValues): void {
@@ -67,7 +79,7 @@ export function useMeetupForm(source: MeetupSource): MeetupFormState {
     isSaving: isPending,
     submitForm() {
       Keyboard.dismiss();
-      void form.handleSubmit(saveValues, () => showToast('error', t('meetups.form.invalid')))();
+      void form.handleSubmit(saveValues, showErrors)();
     },
   };
 }

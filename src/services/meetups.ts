@@ -21,6 +21,7 @@ import {
 } from '../api/generated';
 import { getProblem } from '../api/problem';
 import { recordNewAttendance } from '../store/notifications';
+import { chatKeys } from './chatCache';
 import { eventKeys } from './events';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { queryClient } from './queryClient';
@@ -29,13 +30,7 @@ const ATTENDEE_PAGE_SIZE = 50;
 const LINKED_MEETUP_PAGE_SIZE = 3;
 
 /** Every query that shows a meetup's fields or attendance. */
-const AFFECTED_QUERY_KEYS = [
-  eventKeys.details,
-  eventKeys.feeds,
-  ['myEvents'],
-  ['chats', 'list'],
-  ['favourites'],
-];
+const AFFECTED_QUERY_KEYS = [eventKeys.details, eventKeys.feeds, ['myEvents'], chatKeys.list, ['favourites']];
 
 export const meetupKeys = {
   attendees: (eventId: string) => [...eventKeys.detail(eventId), 'attendees'] as const,

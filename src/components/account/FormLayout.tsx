@@ -1,6 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import { useIsOffline } from '../../store/connectivity';
@@ -16,11 +20,17 @@ interface FormLayoutProps {
   submitButton: ButtonProps;
   /** The reason shown for that; by default it refers to the account. */
   offlineNote?: string;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** Scrolling fields above a submit button that stays over the keyboard. */
-export function FormLayout({ submitButton, offlineNote, children }: FormLayoutProps): ReactElement {
+export function FormLayout({
+  submitButton,
+  offlineNote,
+  scrollRef,
+  children,
+}: FormLayoutProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -28,6 +38,7 @@ export function FormLayout({ submitButton, offlineNote, children }: FormLayoutPr
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw`gap-5 px-5 pb-6 pt-2`}

@@ -10,7 +10,7 @@ const COLLAPSIBLE_LENGTH = 480;
 const COLLAPSED_LINE_COUNT = 6;
 
 export function AboutSection({
-  event: { description, descriptionLanguage },
+  event: { description, descriptionLanguage, source },
 }: {
   event: EventDetail;
 }): ReactElement | null {
@@ -20,11 +20,13 @@ export function AboutSection({
   if (!description || !descriptionLanguage) return null;
 
   const isCollapsible = description.length > COLLAPSIBLE_LENGTH;
+  // A meetup's language is that of its host's app, which may differ from the text's.
+  const isForeign = source === 'listed' && descriptionLanguage !== i18n.language;
   return (
     <>
       <SectionHeader
         title={t('event.about')}
-        note={descriptionLanguage === i18n.language ? undefined : t(`event.shownIn.${descriptionLanguage}`)}
+        note={isForeign ? t(`event.shownIn.${descriptionLanguage}`) : undefined}
       />
       <AppText
         selectable

@@ -69,9 +69,7 @@ export function AttendanceCard({ meetup }: { meetup: EventDetail }): ReactElemen
         style={tw`gap-3 p-4`}
       >
         <View style={tw`flex-row flex-wrap items-baseline justify-between gap-x-3`}>
-          <AppText variant="section" isTabular>
-            {attendance}
-          </AppText>
+          <AppText variant="section">{attendance}</AppText>
           <AppText variant="caption" color="textMuted">
             {freeSeats}
           </AppText>
