@@ -9,6 +9,7 @@ import { createFakeGoogleIssuer } from './fakeGoogleIssuer.ts';
 import { seedAccounts } from './seed/accounts.ts';
 import { seedMeetups } from './seed/meetups.ts';
 import { seedPriceHistory } from './seed/priceHistory.ts';
+import { seedReports } from './seed/reports.ts';
 import { startFakeSites } from './sites/fakeSites.ts';
 
 export interface DevEnvironment {
@@ -38,6 +39,7 @@ export async function createDevEnvironment(
     for (const summary of await runIngestion(context)) log(formatSummary(summary));
     if (!capturesDirectory) await seedPriceHistory(context);
     await seedMeetups(context);
+    await seedReports(context);
   });
   return { context, app: createDevApp(context, googleIssuer, fakeSites) };
 }

@@ -184,6 +184,41 @@ CREATE TABLE "read_positions" (
 	CONSTRAINT "read_positions_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "moderation_actions" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "moderation_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"case_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"reason" text,
+	"moderator_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"undone_by_id" uuid,
+	"undone_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_cases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid GENERATED ALWAYS AS (coalesce(message_id, event_id, author_id)) STORED,
+	"author_id" uuid,
+	"event_id" uuid,
+	"message_id" uuid,
+	"hidden_by" text,
+	CONSTRAINT "moderation_cases_one_per_target" UNIQUE("target_id"),
+	CONSTRAINT "moderation_cases_columns_match_type" CHECK ((target_type = 'user') = (event_id is null) and (target_type = 'message') = (message_id is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"reason" text NOT NULL,
+	"note" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"action_id" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_closed_by_action" CHECK ((status = 'open') = (action_id is null))
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -272,6 +307,7 @@ CREATE TABLE "users" (
 	"is_moderator" boolean DEFAULT false NOT NULL,
 	"status" text DEFAULT 'active' NOT NULL,
 	"suspension_reason" text,
+	"is_hidden" boolean DEFAULT false NOT NULL,
 	"notify_messages" boolean DEFAULT true NOT NULL,
 	"notify_joins" boolean DEFAULT true NOT NULL,
 	"notify_artists" boolean DEFAULT true NOT NULL,
@@ -320,6 +356,15 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_event_id_events_id_fk" FOREIGN K
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_positions" ADD CONSTRAINT "read_positions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_positions" ADD CONSTRAINT "read_positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_case_id_moderation_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."moderation_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_undone_by_id_users_id_fk" FOREIGN KEY ("undone_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_cases" ADD CONSTRAINT "moderation_cases_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_cases" ADD CONSTRAINT "moderation_cases_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_cases" ADD CONSTRAINT "moderation_cases_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_moderation_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."moderation_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_action_id_moderation_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -355,10 +400,21 @@ CREATE INDEX "favourites_event_index" ON "favourites" USING btree ("event_id");-
 CREATE INDEX "follows_artist_index" ON "follows" USING btree ("artist_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_confirmed_point_unique" ON "messages" USING btree ("event_id") WHERE is_confirmed;--> statement-breakpoint
 CREATE INDEX "read_positions_user_index" ON "read_positions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_case_index" ON "moderation_actions" USING btree ("case_id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_moderator_index" ON "moderation_actions" USING btree ("moderator_id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_undone_by_index" ON "moderation_actions" USING btree ("undone_by_id");--> statement-breakpoint
+CREATE INDEX "moderation_cases_author_index" ON "moderation_cases" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "moderation_cases_event_index" ON "moderation_cases" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "moderation_cases_message_index" ON "moderation_cases" USING btree ("message_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_open_per_reporter" ON "reports" USING btree ("case_id","reporter_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "reports_case_index" ON "reports" USING btree ("case_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_action_index" ON "reports" USING btree ("action_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_event_index" ON "notifications" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "notifications_artist_index" ON "notifications" USING btree ("artist_id") WHERE artist_id is not null;--> statement-breakpoint
 CREATE INDEX "room_mutes_user_index" ON "room_mutes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "offers_fetched_at_index" ON "offers" USING btree ("fetched_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_withheld_index" ON "users" USING btree ("id") WHERE status = 'suspended' or is_hidden;--> statement-breakpoint
 CREATE INDEX "venues_search_index" ON "venues" USING gin ("search_text" gin_trgm_ops);

@@ -18,6 +18,7 @@ export function createMember(values: Partial<Member> = {}): Member {
     homeCity: 'İstanbul',
     interests: ['concert'],
     isModerator: false,
+    isUnderReview: false,
     notifyMessages: true,
     notifyJoins: true,
     notifyArtists: true,

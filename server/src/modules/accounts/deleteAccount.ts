@@ -4,6 +4,7 @@ import { anonymizeUserMessages } from '../chat/anonymizeMessages.ts';
 import { detachImagesFromEvents } from '../images/repository.ts';
 import { endAttendance } from '../meetups/attendanceService.ts';
 import { cancelMeetup } from '../meetups/hostService.ts';
+import { eraseModerationText } from '../moderation/caseRepository.ts';
 import {
   deleteUser,
   hideUserContent,
@@ -31,11 +32,12 @@ export function deleteAccount(
       if (hostId === userId) await cancelMeetup(transaction, { eventId, actorId: userId, now });
       else await endAttendance(transaction, { eventId, userId, state: 'left', now });
     }
+    if (user.status === 'suspended' || user.isHidden) await hideUserContent(transaction, userId);
     if (user.status === 'suspended') {
-      await hideUserContent(transaction, userId);
       const googleSubHash = hashGoogleSub(config, user.googleSub);
       await insertBannedIdentity(transaction, { googleSubHash, createdAt: now });
     }
+    await eraseModerationText(transaction, userId);
     await detachImagesFromEvents(transaction, userId);
     await anonymizeUserMessages(transaction, userId, { shouldEraseText });
     await deleteUser(transaction, userId);

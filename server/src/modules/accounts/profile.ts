@@ -41,6 +41,7 @@ export function mapUser(row: UserRow): User {
     homeCity: row.homeCityId === null ? null : getCity(row.homeCityId).name,
     interests: row.interests,
     isModerator: row.isModerator,
+    isUnderReview: row.isHidden,
     notifyMessages: row.notifyMessages,
     notifyJoins: row.notifyJoins,
     notifyArtists: row.notifyArtists,

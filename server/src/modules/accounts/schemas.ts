@@ -20,6 +20,7 @@ export const userSchema = z
     homeCity: z.string().nullable().meta({ description: "The province's Turkish name." }),
     interests: z.array(categorySchema),
     isModerator: z.boolean(),
+    isUnderReview: z.boolean().meta({ description: 'Others see neither the user nor their content.' }),
     ...notificationSettingsShape,
     createdAt: instantSchema,
   })

@@ -17,10 +17,17 @@ export function isUserSuspended(user: UserReference): SQL {
   return sql`exists (select from ${users} suspended_user where suspended_user.id = ${user} and suspended_user.status = 'suspended')`;
 }
 
-/** Whether `viewer` (null for a visitor) may see what `author` wrote or hosts. A deleted author is null. */
+/** Suspended, or hidden by reports or a moderator. */
+function isUserWithheld(user: UserReference): SQL {
+  return sql`exists (select from ${users} withheld_user where withheld_user.id = ${user}
+    and (withheld_user.status = 'suspended' or withheld_user.is_hidden))`;
+}
+
+/** Whether `viewer` (null for a visitor) may see `author` and what they wrote or host. A deleted author is null. */
 export function isAuthorVisible(author: SQLWrapper, viewer: UserReference | null): SQL {
+  const isViewer = viewer ? sql`or ${author} = ${viewer}` : sql``;
   const isNotBlocked = viewer ? sql`and not ${isBlockedBetween(author, viewer)}` : sql``;
-  return sql`(${author} is null or (not ${isUserSuspended(author)} ${isNotBlocked}))`;
+  return sql`(${author} is null ${isViewer} or (not ${isUserWithheld(author)} ${isNotBlocked}))`;
 }
 
 /** The event opens by id: past and cancelled ones do, and a hidden one does for its host. */

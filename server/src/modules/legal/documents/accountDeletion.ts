@@ -30,7 +30,7 @@ export const accountDeletion: TranslatedDocument = {
           [
             'Mesajların “Silinmiş kullanıcı” adıyla sohbetlerde kalır. Silme ekranındaki kutuyu işaretlersen metinleri de silinir; önerdiğin buluşma noktalarından yalnızca haritadaki işaret kalır.',
             'Düzenlediğin buluşmaların başlığı, açıklaması, yeri ve zamanı; adın ve fotoğrafın olmadan.',
-            'Şikâyet ve moderasyon kayıtları; adın ve Google kimlik numaran olmadan.',
+            'Şikâyet ve moderasyon kayıtları; adın, Google kimlik numaran, şikâyet notları ve askıya alma gerekçesi olmadan. Gizlenmiş içerik gizli kalır.',
             'Hesabın askıya alınmışsa Google kimlik numaranın gizli anahtarla üretilmiş özeti (hash). Bu durumda aynı Google hesabıyla yeniden kaydolamazsın.',
           ],
           'Bunun dışında, yeniden giriş yaparsan boş bir hesap açılır.',
@@ -67,7 +67,7 @@ export const accountDeletion: TranslatedDocument = {
           [
             'Your messages stay in their chats under “Deleted user”. If you tick the box on the deletion screen, their text is erased too, and only the map pin remains of a meeting point that you suggested.',
             'The title, description, place and time of meetups that you hosted, without your name and photos.',
-            'Report and moderation records, without your name and Google id.',
+            'Report and moderation records, without your name, your Google id, the reports’ notes and any suspension reason. Hidden content stays hidden.',
             'If your account is suspended, a keyed hash of your Google id. The same Google account then cannot sign up again.',
           ],
           'Otherwise, signing in again starts an empty account.',

@@ -39,7 +39,8 @@ export const privacy: TranslatedDocument = {
           [
             'Düzenlediğin buluşmalar, adın ve profil fotoğrafınla birlikte herkese açıktır.',
             'Katıldığın buluşmalarda adını ve fotoğrafını yalnızca üyeler görür.',
-            'Mesajlarını o buluşmanın katılımcıları görür. Şikâyet edilen mesajı ve çevresindeki mesajları moderatörler de görür. Mesajlar uçtan uca şifreli değildir.',
+            'Mesajlarını o buluşmanın katılımcıları görür. Moderatörler, şikâyet edilen mesajı ve çevresindekileri; şikâyet edilen sensen, şikâyet edenlerle ortak sohbetlerindeki son beş mesajını da görür. Mesajlar uçtan uca şifreli değildir.',
+            'Yaptığın şikâyeti, adın ve notunla birlikte yalnızca moderatörler görür. Engellediğin kişiye bildirim gitmez.',
           ],
         ],
       },
@@ -108,7 +109,8 @@ export const privacy: TranslatedDocument = {
           [
             'Meetups that you host are public, with your name and profile photo.',
             'In meetups that you join, only members see your name and photo.',
-            'Your messages are seen by that meetup’s attendees. Moderators also see a reported message and those around it. Messages are not end-to-end encrypted.',
+            'Your messages are seen by that meetup’s attendees. Moderators also see a reported message and those around it and, if you are reported, your last five messages in chats that you share with the reporters. Messages are not end-to-end encrypted.',
+            'Only moderators see a report that you make, with your name and note. People you block are not notified.',
           ],
         ],
       },

@@ -1,0 +1,80 @@
+import { and, desc, eq, getTableColumns, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Executor, Transaction } from '../../db/client.ts';
+import { events } from '../../db/schema/events.ts';
+import { moderationActions, moderationCases } from '../../db/schema/moderation.ts';
+import { caseColumns, type CaseSummaryRow } from './caseSummary.ts';
+
+export type ActionRow = typeof moderationActions.$inferSelect;
+export type ActionSummaryRow = CaseSummaryRow & {
+  action: ActionRow;
+  moderatorName: string | null;
+  undoneByName: string | null;
+};
+
+export function selectUserName(userId: SQLWrapper): SQL<string | null> {
+  return sql`(select display_name from users where users.id = ${userId})`;
+}
+
+export async function insertAction(
+  transaction: Transaction,
+  values: typeof moderationActions.$inferInsert,
+): Promise<number> {
+  const [action] = await transaction.insert(moderationActions).values(values).returning();
+  return action!.id;
+}
+
+/** Undefined when the action was already undone. */
+export async function markActionUndone(
+  transaction: Transaction,
+  actionId: number,
+  undo: Pick<ActionRow, 'undoneById' | 'undoneAt'>,
+): Promise<ActionRow | undefined> {
+  const [action] = await transaction
+    .update(moderationActions)
+    .set(undo)
+    .where(and(eq(moderationActions.id, actionId), isNull(moderationActions.undoneAt)))
+    .returning();
+  return action;
+}
+
+/** The latest Suspend action against the user that is not undone. */
+export async function selectActiveSuspension(
+  executor: Executor,
+  userId: string,
+): Promise<Pick<ActionRow, 'reason'> | undefined> {
+  const [action] = await executor
+    .select({ reason: moderationActions.reason })
+    .from(moderationActions)
+    .innerJoin(moderationCases, eq(moderationCases.id, moderationActions.caseId))
+    .where(
+      and(
+        eq(moderationCases.authorId, userId),
+        eq(moderationActions.type, 'suspend'),
+        isNull(moderationActions.undoneAt),
+      ),
+    )
+    .orderBy(desc(moderationActions.id))
+    .limit(1);
+  return action;
+}
+
+/** Newest first. */
+export function selectActions(
+  executor: Executor,
+  filter: SQL | undefined,
+  rowCount: number,
+): Promise<ActionSummaryRow[]> {
+  return executor
+    .select({
+      ...caseColumns,
+      action: getTableColumns(moderationActions),
+      moderatorName: selectUserName(moderationActions.moderatorId),
+      undoneByName: selectUserName(moderationActions.undoneById),
+    })
+    .from(moderationActions)
+    .innerJoin(moderationCases, eq(moderationCases.id, moderationActions.caseId))
+    .leftJoin(events, eq(events.id, moderationCases.eventId))
+    .where(filter)
+    .orderBy(desc(moderationActions.id))
+    .limit(rowCount);
+}
