@@ -10,7 +10,6 @@ import {
   MAP_FAILURE_STORAGE,
   recordViewports,
   searchPlace,
-  tapCentreMarker,
 } from './support/map';
 
 async function openMap(openApp: OpenApp, options: OpenAppOptions = {}) {
@@ -102,7 +101,10 @@ test("a venue's pin pages through every event, with the distance, and opens Even
   const { page } = await openMap(openApp, { device: DEVICE_IN_MACKA });
   await page.getByTestId('map-screen').getByRole('button', { name: 'Concert', exact: true }).click();
   await searchPlace(page, 'zorlu', /^Zorlu PSM/);
-  await tapCentreMarker(page);
+  await page.getByTestId('map-footer').getByRole('button', { name: 'Close' }).click();
+  await getMarkers(page)
+    .filter({ hasText: `+${items.length - 1}` })
+    .tap();
 
   for (let position = 1; position < items.length; position++) {
     await expect(page.getByText(`${position} / ${items.length}`)).toBeVisible();
@@ -133,6 +135,12 @@ test("the feed's city and category apply to the map, which moves to that city", 
     'Theatre',
     'İzmir',
   ]);
+});
+
+test("searching for a venue opens its pin's cards", async ({ openApp }) => {
+  const { page } = await openMap(openApp);
+  await searchPlace(page, 'zorlu', /^Zorlu PSM/);
+  await expect(page.getByTestId('pin-cards').getByRole('button').first()).toHaveAccessibleName(/Zorlu PSM/);
 });
 
 test('an empty area leads to the nearest event', async ({ openApp }) => {

@@ -9,7 +9,6 @@ import {
   getMarkers,
   MAP_FAILURE_STORAGE,
   searchPlace,
-  tapCentreMarker,
 } from '../support/map';
 import { defineScreenshots, failRequests, stallRequests, type Scenario } from '../support/screenshots';
 
@@ -40,10 +39,10 @@ defineScreenshots('map, list, search and pin', async (scenario) => {
   await capture(page, 'map-search-results');
   await page.getByRole('textbox').fill('zorlu');
   await page.getByRole('button', { name: /^Zorlu PSM/ }).click();
-  await tapCentreMarker(page);
+  await expect(page.getByTestId('pin-cards')).toBeVisible();
   await page.mouse.move(160, 320);
-  await page.mouse.wheel(0, 700);
-  await expect(page.getByRole('button', { name: t('map.nextEvent') })).toBeVisible();
+  await page.mouse.wheel(0, 1700);
+  await expect(getMarkers(page).nth(2)).toBeAttached();
   await capture(page, 'map-pin');
 });
 
@@ -56,7 +55,7 @@ defineScreenshots('map of the country, and an empty area', async (scenario) => {
   await expect(page.getByRole('button', { name: t('map.empty.showNearest') })).toBeVisible();
   await capture(page, 'map-empty');
   await page.mouse.move(160, 350);
-  await page.mouse.wheel(0, 2500);
+  await page.mouse.wheel(0, 4900);
   await expect(getMarkers(page).first()).toBeAttached();
   await capture(page, 'map-country');
 });

@@ -12,6 +12,8 @@ import {
   getOffset,
   getPointAtOffset,
   getViewport,
+  isWithinBounds,
+  type Point,
   type Size,
   type Viewport,
 } from '../utils/geometry';
@@ -24,6 +26,9 @@ import { useMapCamera, type MapCameraControl } from './useMapCamera';
 /** The share of the map's width and height that a cluster's bounds fill; the rest is under controls or pins. */
 const CLUSTER_FIT = { width: 0.65, height: 0.5 };
 const PIN_CARD_CLEARANCE = 270;
+
+/** A pressed pin, or a searched venue whose pin may still be loading. It ends when `filters` are replaced. */
+type Selection = { filters: Filters } & ({ marker: Marker } | { venue: Point });
 
 export interface EventMap {
   camera: MapCameraControl;
@@ -61,8 +66,7 @@ export function useEventMap(size: Size): EventMap {
   const [markers, setMarkers] = useState(markerQuery.data);
   if (markerQuery.data && markerQuery.data !== markers) setMarkers(markerQuery.data);
 
-  // A selection lasts only as long as the filters that it was made under.
-  const [selection, setSelection] = useState<{ marker: Marker; filters: Filters } | null>(null);
+  const [selection, setSelection] = useState<Selection | null>(null);
   const clearSelection = useCallback((): void => setSelection(null), []);
 
   const handleMarkerPress = useCallback(
@@ -85,18 +89,23 @@ export function useEventMap(size: Size): EventMap {
 
   function showPlace({ lat, lng, kind, city }: Place): void {
     if (filterCity && filterCity.label !== city) updateFilters({ city: undefined });
-    clearSelection();
+    setSelection(kind === 'venue' ? { venue: { lat, lng }, filters: useFiltersStore.getState() } : null);
     moveCamera({ lat, lng, zoom: PLACE_ZOOMS[kind] });
   }
 
-  const selectedMarker = selection?.filters === appliedFilters ? selection.marker : null;
+  function findSelectedMarker(): Marker | null {
+    if (selection?.filters !== appliedFilters) return null;
+    if ('marker' in selection) return selection.marker;
+    return markers?.find(({ pin, bounds }) => pin && isWithinBounds(selection.venue, bounds)) ?? null;
+  }
+
   return {
     camera,
     viewport,
     filters,
     markerQuery,
     markers,
-    selectedMarker,
+    selectedMarker: findSelectedMarker(),
     handleMarkerPress,
     clearSelection,
     showPlace,

@@ -8,7 +8,9 @@ const PRICE_PATTERN = /^(\d+|[1-9]\d{0,2}(?:[.,'\s]\d{3})+)(?:[.,](\d{0,2}))?$/;
 export type PriceError = 'invalidPrice' | 'priceTooHigh' | 'minAboveMax';
 
 /** The filter sheet's draft, with prices as typed. */
-export interface FilterForm extends Omit<Filters, 'priceMinKurus' | 'priceMaxKurus'> {
+export interface FilterForm extends Pick<Filters, 'categories' | 'date'> {
+  /** Wrapped, because react-hook-form replaces an undefined field with its initial value. */
+  cityChoice: Pick<Filters, 'city'>;
   priceMin: string;
   priceMax: string;
 }
@@ -33,8 +35,13 @@ export function formatPriceInput(kurus: number | null): string {
   return kurus === null ? '' : (kurus / 100).toFixed(2).replace('.00', '');
 }
 
-export function createFilterForm({ priceMinKurus, priceMaxKurus, ...filters }: Filters): FilterForm {
-  return { ...filters, priceMin: formatPriceInput(priceMinKurus), priceMax: formatPriceInput(priceMaxKurus) };
+export function createFilterForm({ priceMinKurus, priceMaxKurus, city, ...filters }: Filters): FilterForm {
+  return {
+    ...filters,
+    cityChoice: { city },
+    priceMin: formatPriceInput(priceMinKurus),
+    priceMax: formatPriceInput(priceMaxKurus),
+  };
 }
 
 export function parseFilterForm({
@@ -42,7 +49,7 @@ export function parseFilterForm({
   priceMax,
   categories,
   date,
-  city,
+  cityChoice,
 }: FilterForm): FilterFormResult {
   const [min, max] = [parsePrice(priceMin), parsePrice(priceMax)];
   if (typeof min === 'string' || typeof max === 'string') {
@@ -54,5 +61,8 @@ export function parseFilterForm({
     return { filters: null, errors: { priceMin: 'minAboveMax' } };
   // A minimum of 0 alone would only hide the events that have no price yet.
   const priceMinKurus = min === 0 && max === null ? null : min;
-  return { filters: { categories, date, city, priceMinKurus, priceMaxKurus: max }, errors: {} };
+  return {
+    filters: { categories, date, city: cityChoice.city, priceMinKurus, priceMaxKurus: max },
+    errors: {},
+  };
 }

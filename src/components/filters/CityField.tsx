@@ -17,8 +17,8 @@ export function CityField({
   scope: FilterScope;
 }): ReactElement {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'city' }).field;
-  const city = useFilterCity(scope, value);
+  const { value, onChange } = useController({ control, name: 'cityChoice' }).field;
+  const city = useFilterCity(scope, value.city);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -34,7 +34,7 @@ export function CityField({
         isOpen={isPickerOpen}
         selectedCity={city}
         noCityLabel={t('filters.allCities')}
-        onSelect={onChange}
+        onSelect={(name) => onChange({ city: name })}
         onClose={() => setIsPickerOpen(false)}
       />
     </>

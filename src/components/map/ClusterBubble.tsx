@@ -36,7 +36,6 @@ export function ClusterBubble({
           weight="bold"
           color="background"
           allowFontScaling={false}
-          isTabular
         >
           {isAbbreviated ? t('map.thousands', { count: Math.floor(eventCount / 1000) }) : eventCount}
         </AppText>

@@ -60,7 +60,6 @@ export function EventPin({ pin, eventCount, isSelected, onPress }: EventPinProps
     color: foreground,
     maxFontSizeMultiplier: MAX_FONT_SCALE,
     numberOfLines: 1,
-    isTabular: true,
   };
 
   return (

@@ -8,6 +8,12 @@ import { usePreferencesStore } from '../../store/preferences';
 import type { MapViewProps } from '../mapView';
 import { configureMapbox, MapboxMapView, MapboxMarker } from './MapboxMapView';
 
+// The library's mock lacks two event types that its iOS and Android modules export.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  MapLoadingError: 'MapLoadingError',
+  CameraChanged: 'CameraChanged',
+});
+
 const TARGET = { lat: 41.03, lng: 28.98, zoom: 11 };
 
 /** The library's own components render here; these are the native views under them. */
