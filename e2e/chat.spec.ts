@@ -3,6 +3,7 @@ import { createSessionStorage } from './support/accounts';
 import { getApiUrl, requestApi } from './support/api';
 import { createRoom, createSocketSwitch, openRoom, postMessage, sendMessageInApp } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { cancelMeetup } from './support/meetups';
 
 const DELIVERY_TIMEOUT_MS = 2000;
 
@@ -116,7 +117,7 @@ test('cancelling closes the open room to new messages and keeps the draft', asyn
   const page = await openRoom(openApp, guest, eventId);
   await page.getByRole('textbox', { name: 'Message' }).fill('On my way');
 
-  await requestApi('POST', `/events/${eventId}/cancel`, { token: host.token });
+  await cancelMeetup(host, eventId);
   await expect(page.getByText('this chat is closed to new messages')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('On my way');
   await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();

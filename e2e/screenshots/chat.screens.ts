@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createAccount, createSessionStorage, type Account } from '../support/accounts';
 import { getApiUrl, requestApi } from '../support/api';
 import { createSocketSwitch, openRoom, postMessage, requestFrame } from '../support/chat';
-import { createMeetup } from '../support/meetups';
-import { defineScreenshots } from '../support/screenshots';
+import { cancelMeetup, createMeetup } from '../support/meetups';
+import { defineScreenshots, failRequests, stallRequests } from '../support/screenshots';
 
 function proposePoint(account: Account, eventId: string, note: string, confirmed: boolean) {
   return requestFrame(account, {
@@ -22,14 +22,14 @@ function markRead({ token }: Account, eventId: string) {
 }
 
 async function createConversation(language: Account['user']['language']) {
-  const host = await createAccount('Deniz', { language });
+  const host = await createAccount('Deniz', { language, notifyMessages: false, notifyJoins: false });
   const [mert, selin, ece] = await Promise.all([
     createAccount('Mert'),
     createAccount('Selin'),
     createAccount('Ece'),
   ]);
   const cancelled = await createMeetup(mert, { title: 'Derby night in Kadıköy', category: 'match' }, [host]);
-  await requestApi('POST', `/events/${cancelled.id}/cancel`, { token: mert.token });
+  await cancelMeetup(mert, cancelled.id);
   const empty = await createMeetup(host, { title: 'Play-reading club', category: 'bookclub' });
   const breakfast = await createMeetup(
     selin,
@@ -37,6 +37,7 @@ async function createConversation(language: Account['user']['language']) {
     [host],
   );
   await postMessage(host, breakfast.id, 'I booked the table by the window');
+  await requestApi('POST', '/notifications/read-all', { token: host.token });
 
   const { id: eventId } = await createMeetup(host, { title: 'Sunday walk in Maçka' }, [mert, selin, ece]);
   await proposePoint(host, eventId, 'Cable car entrance', true);
@@ -46,18 +47,17 @@ async function createConversation(language: Account['user']['language']) {
   await proposePoint(mert, eventId, 'By the clock tower', false);
   await postMessage(selin, eventId, 'Either works. I’ll bring simit!');
   await postMessage(selin, eventId, 'Route: www.example.com/macka');
-  return { host, mert, eventId, cancelledEventId: cancelled.id, emptyEventId: empty.id };
+  return { host, eventId, cancelledEventId: cancelled.id, emptyEventId: empty.id };
 }
 
-defineScreenshots('chat', async ({ openApp, capture, t, language }) => {
-  const { host, eventId, cancelledEventId, emptyEventId } = await createConversation(language);
-  const { preparePage, interruptSocket } = createSocketSwitch();
-  const page = await openApp({ path: '/chats', storage: createSessionStorage(host), preparePage });
-  const roomRow = page.getByRole('button', { name: 'Sunday walk in Maçka' });
-  await roomRow.waitFor();
+defineScreenshots('chat room', async ({ openApp, capture, t, language }) => {
+  const { host } = await createConversation(language);
+  const page = await openApp({ path: '/chats', storage: createSessionStorage(host) });
+  const meetupButton = page.getByRole('button', { name: /^Sunday walk/ });
+  await meetupButton.waitFor();
   await capture(page, 'chat-list');
 
-  await roomRow.click();
+  await meetupButton.click();
   const bubble = page.getByRole('listitem', { name: 'Route:' });
   await bubble.waitFor();
   await capture(page, 'chat-room');
@@ -65,36 +65,43 @@ defineScreenshots('chat', async ({ openApp, capture, t, language }) => {
   await capture(page, 'chat-menu');
   await page.getByRole('button', { name: t('chat.menu.copy') }).click();
 
-  await page.goto(`/chats/${eventId}`);
   await page.getByRole('button', { name: t('chat.point.pinTitle') }).click();
   await capture(page, 'chat-point-picker');
   await page.getByRole('button', { name: t('common.close') }).click();
-  const pinnedCard = page.getByRole('button', { name: `${t('chat.point.title')}: Cable` });
-  await pinnedCard.click();
+  await page.getByRole('button', { name: `${t('chat.point.title')}: Cable` }).click();
   await page.getByRole('textbox').fill('Long text. '.repeat(92));
   await capture(page, 'chat-point-expanded-too-long');
-  await pinnedCard.click();
 
-  await page.getByRole('textbox').fill('On my way');
+  await meetupButton.click();
+  await page.getByRole('region', { name: t('chat.point.title') }).scrollIntoViewIfNeeded();
+  await capture(page, 'chat-event-point');
+});
+
+defineScreenshots('chat connection', async ({ openApp, capture, t, language }) => {
+  const { host, eventId } = await createConversation(language);
+  const { preparePage, interruptSocket } = createSocketSwitch();
+  const page = await openRoom(openApp, host, eventId, { preparePage });
+  await page.getByRole('button', { name: t('chat.point.pinTitle'), disabled: false }).waitFor();
   await interruptSocket();
+  await page.getByText(t('chat.reconnecting.title')).waitFor();
   await capture(page, 'chat-reconnecting');
 
-  for (const [name, path] of Object.entries({
-    'chat-cancelled': `/chats/${cancelledEventId}`,
-    'chat-room-empty': `/chats/${emptyEventId}`,
-    'chat-no-access': `/chats/${randomUUID()}`,
-    'chat-event-point': `/e/${eventId}`,
-  })) {
-    const statePage = await openApp({ path, storage: createSessionStorage(host) });
-    await statePage.getByRole('button', { name: t('common.back') }).waitFor();
-    await statePage.waitForLoadState('networkidle');
-    await capture(statePage, name);
-  }
-
-  await page.route(`${getApiUrl()}/**`, (route) => route.abort());
-  await page.reload();
+  await page.context().setOffline(true);
   await page.getByText(t('chat.composer.offline')).waitFor();
   await capture(page, 'chat-offline');
+});
+
+defineScreenshots('chat that is closed or empty', async ({ openApp, capture, t, language }) => {
+  const { host, cancelledEventId, emptyEventId } = await createConversation(language);
+  for (const [name, eventId, expectedText] of [
+    ['chat-cancelled', cancelledEventId, t('chat.composer.cancelled')],
+    ['chat-room-empty', emptyEventId, t('chat.room.empty.message')],
+    ['chat-no-access', randomUUID(), t('chat.room.noAccess.title')],
+  ] as const) {
+    const page = await openRoom(openApp, host, eventId);
+    await page.getByText(expectedText).waitFor();
+    await capture(page, name);
+  }
 });
 
 defineScreenshots('chat without content', async ({ openApp, capture, t, language }) => {
@@ -109,14 +116,13 @@ defineScreenshots('chat without content', async ({ openApp, capture, t, language
 
   const roomUrl = new RegExp(`^${getApiUrl()}/(chats/|events/.+/messages)`);
   const loadingPage = await openRoom(openApp, account, randomUUID(), {
-    preparePage: (newPage) => newPage.route(roomUrl, () => undefined),
+    preparePage: stallRequests(roomUrl),
   });
   await loadingPage.getByRole('progressbar').waitFor();
   await capture(loadingPage, 'chat-room-loading');
 
   const errorPage = await openRoom(openApp, account, randomUUID(), {
-    preparePage: (newPage) =>
-      newPage.route(roomUrl, (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } })),
+    preparePage: failRequests(roomUrl),
   });
   await errorPage.getByText(t('errors.loadFailedTitle')).waitFor();
   await capture(errorPage, 'chat-room-error');

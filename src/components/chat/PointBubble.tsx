@@ -35,9 +35,10 @@ export function PointBubble({
   const { tw } = useTheme();
   const isOffline = useIsOffline();
   const { confirmPoint, isConfirming } = useConfirmPoint(message.eventId, message.id);
-  const heading = isOwn
+  const proposalHeading = isOwn
     ? t('chat.point.youSuggest')
     : t('chat.point.suggests', { name: getSenderName(message, t) });
+  const heading = message.confirmed ? t('chat.point.title') : proposalHeading;
 
   return (
     <Card
@@ -57,7 +58,7 @@ export function PointBubble({
       >
         <MapPreview point={point} tone={message.confirmed ? 'accent' : 'meetup'} style={tw`h-28`} />
         <View style={tw`gap-0.5 px-2 pb-0.5 pt-2`}>
-          <AppText variant="caption" weight="semibold" color="meetup">
+          <AppText variant="caption" weight="semibold" color={message.confirmed ? 'accent' : 'meetup'}>
             {heading}
           </AppText>
           <View style={tw`flex-row items-end gap-2`}>

@@ -21,7 +21,7 @@ export function Room({ eventId, userId }: { eventId: string; userId: string }): 
         room={room.data}
         history={history.data}
         userId={userId}
-        isRoomFetched={room.isFetchedAfterMount}
+        isRoomFetched={!room.isFetching}
         savedAt={history.dataUpdatedAt}
       />
     );
