@@ -381,8 +381,9 @@ CREATE INDEX "artists_search_index" ON "artists" USING gin ("search_text" gin_tr
 CREATE INDEX "event_artists_artist_index" ON "event_artists" USING btree ("artist_id");--> statement-breakpoint
 CREATE INDEX "attendances_user_index" ON "attendances" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
-CREATE INDEX "events_feed_index" ON "events" USING btree ("starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
-CREATE INDEX "events_city_feed_index" ON "events" USING btree ("city_id","starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX "events_feed_index" ON "events" USING btree ("starts_at","id","effective_ends_at","min_price_kurus") WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX "events_city_feed_index" ON "events" USING btree ("city_id","starts_at","id","effective_ends_at","min_price_kurus") WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX "events_long_feed_index" ON "events" USING btree ("starts_at","id") WHERE status = 'scheduled' and (effective_ends_at - starts_at > interval '6 hours');--> statement-breakpoint
 CREATE INDEX "events_category_feed_index" ON "events" USING btree ("category","starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX "events_map_index" ON "events" USING btree ("lat","lng","effective_ends_at","starts_at","host_id","min_price_kurus","city_id","category") WHERE status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user');--> statement-breakpoint
 CREATE INDEX "events_search_index" ON "events" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint

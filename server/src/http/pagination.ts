@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { ProblemError } from './problem.ts';
 
+export const DEFAULT_PAGE_SIZE = 20;
+
 export const pageQueryShape = {
   cursor: z.string().max(500).optional(),
-  limit: z.coerce.number().int().min(1).max(100).default(20),
+  limit: z.coerce.number().int().min(1).max(100).default(DEFAULT_PAGE_SIZE),
 };
 
 export interface PageQuery {
@@ -34,7 +36,7 @@ export function decodeCursor<Key>(cursor: string | undefined, keySchema: z.ZodTy
   }
 }
 
-/** `rows` is the result of a query for `limit + 1` rows; the extra row shows that a next page exists. */
+/** `rows` is the result of a query for at least `limit + 1` rows; an extra row shows that a next page exists. */
 export function createPage<Row, Item>(
   rows: Row[],
   limit: number,

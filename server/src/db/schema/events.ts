@@ -18,6 +18,9 @@ import { cities } from './cities.ts';
 import { users } from './users.ts';
 import { venues } from './venues.ts';
 
+export const LONG_EVENT_DURATION = sql`interval '6 hours'`;
+export const isLongEvent = sql`(effective_ends_at - starts_at > ${LONG_EVENT_DURATION})`;
+
 /** One row is one performance (source `listed`) or one meetup (source `user`). */
 export const events = pgTable(
   'events',
@@ -79,12 +82,16 @@ export const events = pgTable(
     updatedAt: createInstantColumn().notNull(),
   },
   (table) => [
+    // The columns after `id` let the feed's filters reject a row without reading the table.
     index('events_feed_index')
-      .on(table.startsAt, table.id)
+      .on(table.startsAt, table.id, table.effectiveEndsAt, table.minPriceKurus)
       .where(sql`status = 'scheduled'`),
     index('events_city_feed_index')
-      .on(table.cityId, table.startsAt, table.id)
+      .on(table.cityId, table.startsAt, table.id, table.effectiveEndsAt, table.minPriceKurus)
       .where(sql`status = 'scheduled'`),
+    index('events_long_feed_index')
+      .on(table.startsAt, table.id)
+      .where(sql`status = 'scheduled' and ${isLongEvent}`),
     index('events_category_feed_index')
       .on(table.category, table.startsAt, table.id)
       .where(sql`status = 'scheduled'`),

@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import type { AppContext } from '../../context.ts';
+import { prepareQuery, type Bindable } from '../../db/prepareQuery.ts';
 import { sessions, users } from '../../db/schema/users.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { addMilliseconds, DAY_MS } from '../../time/istanbulTime.ts';
@@ -17,6 +18,20 @@ export interface Viewer {
   isSuspended: boolean;
   suspensionReason: string | null;
 }
+
+const selectSession = prepareQuery(
+  {
+    id: users.id,
+    status: users.status,
+    isModerator: users.isModerator,
+    suspensionReason: users.suspensionReason,
+    displayName: users.displayName,
+    termsAcceptedAt: users.termsAcceptedAt,
+    expiresAt: sessions.expiresAt,
+  },
+  ({ sessionId }: Bindable<{ sessionId: string }>) =>
+    sql`from ${sessions} join ${users} on ${users.id} = ${sessions.userId} where ${sessions.id} = ${sessionId}`,
+);
 
 /** Inserts a session row and returns the JWT that names it. */
 export async function createSession(
@@ -43,19 +58,7 @@ export async function createSession(
 /** Throws `unauthorized` for a token that is malformed, expired or revoked. */
 export async function authenticateToken(context: AppContext, token: string): Promise<Viewer> {
   const sessionId = await verifyToken(context, token);
-  const [row] = await context.database
-    .select({
-      id: users.id,
-      status: users.status,
-      isModerator: users.isModerator,
-      suspensionReason: users.suspensionReason,
-      displayName: users.displayName,
-      termsAcceptedAt: users.termsAcceptedAt,
-      expiresAt: sessions.expiresAt,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sessionId));
+  const [row] = await selectSession(context.database, { sessionId });
   if (!row) throw new ProblemError('unauthorized', 'session is revoked');
   return {
     id: row.id,

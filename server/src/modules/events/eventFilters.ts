@@ -1,8 +1,10 @@
-import { and, eq, gt, gte, inArray, lt, lte, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Bindable } from '../../db/prepareQuery.ts';
 import { events } from '../../db/schema/events.ts';
 import { categorySchema, createRepeatableSchema, createTextSchema } from '../../http/schemas.ts';
 import { addMilliseconds, DAY_MS, getStartOfIstanbulDay } from '../../time/istanbulTime.ts';
+import type { Category } from '../../vocabulary.ts';
 import { cityNameSchema } from '../places/cities.ts';
 import { matchesSearchQuery } from '../search/matchesSearchQuery.ts';
 import { isEventDiscoverable } from '../visibility/visibility.ts';
@@ -36,18 +38,54 @@ export const eventFiltersSchema = z
 
 export type EventFilters = z.infer<typeof eventFiltersSchema>;
 
-/** Discoverable events that match `filters`. A date range matches events running at any time within it. */
-export function matchesEventFilters(filters: EventFilters, { viewerId, now }: Reader): SQL | undefined {
-  const { category, city, dateFrom, dateTo, priceMinKurus, priceMaxKurus, source, q } = filters;
+/** The filters and the reader as query parameters. An absent filter is undefined. */
+export interface FilterValues {
+  viewerId: string | null;
+  now: Date;
+  categories: Category[] | undefined;
+  source: EventFilters['source'];
+  cityId: number | undefined;
+  rangeStart: Date | undefined;
+  rangeEnd: Date | undefined;
+  priceMinKurus: number | undefined;
+  priceMaxKurus: number | undefined;
+}
+
+export function getFilterValues(filters: EventFilters, { viewerId, now }: Reader): FilterValues {
+  const { category, source, city, dateFrom, dateTo, priceMinKurus, priceMaxKurus } = filters;
+  return {
+    viewerId,
+    now,
+    categories: category,
+    source,
+    cityId: city,
+    rangeStart: dateFrom ? getStartOfIstanbulDay(dateFrom) : undefined,
+    rangeEnd: dateTo ? addMilliseconds(getStartOfIstanbulDay(dateTo), DAY_MS) : undefined,
+    priceMinKurus,
+    priceMaxKurus,
+  };
+}
+
+/** A date range matches the events that are running at any time within it. */
+export function matchesFilterValues(values: Bindable<FilterValues>): SQL | undefined {
+  const { viewerId, now, categories, source, cityId, rangeStart, rangeEnd, priceMinKurus, priceMaxKurus } =
+    values;
   return and(
     isEventDiscoverable(viewerId, now),
-    category && inArray(events.category, category),
-    source && eq(events.source, source),
-    city === undefined ? undefined : eq(events.cityId, city),
-    dateFrom ? gt(events.effectiveEndsAt, getStartOfIstanbulDay(dateFrom)) : undefined,
-    dateTo ? lt(events.startsAt, addMilliseconds(getStartOfIstanbulDay(dateTo), DAY_MS)) : undefined,
-    priceMinKurus === undefined ? undefined : gte(events.minPriceKurus, priceMinKurus),
-    priceMaxKurus === undefined ? undefined : lte(events.minPriceKurus, priceMaxKurus),
-    q ? matchesSearchQuery(events.searchText, q) : undefined,
+    categories && sql`${events.category} = any(${sql.param(categories)})`,
+    source && sql`${events.source} = ${source}`,
+    cityId === undefined ? undefined : sql`${events.cityId} = ${cityId}`,
+    rangeStart && sql`${events.effectiveEndsAt} > ${rangeStart}`,
+    rangeEnd && sql`${events.startsAt} < ${rangeEnd}`,
+    priceMinKurus === undefined ? undefined : sql`${events.minPriceKurus} >= ${priceMinKurus}`,
+    priceMaxKurus === undefined ? undefined : sql`${events.minPriceKurus} <= ${priceMaxKurus}`,
+  );
+}
+
+/** Discoverable events that match `filters`. */
+export function matchesEventFilters(filters: EventFilters, reader: Reader): SQL | undefined {
+  return and(
+    matchesFilterValues(getFilterValues(filters, reader)),
+    filters.q ? matchesSearchQuery(events.searchText, filters.q) : undefined,
   );
 }

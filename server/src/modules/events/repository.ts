@@ -1,9 +1,10 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, sql, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Executor } from '../../db/client.ts';
+import { prepareQuery, type Bindable } from '../../db/prepareQuery.ts';
 import { events } from '../../db/schema/events.ts';
 import type { UserSummary } from '../../http/schemas.ts';
-import { isEventAccessible } from '../visibility/visibility.ts';
+import { isEventAccessible, type UserReference } from '../visibility/visibility.ts';
 import { eventCardColumns, type EventCardRow } from './eventCard.ts';
 import type { Artist, EventDetail, Offer } from './schemas.ts';
 
@@ -35,7 +36,7 @@ export type EventDetailRow = SelectResultFields<typeof eventDetailColumns> &
 
 /** The selection that `mapEventDetail` reads. */
 export function createEventDetailColumns(
-  viewerId: string | null,
+  viewerId: UserReference | null,
 ): typeof eventDetailColumns & { attendanceState: SQL<EventDetail['attendanceState']> } {
   return {
     ...eventDetailColumns,
@@ -63,14 +64,9 @@ export async function countEventRows(executor: Executor, condition: SQL | undefi
   return row?.eventCount ?? 0;
 }
 
-export async function selectEventDetail(
-  executor: Executor,
-  eventId: string,
-  viewerId: string | null,
-): Promise<EventDetailRow | undefined> {
-  const [row] = await executor
-    .select(createEventDetailColumns(viewerId))
-    .from(events)
-    .where(and(eq(events.id, eventId), isEventAccessible(viewerId)));
-  return row;
-}
+/** Resolves to one row, or to none when the viewer may not open the event. */
+export const selectEventDetail = prepareQuery(
+  createEventDetailColumns(sql.placeholder('viewerId')),
+  ({ eventId, viewerId }: Bindable<{ eventId: string; viewerId: string | null }>) =>
+    sql`from ${events} where ${events.id} = ${eventId} and ${isEventAccessible(viewerId)}`,
+);

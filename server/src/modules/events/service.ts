@@ -1,6 +1,6 @@
 import type { SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
-import type { Executor } from '../../db/client.ts';
+import type { Database, Executor } from '../../db/client.ts';
 import {
   createPage,
   decodeCursor,
@@ -12,8 +12,9 @@ import { ProblemError } from '../../http/problem.ts';
 import { selectText } from '../../text/selectText.ts';
 import { SITE_NAMES } from '../../vocabulary.ts';
 import { findCheapestOffer, sortOffers } from '../prices/cheapestOffer.ts';
-import { mapEventCard, type EventCard, type Reader } from './eventCard.ts';
-import { matchesEventFilters, type EventFilters } from './eventFilters.ts';
+import { mapEventCard, type EventCard, type EventCardRow, type Reader } from './eventCard.ts';
+import { getFilterValues, matchesEventFilters, type EventFilters } from './eventFilters.ts';
+import { MAX_PREPARED_PAGE_SIZE, selectFeedRows } from './feedRepository.ts';
 import {
   countEventRows,
   selectEventCards,
@@ -36,20 +37,30 @@ export async function listEventCards(
     decodeCursor(cursor, instantCursorSchema),
     limit + 1,
   );
+  return createCardPage(rows, limit, reader);
+}
+
+export async function listEvents(
+  database: Database,
+  query: EventFilters & PageQuery,
+  reader: Reader,
+): Promise<Page<EventCard>> {
+  // A text search has SQL and a plan of its own for each query.
+  if (query.q || query.limit > MAX_PREPARED_PAGE_SIZE)
+    return listEventCards(database, matchesEventFilters(query, reader), query, reader);
+
+  const [afterStartsAt, afterId] = decodeCursor(query.cursor, instantCursorSchema) ?? [];
+  const rows = await selectFeedRows(database, { ...getFilterValues(query, reader), afterStartsAt, afterId });
+  return createCardPage(rows, query.limit, reader);
+}
+
+function createCardPage(rows: EventCardRow[], limit: number, reader: Reader): Page<EventCard> {
   return createPage(
     rows,
     limit,
     (row) => [row.startsAt, row.id],
     (row) => mapEventCard(row, reader),
   );
-}
-
-export function listEvents(
-  executor: Executor,
-  query: EventFilters & PageQuery,
-  reader: Reader,
-): Promise<Page<EventCard>> {
-  return listEventCards(executor, matchesEventFilters(query, reader), query, reader);
 }
 
 export function countEvents(executor: Executor, filters: EventFilters, reader: Reader): Promise<number> {
@@ -61,7 +72,7 @@ export async function getEventDetail(
   eventId: string,
   reader: Reader,
 ): Promise<EventDetail> {
-  const row = await selectEventDetail(database, eventId, reader.viewerId);
+  const [row] = await selectEventDetail(database, { eventId, viewerId: reader.viewerId });
   if (!row) throw new ProblemError('not_found', `event (${eventId}) does not exist`);
   return mapEventDetail(row, config, reader);
 }
