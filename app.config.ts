@@ -57,6 +57,14 @@ export const nativeConfig: ExpoConfig = {
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Fuaye adds the events that you choose to your calendar, and checks that they are not already there.',
+        remindersPermission: false,
+      },
+    ],
     ['expo-image-picker', { microphonePermission: false }],
   ],
 };

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform, TextInput } from 'react-native';
 import type { AppPlatform } from '../src/platform/AppPlatform';
+import { expoCalendar } from '../src/platform/native/expoCalendar';
 import { expoLocation } from '../src/platform/native/expoLocation';
 import { shareLink } from '../src/platform/native/shareLink';
 import { WebViewTicketBrowser } from '../src/platform/native/WebViewTicketBrowser';
@@ -11,6 +12,7 @@ import { browserFiles } from './accounts/browserFiles';
 import { createFakeGoogleSignIn } from './accounts/fakeGoogleSignIn';
 import { getDevApiUrl } from './apiUrl';
 import { copyLink } from './copyLink';
+import { fakeCalendar } from './fakeCalendar';
 import { FrameTicketBrowser } from './FrameTicketBrowser';
 import { FakeDatePicker } from './datePicker/FakeDatePicker';
 import { FakeMapMarker, FakeMapView } from './map/FakeMapView';
@@ -22,6 +24,7 @@ const IS_BROWSER = Platform.OS === 'web';
 export function createDevPlatform(): AppPlatform {
   return {
     apiUrl: getDevApiUrl(),
+    calendar: IS_BROWSER ? fakeCalendar : expoCalendar,
     crashReporter: { reportError: (error) => console.error(error) },
     DatePicker: FakeDatePicker,
     location: expoLocation,

@@ -4,17 +4,19 @@ import { App } from '../src/App';
 import { initializeApp } from '../src/initializeApp';
 import { AccountPicker } from './accounts/AccountPicker';
 import { createDevPlatform } from './createDevPlatform';
-import { registerNotificationCommands } from './notifications/devCommands';
+import { BrowserDevMenu } from './menu/BrowserDevMenu';
+import { registerDevCommands } from './menu/devCommands';
 import { FakeSystemUi } from './notifications/FakeSystemUi';
 
 const platform = createDevPlatform();
 const initialization = initializeApp(platform);
-registerNotificationCommands();
+registerDevCommands();
 
 function DevApp(): ReactElement {
   return (
     <>
       <App platform={platform} initialization={initialization} />
+      <BrowserDevMenu />
       <AccountPicker />
       <FakeSystemUi />
     </>

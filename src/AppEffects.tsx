@@ -1,8 +1,10 @@
 import { useChatSync } from './hooks/chat/useChatSync';
 import { useConnectivityMonitor } from './hooks/useConnectivityMonitor';
 import { useMeetupSync } from './hooks/useMeetupSync';
+import { useClearSearchesOnSignOut } from './hooks/useSearchText';
 import { useSessionMonitor } from './hooks/useSessionMonitor';
 import { useSocketConnection } from './hooks/useSocketConnection';
+import { useFavouritesSync } from './services/favourites';
 
 /** Hosts the hooks that run for as long as the app does. */
 export function AppEffects(): null {
@@ -11,5 +13,7 @@ export function AppEffects(): null {
   useSocketConnection();
   useChatSync();
   useMeetupSync();
+  useFavouritesSync();
+  useClearSearchesOnSignOut();
   return null;
 }

@@ -1,5 +1,3 @@
-import { registerDevMenuItems } from 'expo-dev-client';
-import { Platform } from 'react-native';
 import { fakePushGateway } from './fakePushGateway';
 import { useFakeSystemUi } from './fakeSystemState';
 import { simulateBackground } from './simulateBackground';
@@ -17,7 +15,7 @@ function fireSamplePush(): void {
   });
 }
 
-const COMMANDS = [
+export const NOTIFICATION_COMMANDS = [
   {
     name: 'Simulate the background',
     keyCode: 'KeyB',
@@ -25,14 +23,3 @@ const COMMANDS = [
   },
   { name: 'Fire a sample push', keyCode: 'KeyP', callback: fireSamplePush },
 ];
-
-/** Adds the commands to the dev menu on a phone, and as Alt+B and Alt+P in a browser. */
-export function registerNotificationCommands(): void {
-  if (Platform.OS !== 'web') return void registerDevMenuItems(COMMANDS);
-  // Capturing, because a focused text input stops the event's propagation.
-  document.addEventListener(
-    'keydown',
-    ({ altKey, code }) => altKey && COMMANDS.find(({ keyCode }) => keyCode === code)?.callback(),
-    { capture: true },
-  );
-}

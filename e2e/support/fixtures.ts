@@ -53,7 +53,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
       });
       await context.route(EXTERNAL_URL, (route) => route.abort());
       await context.addInitScript(
-        (apiUrl) => Object.assign(globalThis, { FUAYE_API_URL: apiUrl }),
+        (apiUrl) => Object.assign(globalThis, { FUAYE_API_URL: apiUrl, FUAYE_IS_DEV_MENU_HIDDEN: true }),
         getApiUrl(),
       );
 

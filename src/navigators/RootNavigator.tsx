@@ -4,13 +4,18 @@ import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { ArtistScreen } from '../screens/artists/ArtistScreen';
+import { ArtistsScreen } from '../screens/artists/ArtistsScreen';
 import { ChatRoomScreen } from '../screens/chat/ChatRoomScreen';
 import { EventDetailScreen } from '../screens/event/EventDetailScreen';
 import { TicketBrowserScreen } from '../screens/event/TicketBrowserScreen';
+import { FavouritesScreen } from '../screens/favourites/FavouritesScreen';
 import { AttendeesScreen } from '../screens/meetups/AttendeesScreen';
 import { MeetupFormScreen } from '../screens/meetups/MeetupFormScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { VenueScreen } from '../screens/search/VenueScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -36,6 +41,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Attendees" component={AttendeesScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Venue" component={VenueScreen} />
+      <Stack.Screen name="Favourites" component={FavouritesScreen} />
+      <Stack.Screen name="Artists" component={ArtistsScreen} />
+      <Stack.Screen name="Artist" component={ArtistScreen} />
     </Stack.Navigator>
   );
 }

@@ -23,6 +23,7 @@ export type RootStackParamList = {
   Notifications: undefined;
   NotificationSettings: undefined;
   Search: undefined;
+  Venue: { venueId: string; name: string; area: string };
   Favourites: undefined;
   Artists: undefined;
   Artist: { artistId: string };

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { DeviceCalendar } from './calendar';
 import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
 import type { LocationProvider } from './location';
@@ -14,6 +15,7 @@ import type { TicketBrowserProps } from './ticketBrowser';
 /** Everything that needs a phone, a key or a vendor. The entry point supplies it. */
 export interface AppPlatform {
   apiUrl: string;
+  calendar: DeviceCalendar;
   crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;
   location: LocationProvider;

@@ -14,6 +14,7 @@ import {
   type EventCard,
   type EventDetail,
 } from '../api/generated';
+import { getFavouriteDetail } from './favouriteDetails';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 
 export type EventFilterQuery = NonNullable<CountEventsData['query']>;
@@ -47,8 +48,9 @@ export function useEventCount(filters: EventFilterQuery, isEnabled = true): UseQ
   });
 }
 
+/** Falls back on a favourite's stored details while there is no response, or only an older one that cannot be refreshed. */
 export function useEventDetail(eventId: string): UseQueryResult<EventDetail> {
-  return useQuery(
+  const query = useQuery(
     queryOptions({
       queryKey: eventKeys.detail(eventId),
       queryFn: async ({ signal }) => (await getEvent({ path: { id: eventId }, signal })).data,
@@ -56,4 +58,7 @@ export function useEventDetail(eventId: string): UseQueryResult<EventDetail> {
       meta: { persist: true },
     }),
   );
+  const { data, dataUpdatedAt = 0 } = getFavouriteDetail(eventId) ?? {};
+  const isStoredCopyBetter = (!query.data || query.isError) && dataUpdatedAt > query.dataUpdatedAt;
+  return isStoredCopyBetter ? ({ ...query, data, dataUpdatedAt } as UseQueryResult<EventDetail>) : query;
 }

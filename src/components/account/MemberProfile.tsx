@@ -12,6 +12,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { PagedList } from '../ui/PagedList';
 import { SectionHeader } from '../ui/SectionHeader';
+import { ProfileLinks } from './ProfileLinks';
 import { ProfileSummary } from './ProfileSummary';
 
 const ROLES: MyEventsRole[] = ['hosting', 'going', 'past'];
@@ -35,6 +36,7 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
   const header = (
     <View style={tw`pb-2`}>
       <ProfileSummary member={member} />
+      <ProfileLinks />
       <SectionHeader title={t('account.myEvents.title')} style={tw`px-5 pb-1.5`} />
       <ChipRow>
         {ROLES.map((role) => (

@@ -7,6 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { eventKeys } from '../../services/events';
 import { queryClient } from '../../services/queryClient';
 import { EventMeetingPoint } from '../chat/EventMeetingPoint';
+import { EventArtistsSection } from '../artists/EventArtistsSection';
 import { VenueMap } from '../map/VenueMap';
 import { GoTogetherSection } from '../meetups/GoTogetherSection';
 import { MeetupBar } from '../meetups/MeetupBar';
@@ -55,6 +56,7 @@ export function EventDetailContent({
           {isListed ? <TicketSections event={event} /> : <MeetupSections meetup={event} />}
           {isListed && event.status === 'scheduled' && <GoTogetherSection listedEventId={event.id} />}
           {event.attendanceState === 'going' && <EventMeetingPoint eventId={event.id} style={tw`mt-3`} />}
+          <EventArtistsSection artists={event.artists} />
           <AboutSection event={event} />
           <VenueMap event={event} />
         </View>

@@ -10,6 +10,7 @@ import type { EventDetail } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { usePlatform } from '../../platform/PlatformContext';
+import { FavouriteButton } from '../favourites/FavouriteButton';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { BackButton } from '../ui/ScreenHeader';
@@ -67,6 +68,7 @@ export function EventDetailHeader({ event, isCollapsed }: EventDetailHeaderProps
         variant={variant}
         onPress={() => void shareLink(`${event.title} · ${date}`, event.shareUrl)}
       />
+      <FavouriteButton event={event} variant={variant} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import type { EventCard } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { isMultiDayEvent } from '../../utils/eventSchedule';
+import { FavouriteButton } from '../favourites/FavouriteButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Tag } from '../ui/Tag';
@@ -104,7 +105,7 @@ export const EventListCard = memo(function EventListCard({
               variant="cardTitle"
               color={isInactive ? 'textMuted' : 'text'}
               numberOfLines={2}
-              style={tw`pr-7`}
+              style={tw`pr-8`}
             >
               {event.title}
             </AppText>
@@ -114,6 +115,7 @@ export const EventListCard = memo(function EventListCard({
         </View>
         <EventStrip content={strip} />
       </Touchable>
+      <FavouriteButton event={event} variant="plain" style={tw`absolute right-0.5 top-0.5`} />
     </Card>
   );
 });

@@ -3,6 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventDetail } from '../../api/generated';
+import { useAddToCalendar } from '../../hooks/useAddToCalendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isMultiDayEvent } from '../../utils/eventSchedule';
 import { countDaysFromToday, isPhoneOnIstanbulTime } from '../../utils/istanbulTime';
@@ -26,6 +27,7 @@ function describeDuration(startsAt: string, endsAt: string, t: TFunction): strin
 export function ScheduleRow({ event }: { event: EventDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const addToCalendar = useAddToCalendar(event);
   const { startsAt, endsAt } = event;
   const length = isMultiDayEvent(event)
     ? t('event.until', { date: formatDate(event.endsAt, 'dayMonth') })
@@ -40,6 +42,11 @@ export function ScheduleRow({ event }: { event: EventDetail }): ReactElement {
         length,
         !isPhoneOnIstanbulTime() && t('common.istanbulTime'),
       ]}
+      action={
+        event.status === 'scheduled'
+          ? { label: t('discovery.calendar.add'), onPress: addToCalendar }
+          : undefined
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { EventDetail } from '../../api/generated';
+import { PriceAlertSwitch } from '../favourites/PriceAlertSwitch';
 import { OfferTable } from './OfferTable';
 import { OtherDatesSection } from './OtherDatesSection';
 import { PriceHistorySection } from './PriceHistorySection';
@@ -11,7 +12,9 @@ export function TicketSections({ event }: { event: EventDetail }): ReactElement 
       {event.status === 'scheduled' && (
         <>
           <OfferTable offers={event.offers} />
-          <PriceHistorySection event={event} />
+          <PriceHistorySection event={event}>
+            <PriceAlertSwitch event={event} />
+          </PriceHistorySection>
         </>
       )}
       <OtherDatesSection eventId={event.id} />

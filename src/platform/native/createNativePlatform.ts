@@ -4,6 +4,7 @@ import type { AppPlatform } from '../AppPlatform';
 import { createBugsnagCrashReporter } from './bugsnagCrashReporter';
 import { getBuildSettings } from './buildSettings';
 import { expoBackgroundScheduler } from './expoBackgroundScheduler';
+import { expoCalendar } from './expoCalendar';
 import { expoLocation } from './expoLocation';
 import { createGoogleSignIn } from './googleSignIn';
 import { keychainStorage } from './keychainStorage';
@@ -22,6 +23,7 @@ export function createNativePlatform(): AppPlatform {
   return {
     apiUrl: settings.apiUrl,
     crashReporter,
+    calendar: expoCalendar,
     DatePicker: SystemDatePicker,
     location: expoLocation,
     MapMarker: MapboxMarker,

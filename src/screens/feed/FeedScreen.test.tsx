@@ -41,7 +41,7 @@ it('keeps the cards and shows the Offline banner when a refetch gets no response
   apiMock.onGet(FEED_URL).replyOnce(200, PAGE).onGet(FEED_URL).networkError();
   await renderWithProviders(<FeedScreen />);
   await screen.findByText('Gece Vapuru');
-  await act(() => queryClient.refetchQueries({ queryKey: ['feed'] }));
+  await act(() => queryClient.refetchQueries({ queryKey: ['feed', 'list'] }));
 
   expect(await screen.findByText(/^Offline\s*$/)).toBeOnTheScreen();
   expect(screen.getByText('Gece Vapuru')).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { EventListSkeleton } from '../../components/event/EventListSkeleton';
 import { FeedHeader } from '../../components/feed/FeedHeader';
 import { createFeedRows, type FeedRow } from '../../components/feed/feedRows';
 import { FeedRowView } from '../../components/feed/FeedRowView';
+import { RecommendedStrip } from '../../components/feed/RecommendedStrip';
 import { FilterBar } from '../../components/filters/FilterBar';
 import { FilteredEmptyState } from '../../components/filters/FilteredEmptyState';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -14,6 +15,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { useFilterQuery } from '../../hooks/useFilterQuery';
 import { useFeed } from '../../services/events';
+import { refreshRecommendations } from '../../services/recommendations';
 
 function renderFeedRow({ item }: { item: FeedRow }): ReactElement {
   return <FeedRowView row={item} />;
@@ -41,6 +43,8 @@ export function FeedScreen(): ReactElement {
         renderItem={renderFeedRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
+        ListHeaderComponent={<RecommendedStrip filters={filters} />}
+        onRefresh={() => Promise.all([feed.refetch(), refreshRecommendations()])}
         skeleton={<EventListSkeleton />}
         empty={
           <FilteredEmptyState scope="feed">
