@@ -1,12 +1,21 @@
 import type { Page } from '@playwright/test';
 import type { User } from '../src/api/generated';
-import { createAccount, createSessionStorage, signUpInApp, type Account } from './support/accounts';
-import { requestApi } from './support/api';
+import {
+  createAccount,
+  createSessionStorage,
+  signUpInApp,
+  simulateSuspension,
+  SUSPENSION_REASON,
+  type Account,
+} from './support/accounts';
+import { getApiUrl, requestApi } from './support/api';
 import { findListedEvent } from './support/events';
 import { expect, test, type OpenApp } from './support/fixtures';
 import { createMeetup } from './support/meetups';
 
 const SESSION_ENDED_TEXT = 'Your session has ended. Sign in again to continue.';
+/** Beyond the feed's first page, so that a visitor's cache does not hold the meetup. */
+const DISTANT_START = new Date(Date.now() + 300 * 24 * 60 * 60 * 1000).toISOString();
 
 function findButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -105,6 +114,15 @@ test('Edit profile saves the name and a photo from the library', async ({ openAp
   await expect(page.locator(`img[src="${avatarUrl}"]`)).toHaveJSProperty('naturalWidth', 512);
 });
 
+test('Edit profile asks before discarding a changed name', async ({ openApp }) => {
+  const page = await openSignedIn(openApp, await createAccount('Ece'));
+  await findButton(page, 'Edit profile').click();
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Ece Yılmaz');
+  await findButton(page, 'Back').click();
+  await findButton(page, 'Keep editing').click();
+  await expect(page.getByRole('textbox', { name: 'Display name' })).toHaveValue('Ece Yılmaz');
+});
+
 test('Settings saves interests, city and language to the account', async ({ openApp }) => {
   const account = await createAccount('Ece');
   const page = await openSignedIn(openApp, account, '/settings');
@@ -136,7 +154,7 @@ for (const isOffline of [false, true]) {
     const account = await createAccount('Zeynep Karabulut');
     const meetup = await createMeetup(account, {
       title: 'Karabulut walk',
-      startsAt: new Date(Date.now() + 3e10).toISOString(),
+      startsAt: DISTANT_START,
     });
     const page = await openSignedIn(openApp, account);
     await expect.poll(() => readStorage(page)).toContain(meetup.id);
@@ -169,11 +187,23 @@ test('an expired token leads to sign-in, and closing it leaves a visitor', async
   await expect(page.getByText('We saved you a seat')).toBeVisible();
 });
 
+test('a suspended user sees the reason and can delete the account', async ({ openApp }) => {
+  const account = await createAccount('Kaan');
+  const page = await openApp({ storage: createSessionStorage(account), preparePage: simulateSuspension });
+  await expect(page.getByText(SUSPENSION_REASON)).toBeVisible();
+  await findButton(page, 'Delete account').click();
+  await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('delete');
+  await findButton(page, 'Delete my account').click();
+
+  await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
+  await expect(fetchUser(account)).rejects.toThrow('401');
+});
+
 test('an unreachable server keeps the session', async ({ openApp }) => {
   const page = await openApp({
     path: '/profile',
     storage: createSessionStorage(await createAccount('Ece')),
-    preparePage: (page) => page.route(`${process.env.E2E_API_URL}/**`, (route) => route.abort()),
+    preparePage: (page) => page.route(`${getApiUrl()}/**`, (route) => route.abort()),
   });
   await expect(page.getByText('Offline')).toBeVisible();
   await expect(page.getByText('Ece', { exact: true })).toBeVisible();

@@ -1,5 +1,4 @@
-import { createAccount, createSessionStorage, signInAccount } from '../support/accounts';
-import { getApiUrl } from '../support/api';
+import { createAccount, createSessionStorage, signInAccount, simulateSuspension } from '../support/accounts';
 import { defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('onboarding', async ({ openApp, t, capture }) => {
@@ -65,13 +64,9 @@ defineScreenshots('empty profile', async ({ openApp, t, capture }) => {
 });
 
 defineScreenshots('suspension', async ({ openApp, t, capture }) => {
-  const json = {
-    code: 'account_suspended',
-    reason: 'Repeatedly advertising resale tickets in meetup chats.',
-  };
   const page = await openApp({
     storage: createSessionStorage(await createAccount('Kaan')),
-    preparePage: (page) => page.route(`${getApiUrl()}/me`, (route) => route.fulfill({ status: 403, json })),
+    preparePage: simulateSuspension,
   });
   await page.getByText(t('account.suspended.title')).waitFor();
   await capture(page, 'account-16-suspended');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { SignInResult, User, UserChanges } from '../../src/api/generated';
-import { requestApi } from './api';
+import { getApiUrl, requestApi } from './api';
 
 export type Account = SignInResult;
 
@@ -41,4 +41,12 @@ export async function signUpInApp(page: Page, displayName: string) {
   await page.getByRole('textbox', { name: 'Display name' }).fill(displayName);
   await page.getByRole('checkbox').click();
   await page.getByRole('button', { name: 'Create account' }).click();
+}
+
+export const SUSPENSION_REASON = 'Repeatedly advertising resale tickets in meetup chats.';
+
+/** Answers GET /me as the server does for a suspended account. */
+export function simulateSuspension(page: Page) {
+  const json = { code: 'account_suspended', reason: SUSPENSION_REASON };
+  return page.route(`${getApiUrl()}/me`, (route) => route.fulfill({ status: 403, json }));
 }

@@ -26,9 +26,7 @@ function getSession() {
   return useSessionStore.getState().session;
 }
 
-beforeEach(() =>
-  AsyncStorage.removeItem('fuaye.session').then(() => AsyncStorage.removeItem('fuaye.pendingRevocations')),
-);
+beforeEach(() => AsyncStorage.clear());
 afterEach(() => stopPersistence?.());
 
 describe('session persistence', () => {
@@ -120,6 +118,6 @@ describe('signOut', () => {
     const bodies = apiMock.history.post
       .filter(({ url }) => url?.includes('revoke'))
       .map(({ data }) => JSON.parse(data));
-    expect(bodies).toEqual([{ sessionIds: [TEST_SESSION_ID] }, { sessionIds: [TEST_SESSION_ID] }]);
+    expect(bodies).toEqual([{ sessionId: TEST_SESSION_ID }, { sessionId: TEST_SESSION_ID }]);
   });
 });

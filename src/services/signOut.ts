@@ -1,34 +1,31 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { jwtDecode } from 'jwt-decode';
-import { revokeSessions, signOut as requestSignOut } from '../api/generated';
+import { revokeSession, signOut as requestSignOut } from '../api/generated';
 import { endSession, getCredentials } from '../store/session';
 
-/** Holds session ids, which can revoke a session but cannot use it or identify its account. */
-const PENDING_REVOCATIONS_KEY = 'fuaye.pendingRevocations';
+/** Each key ends in a session id, which can revoke the session but cannot use it or identify its account. */
+const PENDING_KEY_PREFIX = 'fuaye.pendingRevocation.';
 
-async function readPendingSessionIds(): Promise<string[]> {
-  return (await AsyncStorage.getItem(PENDING_REVOCATIONS_KEY))?.split(',') ?? [];
+/** The pending key is removed only if `request` succeeds. */
+async function completeRevocation(sessionId: string, request: Promise<unknown>): Promise<void> {
+  await request.then(
+    () => AsyncStorage.removeItem(PENDING_KEY_PREFIX + sessionId),
+    () => undefined,
+  );
 }
 
-/** Clears the phone at once. If the request fails, `revokePendingSessions` revokes the session later. */
+/** Clears the phone at once. If the request does not arrive, `revokePendingSessions` revokes the session later. */
 export async function signOut(): Promise<void> {
   const token = getCredentials()?.token;
   if (!token) return;
   endSession({ hasExpired: false });
-  try {
-    await requestSignOut({ auth: token });
-  } catch {
-    const sessionIds = [...(await readPendingSessionIds()), jwtDecode(token).jti];
-    await AsyncStorage.setItem(PENDING_REVOCATIONS_KEY, sessionIds.join(','));
-  }
+  const { jti: sessionId } = jwtDecode<{ jti: string }>(token);
+  await AsyncStorage.setItem(PENDING_KEY_PREFIX + sessionId, 'pending');
+  await completeRevocation(sessionId, requestSignOut({ auth: token }));
 }
 
-/** After a failure the ids stay for the next call. */
 export async function revokePendingSessions(): Promise<void> {
-  const sessionIds = await readPendingSessionIds();
-  if (sessionIds.length === 0) return;
-  await revokeSessions({ body: { sessionIds } }).then(
-    () => AsyncStorage.removeItem(PENDING_REVOCATIONS_KEY),
-    () => undefined,
-  );
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PENDING_KEY_PREFIX));
+  for (const sessionId of keys.map((key) => key.slice(PENDING_KEY_PREFIX.length)))
+    await completeRevocation(sessionId, revokeSession({ body: { sessionId } }));
 }

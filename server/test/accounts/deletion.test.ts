@@ -74,7 +74,7 @@ async function createActiveMember() {
 
 describe('DELETE /me', () => {
   it.each(['active', 'suspended'])(
-    "leaves no table with an %s user's name, Google id or push token",
+    'leaves the name, Google id and push token in no table (status %s)',
     async (status) => {
       const member = await createActiveMember();
       if (status === 'suspended') await suspendMember(member);

@@ -30,7 +30,11 @@ export function InterestTile({ category, isSelected, onPress }: InterestTileProp
         isSelected ? 'border-accent' : 'border-transparent',
       )}
     >
-      <EventImage imageUrl={null} category={category} style={tw.style('rounded-card', { aspectRatio: 1.2 })}>
+      <EventImage
+        imageUrl={null}
+        category={category}
+        style={tw.style('rounded-card border border-border', { aspectRatio: 1.2 })}
+      >
         <LinearGradient
           colors={[colors.imageClear, colors.imageShade]}
           style={tw`absolute inset-x-0 bottom-0 px-3 pb-3 pt-9`}

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CATEGORY_ICONS, LISTED_CATEGORIES } from '../../constants/categories';
+import { useCityLabel } from '../../hooks/useFilterQuery';
 import { useTheme } from '../../hooks/useTheme';
-import { useCity } from '../../services/places';
 import type { Member } from '../../store/session';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -14,17 +14,22 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Tag } from '../ui/Tag';
 
+const LONG_NAME_LENGTH = 12;
+
 export function ProfileSummary({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
   const navigation = useNavigation();
-  const cityLabel = useCity(member.homeCity)?.label ?? member.homeCity;
+  const cityLabel = useCityLabel(member.homeCity);
   return (
-    <Card style={tw`mx-5 mt-1 gap-3.5 p-4`}>
-      <View style={tw`flex-row items-center gap-3`}>
-        <Avatar name={member.displayName} imageUrl={member.avatarUrl} size={64} />
+    <Card style={tw`mx-5 mt-1 gap-3.5 p-3.5`}>
+      <View style={tw`flex-row items-center gap-2.5`}>
+        <Avatar name={member.displayName} imageUrl={member.avatarUrl} size={56} />
         <View style={tw`flex-1 gap-0.5`}>
-          <AppText variant="heading" numberOfLines={3}>
+          <AppText
+            variant={member.displayName.length > LONG_NAME_LENGTH ? 'cardTitle' : 'heading'}
+            numberOfLines={3}
+          >
             {member.displayName}
           </AppText>
           {cityLabel ? (

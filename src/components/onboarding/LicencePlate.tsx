@@ -16,13 +16,7 @@ export function LicencePlate({ code }: { code: string }): ReactElement {
           TR
         </AppText>
       </View>
-      <AppText
-        variant="heading"
-        color="onAccent"
-        allowFontScaling={false}
-        isTabular
-        style={tw`self-center px-2.5`}
-      >
+      <AppText variant="heading" color="onAccent" allowFontScaling={false} style={tw`self-center px-2.5`}>
         {code}
       </AppText>
     </View>

@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCityLabel } from '../../hooks/useFilterQuery';
 import { useIsAccountReadOnly, useSavePreferences } from '../../services/account';
-import { useCity } from '../../services/places';
 import { usePreferencesStore } from '../../store/preferences';
 import { CityPickerSheet } from '../filters/CityPickerSheet';
 import { ListRow } from '../ui/ListRow';
@@ -19,7 +19,7 @@ export function HomeCitySetting(): ReactElement {
       <ListRow
         icon={MapPin}
         title={t('account.settings.homeCity')}
-        subtitle={useCity(savedCity)?.label ?? savedCity ?? noCityLabel}
+        subtitle={useCityLabel(savedCity) ?? noCityLabel}
         onPress={isReadOnly ? undefined : () => setIsOpen(true)}
       />
       <CityPickerSheet

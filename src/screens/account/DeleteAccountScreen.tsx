@@ -56,7 +56,7 @@ export function DeleteAccountScreen({ onBack }: { onBack?: () => void }): ReactE
             <ListRow
               key={key}
               leading={<IconTile icon={icon} color="danger" />}
-              title={t(`account.deletion.effects.${key}`)}
+              title={t(`account.deletion.effects.${key}`, { name: t('common.deletedUser') })}
             />
           ))}
         </Card>

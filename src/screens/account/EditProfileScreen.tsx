@@ -8,7 +8,7 @@ import { DisplayNameField } from '../../components/account/DisplayNameField';
 import { FormLayout } from '../../components/account/FormLayout';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { profileSchema } from '../../schemas/account';
 import { useUpdateMe } from '../../services/account';
 import { useUploadImage } from '../../services/images';
@@ -29,9 +29,9 @@ export function EditProfileScreen(): ReactElement {
     },
   });
   const { field: avatarField } = useController({ control: form.control, name: 'avatar' });
-  useDiscardGuard(form.formState.isDirty && member !== null && !updateMe.isSuccess);
+  useDiscardConfirmation(form.formState.isDirty && member !== null && !updateMe.isSuccess);
 
-  // The screen closes after the render that lifts the discard guard.
+  // The screen closes after the render that turns off the discard confirmation.
   useEffect(() => {
     if (updateMe.isSuccess) navigation.goBack();
   }, [updateMe.isSuccess, navigation]);

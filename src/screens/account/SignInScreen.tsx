@@ -45,7 +45,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen>
-      <View style={tw`px-5 pt-2`}>
+      <View style={tw`px-5 py-2`}>
         <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
       </View>
       {signIn.data?.status === 'needsProfile' ? (

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { AppText } from '../../components/ui/AppText';
 import { BottomBar } from '../../components/ui/BottomBar';
@@ -23,12 +23,14 @@ export function SuspendedScreen({ reason }: { reason: string }): ReactElement {
 
   return (
     <Screen>
-      <ScrollView contentContainerStyle={tw`grow pb-3`}>
-        <EmptyState
-          pose="worried"
-          title={t('account.suspended.title')}
-          message={t('account.suspended.message')}
-        />
+      <ScrollView contentContainerStyle={tw`grow justify-center pb-3`}>
+        <View style={tw`-mb-8`}>
+          <EmptyState
+            pose="worried"
+            title={t('account.suspended.title')}
+            message={t('account.suspended.message')}
+          />
+        </View>
         {reason ? (
           <Card style={tw`mx-5 mb-3 gap-1 border-0 bg-warning-soft p-4`}>
             <AppText variant="caption" weight="bold" color="warning">

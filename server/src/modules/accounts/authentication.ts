@@ -4,7 +4,7 @@ import { closeSockets } from '../../realtime/publish.ts';
 import type { Language } from '../../vocabulary.ts';
 import { hashGoogleSub, verifyGoogleIdToken } from './googleIdentity.ts';
 import { mapUser } from './profile.ts';
-import { deleteSessions, isIdentityBanned, upsertUser } from './repository.ts';
+import { deleteSession, isIdentityBanned, upsertUser } from './repository.ts';
 import type { SignInResult } from './schemas.ts';
 import { createSession } from './sessions.ts';
 
@@ -32,9 +32,9 @@ export async function signInWithGoogle(
   return { token, user: mapUser(user) };
 }
 
-export function revokeSessions({ database }: AppContext, sessionIds: string[]): Promise<void> {
+/** Does nothing for an unknown id. */
+export function revokeSession({ database }: AppContext, sessionId: string): Promise<void> {
   return database.transaction(async (transaction) => {
-    for (const { id } of await deleteSessions(transaction, sessionIds))
-      await closeSockets(transaction, { sessionId: id });
+    if (await deleteSession(transaction, sessionId)) await closeSockets(transaction, { sessionId });
   });
 }

@@ -39,7 +39,11 @@ export function selectUpcomingMeetups(
 /** Suspension hides content through its author, so content without an author needs its own flag. */
 export async function hideUserContent(transaction: Transaction, userId: string): Promise<void> {
   await transaction.update(events).set({ isHidden: true }).where(eq(events.hostId, userId));
-  await transaction.update(messages).set({ isHidden: true }).where(eq(messages.senderId, userId));
+  // A confirmed meeting point stays visible, as it does during the suspension.
+  await transaction
+    .update(messages)
+    .set({ isHidden: true })
+    .where(and(eq(messages.senderId, userId), eq(messages.isConfirmed, false)));
 }
 
 export async function insertBannedIdentity(

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, ne, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.ts';
 import { bannedIdentities, sessions, users } from '../../db/schema/users.ts';
 
@@ -50,9 +50,10 @@ export async function assignPushToken(
   await transaction.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
 }
 
-/** Returns the sessions that existed. */
-export function deleteSessions(executor: Executor, sessionIds: string[]): Promise<{ id: string }[]> {
-  return executor.delete(sessions).where(inArray(sessions.id, sessionIds)).returning({ id: sessions.id });
+/** Returns false when the session did not exist. */
+export async function deleteSession(executor: Executor, sessionId: string): Promise<boolean> {
+  const { rowCount } = await executor.delete(sessions).where(eq(sessions.id, sessionId));
+  return rowCount === 1;
 }
 
 /** Deletes the accounts whose first sign-in was abandoned. */

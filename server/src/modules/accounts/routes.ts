@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.ts';
-import { revokeSessions, signInWithGoogle } from './authentication.ts';
+import { revokeSession, signInWithGoogle } from './authentication.ts';
 import { deleteAccount } from './deleteAccount.ts';
 import { getUser, updateUser } from './profile.ts';
 import { signInResultSchema, userChangesSchema, userSchema } from './schemas.ts';
@@ -22,16 +22,17 @@ export const accountRoutes: Route[] = [
     method: 'post',
     path: '/auth/sign-out',
     access: 'session',
-    handle: ({ context, viewer }) => revokeSessions(context, [viewer.sessionId]),
+    handle: ({ context, viewer }) => revokeSession(context, viewer.sessionId),
   }),
   defineRoute({
-    operationId: 'revokeSessions',
-    summary: "Completes offline sign-outs. A session's id is its token's `jti`, which only its holder knows",
+    operationId: 'revokeSession',
+    summary:
+      "Completes an offline sign-out. A session's id is its token's `jti`, which only its holder knows",
     method: 'post',
     path: '/auth/revoke',
     access: 'anonymous',
-    body: z.strictObject({ sessionIds: z.array(z.uuid()).min(1).max(100) }),
-    handle: ({ context, body }) => revokeSessions(context, body.sessionIds),
+    body: z.strictObject({ sessionId: z.uuid() }),
+    handle: ({ context, body }) => revokeSession(context, body.sessionId),
   }),
   defineRoute({
     operationId: 'getMe',

@@ -59,7 +59,7 @@ export const privacy: TranslatedDocument = {
       {
         heading: 'Saklama süresi',
         blocks: [
-          'Verilerin, hesabını silene kadar saklanır. Oturumlar 90 gün sonra sona erer; kullanılmayan fotoğraflar ve yarım bırakılan kayıtlar iki gün içinde silinir. Hesabı silince nelerin kaldığı “Hesabını Silme” sayfasında yazar.',
+          'Verilerin, hesabını silene kadar saklanır. Oturumlar 90 gün sonra, bildirimler son hareketten 90 gün sonra silinir; kullanılmayan fotoğraflar ve yarım bırakılan kayıtlar iki gün içinde silinir. Hesabı silince nelerin kaldığı “Hesabını Silme” sayfasında yazar.',
           'Askıya alınmış bir hesap silinirse, aynı Google hesabıyla yeniden kaydolunmasını önlemek için Google kimlik numarasının gizli anahtarla üretilmiş özetini (hash) süresiz saklarız.',
         ],
       },
@@ -129,7 +129,7 @@ export const privacy: TranslatedDocument = {
       {
         heading: 'How long we keep it',
         blocks: [
-          'Your data is kept until you delete your account. Sessions expire after 90 days, and unused photos and unfinished sign-ups are deleted within two days. The page “Deleting Your Account” lists what remains afterwards.',
+          'Your data is kept until you delete your account. Sessions are deleted after 90 days, notifications 90 days after their last activity, and unused photos and unfinished sign-ups within two days. The page “Deleting Your Account” lists what remains afterwards.',
           'If a suspended account is deleted, we keep a keyed hash of its Google id indefinitely, so that the same Google account cannot sign up again.',
         ],
       },
