@@ -5,6 +5,7 @@ import { useClearSearchesOnSignOut } from './hooks/useSearchText';
 import { useSessionMonitor } from './hooks/useSessionMonitor';
 import { useSocketConnection } from './hooks/useSocketConnection';
 import { useFavouritesSync } from './services/favourites';
+import { useVisibilitySync } from './hooks/useVisibilitySync';
 
 /** Hosts the hooks that run for as long as the app does. */
 export function AppEffects(): null {
@@ -13,6 +14,7 @@ export function AppEffects(): null {
   useSocketConnection();
   useChatSync();
   useMeetupSync();
+  useVisibilitySync();
   useFavouritesSync();
   useClearSearchesOnSignOut();
   return null;

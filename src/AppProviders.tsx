@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ReportSheet } from './components/safety/ReportSheet';
 import { ConfirmationSheet } from './components/ui/ConfirmationSheet';
 import { ToastHost } from './components/ui/ToastHost';
 import { useTheme } from './hooks/useTheme';
@@ -38,6 +39,7 @@ export function AppProviders({
               >
                 <BottomSheetModalProvider>
                   {children}
+                  <ReportSheet />
                   <ConfirmationSheet />
                 </BottomSheetModalProvider>
               </NavigationContainer>

@@ -16,6 +16,8 @@ import { NotificationSettingsScreen } from '../screens/notifications/Notificatio
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { VenueScreen } from '../screens/search/VenueScreen';
+import { BlockedUsersScreen } from '../screens/safety/BlockedUsersScreen';
+import { ModerationScreen } from '../screens/safety/ModerationScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -46,6 +48,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Favourites" component={FavouritesScreen} />
       <Stack.Screen name="Artists" component={ArtistsScreen} />
       <Stack.Screen name="Artist" component={ArtistScreen} />
+      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      <Stack.Screen name="Moderation" component={ModerationScreen} />
     </Stack.Navigator>
   );
 }

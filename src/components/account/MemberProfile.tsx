@@ -7,6 +7,7 @@ import { useMyEvents, type MyEventsRole } from '../../services/myEvents';
 import type { Member } from '../../store/session';
 import { EventListCard } from '../event/EventListCard';
 import { EventListSkeleton } from '../event/EventListSkeleton';
+import { AccountReviewBanner } from '../safety/AccountReviewBanner';
 import { Chip, ChipRow } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { OfflineBanner } from '../ui/OfflineBanner';
@@ -37,6 +38,7 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
     <View style={tw`pb-2`}>
       <ProfileSummary member={member} />
       <ProfileLinks />
+      <AccountReviewBanner />
       <SectionHeader title={t('account.myEvents.title')} style={tw`px-5 pb-1.5`} />
       <ChipRow>
         {ROLES.map((role) => (

@@ -4,6 +4,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChatMessage } from '../../api/generated';
+import { useSafetyActions } from '../../hooks/useSafetyActions';
 import { getMessageText, getSenderName } from '../../i18n/chatText';
 import { splitLinks } from '../../utils/splitLinks';
 import { showToast } from '../../utils/toast';
@@ -23,6 +24,12 @@ export function MessageMenu({ message, isOwn, isOpen, onClose }: MessageMenuProp
   const text = getMessageText(message, isOwn, t);
   const urls = new Set(splitLinks(text).flatMap(({ url }) => url ?? []));
 
+  const { id, senderId, senderName } = message;
+  const safetyActions = useSafetyActions(
+    { targetType: 'message', targetId: id, excerpt: text },
+    senderId && senderName ? { id: senderId, displayName: senderName } : null,
+  );
+
   async function copyText(): Promise<void> {
     if (await setStringAsync(text)) showToast('success', t('chat.menu.copied'));
   }
@@ -30,6 +37,7 @@ export function MessageMenu({ message, isOwn, isOpen, onClose }: MessageMenuProp
   const actions: SheetAction[] = [
     { label: t('chat.menu.copy'), icon: Copy, onPress: () => void copyText() },
     ...[...urls].map((url) => ({ label: url, icon: ExternalLink, onPress: () => openLink(url) })),
+    ...(isOwn ? [] : safetyActions),
   ];
   return (
     <ActionSheet

@@ -14,6 +14,8 @@ import { MeetupBar } from '../meetups/MeetupBar';
 import { MeetupSections } from '../meetups/MeetupSections';
 import { TicketBar } from '../prices/TicketBar';
 import { TicketSections } from '../prices/TicketSections';
+import { AccountReviewBanner } from '../safety/AccountReviewBanner';
+import { EventSafetyRows } from '../safety/EventSafetyRows';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { AboutSection } from './AboutSection';
 import { EventDetailHeader } from './EventDetailHeader';
@@ -52,6 +54,7 @@ export function EventDetailContent({
           style={[tw`-mt-7 rounded-t-sheet bg-background px-5 pt-5`, { paddingBottom: insets.bottom + 16 }]}
         >
           <OfflineBanner savedAt={savedAt} style={tw`mx-0 mb-3 mt-0`} />
+          {event.attendanceState === 'going' && <AccountReviewBanner style={tw`mx-0 mb-3 mt-0`} />}
           <EventSummary event={event} />
           {isListed ? <TicketSections event={event} /> : <MeetupSections meetup={event} />}
           {isListed && event.status === 'scheduled' && <GoTogetherSection listedEventId={event.id} />}
@@ -59,6 +62,7 @@ export function EventDetailContent({
           <EventArtistsSection artists={event.artists} />
           <AboutSection event={event} />
           <VenueMap event={event} />
+          <EventSafetyRows event={event} />
         </View>
       </ScrollView>
       {isListed && event.status === 'scheduled' && <TicketBar offers={event.offers} />}

@@ -10,6 +10,7 @@ import { useRemoveAttendee } from '../../services/meetups';
 import { confirmAction } from '../../store/confirmation';
 import { useIsOffline } from '../../store/connectivity';
 import { useMember } from '../../store/session';
+import { UserMenuButton } from '../safety/UserMenu';
 import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -63,6 +64,7 @@ export function AttendeeRow({ eventId, attendee, isViewerHost }: AttendeeRowProp
               onPress={() => void confirmRemoval()}
             />
           )}
+          {!isViewer && <UserMenuButton user={attendee} isHost={isHost} />}
         </View>
       }
       style={tw`px-5 py-0.5`}

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Member } from '../../store/session';
+import { SafetySettings } from '../safety/SafetySettings';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 
@@ -23,6 +24,7 @@ export function MemberSettings({ member }: { member: Member }): ReactElement {
         title={t('notifications.title')}
         onPress={() => navigation.navigate('NotificationSettings')}
       />
+      <SafetySettings isModerator={member.isModerator} />
     </>
   );
 }

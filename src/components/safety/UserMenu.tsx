@@ -1,0 +1,42 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafetyActions } from '../../hooks/useSafetyActions';
+import type { NamedUser } from '../../services/blocks';
+import { ActionSheet } from '../ui/ActionSheet';
+import { IconButton } from '../ui/IconButton';
+
+interface UserMenuProps {
+  user: NamedUser;
+  /** Blocking the host removes the meetup, so its screens close. */
+  isHost: boolean;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function UserMenu({ user, isHost, isOpen, onClose }: UserMenuProps): ReactElement {
+  const navigation = useNavigation();
+  const actions = useSafetyActions(
+    { targetType: 'user', targetId: user.id, excerpt: user.displayName },
+    user,
+    isHost ? () => navigation.dispatch(StackActions.popToTop()) : undefined,
+  );
+  return <ActionSheet title={user.displayName} actions={actions} isOpen={isOpen} onClose={onClose} />;
+}
+
+export function UserMenuButton(props: Pick<UserMenuProps, 'user' | 'isHost'>): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        variant="plain"
+        label={t('safety.userMenu', { name: props.user.displayName })}
+        onPress={() => setIsOpen(true)}
+      />
+      <UserMenu {...props} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
