@@ -39,7 +39,7 @@ export function SuspendedScreen({ reason }: { reason: string }): ReactElement {
             <AppText>{reason}</AppText>
           </Card>
         ) : null}
-        <LegalLinks documents={['terms', 'privacy']} />
+        <LegalLinks documents={['terms']} />
       </ScrollView>
       <BottomBar>
         <Button
