@@ -8,7 +8,7 @@ module.exports = {
   globalTeardown: '<rootDir>/stopServer.ts',
   projects: projects.map((project) => ({
     ...project,
-    rootDir: path.resolve(__dirname, '../..'),
+    rootDir: path.dirname(require.resolve('../../package.json')),
     roots: ['<rootDir>/e2e/native'],
     setupFilesAfterEnv: [],
   })),

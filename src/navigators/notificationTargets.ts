@@ -8,10 +8,22 @@ const ROUTES = {
   artist: { name: 'Artist', idParam: 'artistId' },
 } as const;
 
-export function isTargetOpen({ kind, id }: NotificationTarget): boolean {
+function isTargetOpen({ kind, id }: NotificationTarget): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   const { name, idParam } = ROUTES[kind];
   return route?.name === name && (route.params as Record<string, string>)[idParam] === id;
+}
+
+export function isRoomOpen(target: NotificationTarget | null): boolean {
+  return target !== null && isTargetOpen({ kind: 'room', id: target.id });
+}
+
+/** Whether the current screen already shows the news about `target`: its room, or the notification list. */
+export function isNewsOnScreen(target: NotificationTarget | null): boolean {
+  return (
+    isRoomOpen(target) ||
+    (navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Notifications')
+  );
 }
 
 export function openTarget(target: NotificationTarget): void {

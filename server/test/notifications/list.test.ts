@@ -105,7 +105,7 @@ describe('join notifications', () => {
   it('collapses joins into one row for the host and for other attendees', async () => {
     const { host, ece, eventId } = await createRoom(server);
     for (const name of ['Kaan', 'Mert', 'Zeynep']) await joinAsNewMember(server, eventId, name);
-    const expectedLines = ['Zeynep and 2 others joined | Sunday walk · 6 / 12'];
+    const expectedLines = ['Zeynep and 2 others joined | Sunday walk · 6\u00A0/\u00A012'];
     expect([await fetchLines(host), await fetchLines(ece)]).toEqual([expectedLines, expectedLines]);
   });
 
@@ -114,7 +114,7 @@ describe('join notifications', () => {
     const kaan = await joinAsNewMember(server, eventId, 'Kaan');
     await kaan.api.post(`/events/${eventId}/leave`);
     await kaan.api.post(`/events/${eventId}/join`).expect(200);
-    expect(await fetchLines(host)).toEqual(['Kaan joined | Sunday walk · 4 / 12']);
+    expect(await fetchLines(host)).toEqual(['Kaan joined | Sunday walk · 4\u00A0/\u00A012']);
   });
 
   it('keeps a read row while later messages are read', async () => {

@@ -254,6 +254,14 @@ describe('GET /pushes', () => {
     expect(await fetchPushes(await signInAgain(host))).toEqual([]);
   });
 
+  it('returns nothing that was dispatched before the account had a push token', async () => {
+    const { host, ece, eventId } = await createRoom(server);
+    await postMessage(ece, eventId, 'Hi');
+    await runDispatch(server);
+    await connectDevice(server, host);
+    expect(await fetchPushes(host)).toEqual([]);
+  });
+
   it('returns nothing from before the sign-in', async () => {
     const { host } = await createPushedMessage();
     server.clock.now = addMilliseconds(now, HOUR_MS);

@@ -6,6 +6,8 @@ import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TONES } from '../../constants/tones';
 import { useTheme } from '../../hooks/useTheme';
+import { navigationRef } from '../../navigators/navigationRef';
+import { isNewsOnScreen } from '../../navigators/notificationTargets';
 import { readNotification } from '../../services/notifications';
 import { dismissBanner, requestTargetScreen, useNotificationStore } from '../../store/notifications';
 import { AppText } from '../ui/AppText';
@@ -29,6 +31,16 @@ export function InAppBanner(): ReactElement | null {
     return () => clearTimeout(timeout);
   }, [push]);
 
+  // A push can arrive before the navigator mounts, or just before the user opens its screen.
+  useEffect(() => {
+    if (!push) return;
+    const dismissIfRedundant = (): void => {
+      if (isNewsOnScreen(push.target)) dismissBanner();
+    };
+    dismissIfRedundant();
+    return navigationRef.addListener('state', dismissIfRedundant);
+  }, [push]);
+
   if (!push) return null;
   const { groupKey, title, body, target } = push;
   const { icon: Icon, tone } = NOTIFICATION_ICONS[push.type];
@@ -45,7 +57,7 @@ export function InAppBanner(): ReactElement | null {
       exiting={FadeOutUp.duration(150)}
       role="alert"
       style={[
-        tw`absolute inset-x-3 flex-row items-center rounded-card border border-border bg-surface pr-1 shadow-lg`,
+        tw`absolute inset-x-3 flex-row items-center rounded-card border border-border bg-surface-raised pr-1 shadow-lg`,
         { top: top + 6 },
       ]}
     >

@@ -17,7 +17,7 @@ const REMINDER = {
 };
 
 function startSync() {
-  const setBadgeCount = jest.fn(async (_count: number) => undefined);
+  const setBadgeCount = jest.fn().mockResolvedValue(undefined);
   const tray = new NotificationTray({ ...notifeeDisplay, setBadgeCount });
   signInTestMember();
   startDeviceSync(tray, (error) => {

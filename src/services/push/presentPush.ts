@@ -1,7 +1,6 @@
 import { AppState } from 'react-native';
 import type { Push } from '../../api/generated';
-import { navigationRef } from '../../navigators/navigationRef';
-import { isTargetOpen } from '../../navigators/notificationTargets';
+import { isNewsOnScreen, isRoomOpen } from '../../navigators/notificationTargets';
 import { useNotificationStore } from '../../store/notifications';
 import { readNotification } from '../notifications';
 import type { NotificationTray } from './notificationTray';
@@ -10,11 +9,7 @@ import type { NotificationTray } from './notificationTray';
 export async function presentPush(tray: NotificationTray, push: Push): Promise<void> {
   if (AppState.currentState === 'background') return tray.showPush(push);
 
-  if (push.target && isTargetOpen({ kind: 'room', id: push.target.id })) {
-    // The room reads messages and joins itself, and shows a change as a system line.
-    if (push.type === 'event_changed') void readNotification(push.groupKey);
-    return;
-  }
-  const isListOpen = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Notifications';
-  if (!isListOpen) useNotificationStore.setState({ bannerPush: push });
+  // The room reads messages and joins itself, and shows a change as a system line.
+  if (push.type === 'event_changed' && isRoomOpen(push.target)) void readNotification(push.groupKey);
+  if (!isNewsOnScreen(push.target)) useNotificationStore.setState({ bannerPush: push });
 }

@@ -143,6 +143,14 @@ describe('in the foreground', () => {
     expect(notifeeState.shown.size).toBe(0);
   });
 
+  it('removes the banner when the user opens its room', async () => {
+    await renderApp();
+    await receivePush();
+    expect(screen.getByText('New message')).toBeOnTheScreen();
+    await act(() => navigationRef.navigate('ChatRoom', { eventId: 'event-1' }));
+    expect(screen.queryByText('New message')).toBeNull();
+  });
+
   it.each([
     ['event-1', 0],
     ['event-2', 1],

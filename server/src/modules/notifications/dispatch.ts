@@ -1,8 +1,7 @@
-import { and, eq, gt, isNotNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/client.ts';
 import { notifications } from '../../db/schema/notifications.ts';
-import { sessions } from '../../db/schema/users.ts';
 import { enqueueJob, type Job } from '../../jobs/job.ts';
 import { publishFrame, publishFrames } from '../../realtime/publish.ts';
 import type { FrameDelivery } from '../../realtime/signals.ts';
@@ -68,7 +67,6 @@ async function dispatchGroup(
     await sendPushes(
       transaction,
       rows.filter((row) => row.isPushAllowed),
-      now,
     );
     await publishFrame(
       transaction,
@@ -101,25 +99,12 @@ async function recordDispatch(executor: Executor, rows: NotificationRow[], now: 
     where notifications.id = outcome.id`);
 }
 
-/** Sends one frame per distinct push, to the recipients who have a session with a push token. */
-async function sendPushes(executor: Executor, rows: NotificationRow[], now: Date): Promise<void> {
-  if (rows.length === 0) return;
-  const devices = await executor
-    .select({ userId: sessions.userId })
-    .from(sessions)
-    .where(
-      and(
-        sql`${sessions.userId} = any(${sql.param(rows.map((row) => row.userId))}::uuid[])`,
-        isNotNull(sessions.pushToken),
-        gt(sessions.expiresAt, now),
-      ),
-    );
-  const reachableUserIds = new Set(devices.map((device) => device.userId));
-  const reachableRows = rows.filter((row) => reachableUserIds.has(row.userId));
-  const previews = await findMessagePreviews(executor, reachableRows);
+/** Sends one frame per distinct push, to all the sockets of its recipients. */
+async function sendPushes(executor: Executor, rows: NotificationRow[]): Promise<void> {
+  const previews = await findMessagePreviews(executor, rows);
 
   const deliveries = new Map<string, FrameDelivery>();
-  for (const row of reachableRows) {
+  for (const row of rows) {
     const contentKey = [
       row.recipientLanguage,
       row.count,

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { events } from '../../db/schema/events.ts';
 import { notifications, roomMutes } from '../../db/schema/notifications.ts';
-import { users } from '../../db/schema/users.ts';
+import { sessions, users } from '../../db/schema/users.ts';
 import { isUserSuspended } from '../visibility/visibility.ts';
 import { isMuteActive } from './mutes.ts';
 import { isAttending } from './roomItems.ts';
@@ -13,7 +13,9 @@ import { isAttending } from './roomItems.ts';
 export function isPushAllowed(now: Date): SQL<boolean> {
   const isMuted = sql`exists (select from ${roomMutes} where ${roomMutes.eventId} = ${notifications.eventId}
     and ${roomMutes.userId} = ${notifications.userId} and ${isMuteActive(now)})`;
-  return sql`(not ${isUserSuspended(notifications.userId)} and case ${notifications.type}
+  const hasDevice = sql`exists (select from ${sessions} where ${sessions.userId} = ${notifications.userId}
+    and ${sessions.pushToken} is not null and ${sessions.expiresAt} > ${now})`;
+  return sql`(${hasDevice} and not ${isUserSuspended(notifications.userId)} and case ${notifications.type}
     when 'message' then ${users.notifyMessages} and not ${isMuted}
     when 'join' then ${users.notifyJoins} and not ${isMuted} and ${events.hostId} is not distinct from ${users.id}
     when 'artist_event' then ${users.notifyArtists}

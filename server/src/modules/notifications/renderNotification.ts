@@ -85,7 +85,7 @@ function renderJoins(
       count === 1
         ? wording.translate('joined', { name })
         : wording.translate('joinedWithOthers', { name, count: count - 1 }),
-    body: joinParts(renderEventTitle(event, wording), `${event.attendeeCount} / ${event.capacity}`),
+    body: joinParts(renderEventTitle(event, wording), `${event.attendeeCount}\u00A0/\u00A0${event.capacity}`),
   };
 }
 

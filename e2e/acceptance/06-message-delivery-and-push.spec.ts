@@ -1,0 +1,33 @@
+import { createAccount } from '../support/accounts';
+import { createRoom, openRoom, sendMessageInApp } from '../support/chat';
+import { expect, test } from '../support/fixtures';
+import { joinMeetup } from '../support/meetups';
+import { getSystemNotifications, openAppWithPush, sendToBackground } from '../support/notifications';
+
+const DELIVERY_LIMIT_MS = 2000;
+
+test('Acceptance check 6: attendees see a message within 2 seconds, and get a push in the background', async ({
+  openApp,
+}) => {
+  const { eventId, title, host, guest } = await createRoom();
+  const absentGuest = await createAccount('Selin');
+  await joinMeetup(absentGuest, eventId);
+  const senderPage = await openRoom(openApp, guest, eventId);
+  const readerPage = await openAppWithPush(openApp, host, { path: `/chats/${eventId}` });
+  const backgroundPage = await openAppWithPush(openApp, absentGuest);
+  await sendToBackground(backgroundPage);
+  await expect(readerPage.getByText('Selin joined')).toBeVisible();
+
+  await sendMessageInApp(senderPage, 'Which gate do we start from?');
+
+  await expect(readerPage.getByText('Which gate do we start from?')).toBeVisible({
+    timeout: DELIVERY_LIMIT_MS,
+  });
+  await expect(getSystemNotifications(backgroundPage)).toContainText(
+    `${title} · Ece: Which gate do we start from?`,
+  );
+  await expect(readerPage.getByRole('alert')).toHaveCount(0);
+
+  await getSystemNotifications(backgroundPage).getByText('New message').click();
+  await expect(backgroundPage).toHaveURL(`/chats/${eventId}`);
+});
