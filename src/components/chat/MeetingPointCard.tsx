@@ -4,7 +4,8 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ChatMessage } from '../../api/generated';
 import { useTheme } from '../../hooks/useTheme';
 import { getMessageText } from '../../i18n/chatText';
@@ -30,11 +31,19 @@ export function MeetingPointCard({
 }: MeetingPointCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isOpen, setIsOpen] = useState(isInitiallyExpanded);
+  // On a small phone the map and the keyboard together leave no room for the composer.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isExpanded = isOpen && !isKeyboardVisible;
   const point = getMessagePoint(message);
   if (!point) return null;
   const note = getMessageText(message, false, t);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
+
+  function toggleMap(): void {
+    Keyboard.dismiss();
+    setIsOpen(!isExpanded);
+  }
 
   return (
     <Card
@@ -46,7 +55,7 @@ export function MeetingPointCard({
         <Touchable
           label={`${t('chat.point.title')}: ${note}`}
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={toggleMap}
           style={tw`flex-1 flex-row items-center gap-3`}
         >
           <View style={tw`h-12 w-12 items-center justify-center rounded-[14px] bg-accent-fill`}>
