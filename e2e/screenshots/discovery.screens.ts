@@ -1,0 +1,143 @@
+import { EXAMPLE_TITLES } from '../../server/dev/catalogue/exampleTitles';
+import type { EventDetail } from '../../src/api/generated';
+import { createAccount, createSessionStorage } from '../support/accounts';
+import {
+  blockApiAccess,
+  findArtist,
+  followArtist,
+  saveFavourite,
+  waitForStoredFavourite,
+} from '../support/discovery';
+import { findListedEvent } from '../support/events';
+import { cancelMeetup, createMeetup } from '../support/meetups';
+import { defineScreenshots, failRequests, scrollToTop, stallRequests } from '../support/screenshots';
+
+const LIST_REQUEST_URL = /127\.0\.0\.1:\d+\/(search\?|favourites\?|artists|venues)/;
+
+defineScreenshots('recommendations and event actions', async ({ openApp, capture, language, t }) => {
+  const account = await createAccount('Ece', { language });
+  const event = await findListedEvent(EXAMPLE_TITLES.priceComparison, { city: 'İstanbul' });
+  await followArtist(account, (await findArtist(event.title)).id);
+  await saveFavourite(account, event.id);
+  const page = await openApp({
+    storage: { ...createSessionStorage(account), 'dev.calendar.permission': 'denied' },
+  });
+  const firstCard = page.getByTestId('recommended-strip').getByRole('button').first();
+  await firstCard.waitFor();
+  await page.waitForLoadState('networkidle');
+  await capture(page, 'discovery-recommended');
+
+  await firstCard.click();
+  await page.getByRole('button', { name: t('discovery.calendar.add') }).click();
+  await capture(page, 'discovery-calendar-denied');
+  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await scrollToTop(page.getByRole('heading', { name: t('prices.history.title') }));
+  await capture(page, 'discovery-price-alert');
+  await scrollToTop(page.getByRole('heading', { name: t('discovery.artists.title') }));
+  await capture(page, 'discovery-event-artists');
+});
+
+defineScreenshots('price alerts off in Settings', async ({ openApp, capture, language, t }) => {
+  const account = await createAccount('Ece', { language, notifyPriceAlerts: false });
+  const event = await findListedEvent(EXAMPLE_TITLES.allSoldOut);
+  const page = await openApp({ path: `/e/${event.id}`, storage: createSessionStorage(account) });
+  await scrollToTop(page.getByRole('heading', { name: t('prices.history.title') }));
+  await page.getByRole('switch').click();
+  await capture(page, 'discovery-price-alert-off');
+});
+
+defineScreenshots('search', async ({ openApp, capture }) => {
+  const page = await openApp({ path: '/search' });
+  const field = page.getByRole('textbox');
+  await page.waitForLoadState('networkidle');
+  await capture(page, 'discovery-search-intro');
+  for (const [query, name] of [
+    ['xyzzy', 'empty'],
+    ['lodso', 'results'],
+    ['zorlu', 'venues'],
+  ] as const) {
+    await Promise.all([page.waitForResponse(/\/search\?/), field.fill(query)]);
+    await field.press('Enter');
+    await capture(page, `discovery-search-${name}`);
+  }
+  await page.getByRole('button', { name: /^Zorlu PSM, / }).click();
+  await capture(page, 'discovery-venue');
+  await page.goto('/search');
+  await page.waitForLoadState('networkidle');
+  await capture(page, 'discovery-search-recent');
+  await blockApiAccess(page);
+  await field.fill('lodos');
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'discovery-search-offline');
+});
+
+defineScreenshots('favourites', async ({ openApp, capture, language }) => {
+  await capture(await openApp({ path: '/favourites' }), 'discovery-favourites-visitor');
+  const [account, host] = [await createAccount('Ece', { language }), await createAccount('Deniz')];
+  const page = await openApp({ path: '/favourites', storage: createSessionStorage(account) });
+  await page.waitForLoadState('networkidle');
+  await capture(page, 'discovery-favourites-empty');
+
+  const meetup = await createMeetup(host);
+  const concert = await findListedEvent(EXAMPLE_TITLES.priceComparison, { city: 'İstanbul' });
+  const play = await findListedEvent(EXAMPLE_TITLES.longTitle);
+  for (const { id } of [meetup, concert, play]) await saveFavourite(account, id);
+  await cancelMeetup(host, meetup.id);
+  // The catalogue has no past event to save.
+  await page.route(/\/favourites\?/, async (route) => {
+    const page: { items: EventDetail[] } = await (await route.fetch()).json();
+    const items = page.items.map((item) => (item.id === play.id ? { ...item, status: 'past' } : item));
+    await route.fulfill({ json: { ...page, items } });
+  });
+  await page.reload();
+  await waitForStoredFavourite(page, account, meetup.id);
+  await capture(page, 'discovery-favourites');
+  await blockApiAccess(page);
+  await page.reload();
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'discovery-favourites-offline');
+});
+
+defineScreenshots('artists', async ({ openApp, capture, language, t }) => {
+  const account = await createAccount('Ece', { language });
+  const page = await openApp({ path: '/profile', storage: createSessionStorage(account) });
+  await capture(page, 'discovery-profile-links');
+  await page.getByRole('button', { name: t('discovery.artists.title') }).click();
+  await page.getByText(t('discovery.artists.emptyTitle')).waitFor();
+  await capture(page, 'discovery-artists-empty');
+
+  const name = EXAMPLE_TITLES.newDate;
+  await Promise.all([page.waitForResponse(/\/artists\?q=lodos/), page.getByRole('textbox').fill('lodos')]);
+  await page.getByRole('button', { name: new RegExp(`^${name}, `) }).click();
+  await page.getByText(t('discovery.artists.upcoming')).waitFor();
+  await capture(page, 'discovery-artist');
+  await page.getByRole('button', { name: t('discovery.artists.followLabel', { name }) }).click();
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByRole('textbox').clear();
+  await capture(page, 'discovery-artists');
+});
+
+for (const [state, interceptRequests] of [
+  ['loading', stallRequests],
+  ['error', failRequests],
+] as const) {
+  defineScreenshots(`discovery ${state} states`, async ({ openApp, capture, language }) => {
+    const storage = createSessionStorage(await createAccount('Ece', { language }));
+    const page = await openApp({
+      path: '/search',
+      storage,
+      preparePage: interceptRequests(LIST_REQUEST_URL),
+    });
+    await page.getByRole('textbox').fill('lodos');
+    await capture(page, `discovery-search-${state}`);
+    const artist = await findArtist(EXAMPLE_TITLES.newDate);
+    for (const [name, path] of Object.entries({
+      favourites: '/favourites',
+      artists: '/artists',
+      artist: `/artists/${artist.id}`,
+    })) {
+      await page.goto(path);
+      await capture(page, `discovery-${name}-${state}`);
+    }
+  });
+}
