@@ -2,14 +2,16 @@ import { desc, eq } from 'drizzle-orm';
 import type { AppContext } from '../context.ts';
 import { describeError } from '../db/errors.ts';
 import { ingestionRuns, listings } from '../db/schema/ingestion.ts';
-import { HOUR_MS } from '../time/istanbulTime.ts';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time/istanbulTime.ts';
 import { hasEnded } from './lifetimes.ts';
 import { saveListings } from './listings/saveListings.ts';
 import { findListingDefect, toListingRow, toStorableText, type ListingRow } from './listings/toListingRow.ts';
+import { withSharedCatalogueLock } from './locks.ts';
 import { BATCH_SIZE } from './storage/bulkSql.ts';
 import { SourceBlockedError, type TicketSource } from './ticketSource.ts';
 
 const SITE_TIMEOUT_MS = 12 * HOUR_MS;
+const FETCH_TIME_STEP_MS = 30 * MINUTE_MS;
 const MAX_RECORDED_ERROR_COUNT = 20;
 
 export type SiteRunSummary = Omit<typeof ingestionRuns.$inferSelect, 'id'>;
@@ -19,6 +21,8 @@ export interface RunOptions {
   onProgress?: (progress: SiteRunSummary) => void;
   /** Stops the requests; the run then rejects. */
   signal?: AbortSignal;
+  /** How often the catalogue is updated while sites are still being fetched. */
+  updateIntervalMs?: number;
 }
 
 /** Fetches one site into `listings` and records the run. A failure of the site is part of the result. */
@@ -56,8 +60,13 @@ export async function ingestSite(
   return summary;
 }
 
+/** Rounds down to a step of the run, so that the badge of tied offers does not depend on response times. */
+function roundFetchTime(fetchedAt: Date, startedAt: Date): Date {
+  return addMilliseconds(fetchedAt, -((fetchedAt.getTime() - startedAt.getTime()) % FETCH_TIME_STEP_MS));
+}
+
 async function fetchAndSaveListings(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   source: TicketSource,
   summary: SiteRunSummary,
   { onProgress, signal }: RunOptions,
@@ -76,11 +85,15 @@ async function fetchAndSaveListings(
   });
   const pendingRows: ListingRow[] = [];
   const savePendingRows = async (): Promise<void> => {
-    summary.newListingCount += await saveListings(database, source.siteId, pendingRows.splice(0), now);
+    const rows = pendingRows.splice(0);
+    summary.newListingCount += await withSharedCatalogueLock(database, (transaction) =>
+      saveListings(transaction, source.siteId, rows, now),
+    );
   };
   try {
     for await (const show of shows) {
-      for (const row of show.map((listing) => toListingRow(listing, now))) {
+      const fetchedAt = roundFetchTime(clock.getNow(), now);
+      for (const row of show.map((listing) => toListingRow(listing, fetchedAt, now))) {
         const defect = findListingDefect(row);
         if (defect) countError('malformedItemCount', `listing ${row.listingId}: ${defect}`);
         // A festival without an end may be in progress according to another site.

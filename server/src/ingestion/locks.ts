@@ -3,6 +3,7 @@ import type { AppContext } from '../context.ts';
 import { withClient, type Database, type Transaction } from '../db/client.ts';
 
 const RUN_LOCK_KEY = `hashtext('ingestion_run')`;
+const CATALOGUE_LOCK_KEY = sql`hashtext('ingestion_catalogue')`;
 
 export async function isRunActive(database: Database): Promise<boolean> {
   const { rows } = await database.execute(
@@ -29,7 +30,18 @@ export function withCatalogueLock(
   operation: (transaction: Transaction, now: Date) => Promise<void>,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('ingestion_catalogue'))`);
+    await transaction.execute(sql`select pg_advisory_xact_lock(${CATALOGUE_LOCK_KEY})`);
     await operation(transaction, clock.getNow());
+  });
+}
+
+/** Sites write their listings side by side, but never while the catalogue is derived from them. */
+export function withSharedCatalogueLock<Result>(
+  database: Database,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(async (transaction) => {
+    await transaction.execute(sql`select pg_advisory_xact_lock_shared(${CATALOGUE_LOCK_KEY})`);
+    return operation(transaction);
   });
 }

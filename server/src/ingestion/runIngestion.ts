@@ -1,7 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { desc, eq } from 'drizzle-orm';
 import type { AppContext } from '../context.ts';
 import type { Database } from '../db/client.ts';
+import { describeError } from '../db/errors.ts';
 import { ingestionRuns } from '../db/schema/ingestion.ts';
+import { MINUTE_MS } from '../time/istanbulTime.ts';
 import type { SiteId } from '../vocabulary.ts';
 import { ingestSite, type RunOptions, type SiteRunSummary } from './ingestSite.ts';
 import { withRunLock } from './locks.ts';
@@ -10,20 +13,26 @@ import { updateCatalogue } from './storage/updateCatalogue.ts';
 
 export type { SiteRunSummary };
 
-/**
- * Fetches every site concurrently, then matches the listings and updates events and offers in one transaction.
- */
+const DEFAULT_UPDATE_INTERVAL_MS = 30 * MINUTE_MS;
+
+/** Fetches every site concurrently, then matches the listings and updates events and offers. */
 export function runIngestion(context: AppContext, options: RunOptions = {}): Promise<SiteRunSummary[]> {
   return withRunLock(context, async () => {
     await failInterruptedRuns(context.database);
     const recoveringSiteIds = await selectFailingSiteIds(context.database);
-    // One `fetchedAt` for all sites, so that the badge of tied offers does not depend on response times.
     const startedAt = context.clock.getNow();
-    const results = await Promise.allSettled(
+    const fetches = Promise.allSettled(
       context.ticketSources.map((source) => ingestSite(context, source, startedAt, options)),
     );
+    // A live site takes hours, and the prices of the others must not wait for it.
+    const { updateIntervalMs = DEFAULT_UPDATE_INTERVAL_MS } = options;
+    while (!(await Promise.race([fetches, sleep(updateIntervalMs, null, { ref: false })]))) {
+      await updateCatalogue(context, recoveringSiteIds).catch((error: unknown) =>
+        context.logger.error(describeError(error), 'interim catalogue update failed'),
+      );
+    }
     // Only a database error rejects. The lock is held until the other sites have stopped writing.
-    const summaries = results.map((result) => {
+    const summaries = (await fetches).map((result) => {
       if (result.status === 'rejected') throw result.reason;
       return result.value;
     });

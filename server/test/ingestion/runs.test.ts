@@ -94,6 +94,34 @@ describe('run records', () => {
   });
 });
 
+describe('a slow site', () => {
+  it('does not delay the offers of the others', async () => {
+    const emitter = new EventEmitter();
+    const ticketSources = [createPausingSource(emitter), createSource('passo', [createListing('passo')])];
+    const run = runIngestion({ ...server.context, ticketSources }, { updateIntervalMs: 20 });
+
+    await expect.poll(selectOffers, { timeout: 20_000 }).toMatchObject([{ siteId: 'passo' }]);
+    emitter.emit('resume');
+    await run;
+
+    expect((await selectOnlyEvent()).offerCount).toBe(2);
+  });
+
+  it('dates its offers by the half hour of the run in which they arrived', async () => {
+    const source: TicketSource = {
+      siteId: 'biletix',
+      async *fetchListings() {
+        advanceHours(2.25);
+        yield await Promise.resolve([createListing('biletix')]);
+      },
+    };
+
+    await runSources([source]);
+
+    expect(await selectOffers()).toMatchObject([{ fetchedAt: new Date('2027-01-10T11:00:00Z') }]);
+  });
+});
+
 describe('failing sites', () => {
   it('stores the other sites when one fails and one is blocked', async () => {
     const summaries = await runSources([

@@ -39,6 +39,12 @@ describe('offers', () => {
     expect(await selectOnlyEvent()).toMatchObject({ isSoldOut: true, minPriceKurus: null, offerCount: 2 });
   });
 
+  it('does not mark an event sold out while a site’s availability is unknown', async () => {
+    await ingest(createListing('biletix', SOLD_OUT), createListing('passo', NO_DETAIL));
+
+    expect((await selectOnlyEvent()).isSoldOut).toBe(false);
+  });
+
   it('keeps the open one of a site’s duplicate sessions', async () => {
     await ingest(
       createListing('biletix', { performanceId: '001', availability: 'unknown', priceMinKurus: 10_000 }),

@@ -229,3 +229,24 @@ describe('Biletix prices', () => {
     expect(listings).toMatchObject([{ priceMinKurus: 145000, priceMaxKurus: null }]);
   });
 });
+
+describe('Biletix festivals and optional pages', () => {
+  const startedYesterday = createEnvelope([
+    createPerformance({ performanceDate: Date.parse('2026-09-30T15:00:00Z') }),
+  ]);
+
+  it.each([
+    ['festival$MUSIC', 1],
+    ['pop$MUSIC', 0],
+  ])('keeps a started %s performance that is still on sale: %i', async (subcategory, expectedCount) => {
+    const { listings } = await crawlDocument({ subcategory }, { [PERFORMANCES_ROUTE]: startedYesterday });
+    expect(listings).toHaveLength(expectedCount);
+  });
+
+  it('goes without the English text when robots.txt disallows it', async () => {
+    const { listings } = await crawlBiletix({
+      'www.biletix.com/robots.txt': 'User-agent: *\nDisallow: /*/en$',
+    });
+    expect(listings.map((listing) => Object.keys(listing.description))).toEqual([['tr']]);
+  });
+});

@@ -101,3 +101,9 @@ describe('Mobilet', () => {
     expect(listings[0]?.imageUrls).toEqual([]);
   });
 });
+
+it('keeps a Mobilet festival that has started and is still on sale', async () => {
+  const eventDates = [{ eventStartDate: '2026-09-30T15:00:00Z' }];
+  const { listings } = await crawlHits(createHit({ eventDates, eventType: { eventTypeName: 'Festival' } }));
+  expect(getStartTimes(listings)).toEqual(['2026-09-30T15:00']);
+});

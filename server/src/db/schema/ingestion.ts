@@ -40,7 +40,7 @@ export const listings = pgTable(
     endsAt: createInstantColumn(),
     ...createSaleColumns(),
     isDetailMissing: boolean().notNull(),
-    /** The last run that returned the listing; later than `fetchedAt` while its detail request fails. */
+    /** The start of the last run that returned the listing, with or without its detail. */
     seenAt: createInstantColumn().notNull(),
     /** When the site last changed the start or the venue. */
     movedAt: createInstantColumn(),

@@ -37,7 +37,7 @@ export function findListingDefect(row: ListingRow): string | undefined {
 }
 
 /** Drops the optional values that would violate a column type or a constraint. */
-export function toListingRow(listing: Listing, fetchedAt: Date): ListingRow {
+export function toListingRow(listing: Listing, fetchedAt: Date, runStartedAt: Date): ListingRow {
   const { venue, startsAt, endsAt } = listing;
   const priceMinKurus = toPrice(listing.priceMinKurus);
   const priceMaxKurus = toPrice(listing.priceMaxKurus);
@@ -75,7 +75,7 @@ export function toListingRow(listing: Listing, fetchedAt: Date): ListingRow {
     saleNotice: listing.saleNotice,
     isDetailMissing: listing.isDetailMissing,
     fetchedAt,
-    seenAt: fetchedAt,
+    seenAt: runStartedAt,
     movedAt: null,
   };
 }

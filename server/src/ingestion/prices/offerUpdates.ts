@@ -80,7 +80,7 @@ export function planOfferUpdate(
       offerCount: newOffers.length,
       isSoldOut:
         newOffers.some((offer) => offer.availability === 'sold_out') &&
-        newOffers.every((offer) => offer.availability !== 'on_sale'),
+        newOffers.every((offer) => offer.availability === 'sold_out' || offer.saleNotice === 'cancelled'),
     },
     hasMinPriceChanged,
     priceChange,

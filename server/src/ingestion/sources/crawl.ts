@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { SourceRun } from '../ticketSource.ts';
-import { RequestFailedError } from './http/errors.ts';
+import { RequestFailedError, RobotsDisallowedError } from './http/errors.ts';
 import type { SiteClient } from './http/siteClient.ts';
 import { describeIssues } from './parsing/schemas.ts';
 
@@ -28,6 +28,16 @@ export async function tolerateFailure<Result>(
     if (!(error instanceof RequestFailedError)) throw error;
     crawl.run.reportFailedRequest(error.message);
     return undefined;
+  }
+}
+
+/** For an optional page: resolves to undefined when robots.txt disallows it. */
+export async function skipIfDisallowed<Result>(request: Promise<Result>): Promise<Result | undefined> {
+  try {
+    return await request;
+  } catch (error) {
+    if (error instanceof RobotsDisallowedError) return undefined;
+    throw error;
   }
 }
 

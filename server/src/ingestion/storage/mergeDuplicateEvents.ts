@@ -18,7 +18,8 @@ export async function mergeDuplicateEvents(
   plans: EventPlan[],
   now: Date,
 ): Promise<void> {
-  for (const { eventId, duplicateEvents } of plans) {
+  for (const { storedEventId: eventId, duplicateEvents } of plans) {
+    if (!eventId) continue;
     for (const duplicate of duplicateEvents) {
       const changes = duplicate.hasMoved ? ['time' as const] : [];
       await notifyEventChanged(transaction, { eventId: duplicate.id, changes, actorId: null, now });

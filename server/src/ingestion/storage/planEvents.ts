@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '../../time/istanbulTime.ts';
 import { findBest, groupBy } from '../collections.ts';
 import { isExpired } from '../lifetimes.ts';
@@ -10,10 +9,10 @@ import type { CityListing, ListingEvent } from './cityListings.ts';
 /** Sites publish a new time on different days. Their offers stay together while they are this close. */
 const MAX_DISAGREEMENT_MS = 3 * HOUR_MS;
 
+/** Kept small, because the plans of a whole city are in memory together. */
 export interface EventPlan {
-  eventId: string;
+  storedEventId: string | undefined;
   listingIds: string[];
-  venueNames: string[];
   /** False for a stored event and for one that splits off a stored event. */
   isNewPerformance: boolean;
   /** Stored events that turned out to be this performance. */
@@ -26,14 +25,18 @@ interface Group {
 }
 
 /** Matches a city's listings afresh, then gives each performance the event id that its listings had. */
-export function planEvents(cityListings: CityListing[], parser: CityParser, now: Date): EventPlan[] {
+export function planEvents(
+  cityListings: CityListing[],
+  parser: CityParser,
+  now: Date,
+): { plans: EventPlan[]; venueNameLists: string[][] } {
   const liveListings = cityListings.filter((listing) => !isExpired(listing, now));
   const groups = groupPerformances(liveListings, parser).map((listings): Group => ({ listings, events: [] }));
   const claimedEventIds = assignStoredEvents(groups, parser);
   const dormantListings = cityListings.filter(({ event }) => event && !claimedEventIds.has(event.id));
   assignDormantEvents(groups, dormantListings, parser);
 
-  return groups
+  const plans = groups
     .filter((group) => group.listings.length > 0)
     .map(({ listings, events }) => {
       // A hidden event wins, so that a merge cannot undo moderation.
@@ -43,15 +46,18 @@ export function planEvents(cityListings: CityListing[], parser: CityParser, now:
         !hasStart(listings, startsAt),
       ]);
       return {
-        eventId: event?.id ?? randomUUID(),
+        storedEventId: event?.id,
         listingIds: listings.map((listing) => listing.id),
-        venueNames: [...new Set(listings.map((listing) => listing.venueName))],
         isNewPerformance: !event && listings.every((listing) => !listing.event),
         duplicateEvents: events
           .filter((otherEvent) => otherEvent !== event)
           .map(({ id, startsAt }) => ({ id, hasMoved: !hasStart(listings, startsAt) })),
       };
     });
+  const venueNameLists = groups.map(({ listings }) => [
+    ...new Set(listings.map((listing) => listing.venueName)),
+  ]);
+  return { plans, venueNameLists };
 }
 
 function hasStart(listings: CityListing[], startsAt: Date): boolean {

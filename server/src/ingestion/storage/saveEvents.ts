@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../db/client.ts';
 import { normalizeText } from '../../text/normalizeText.ts';
@@ -9,7 +10,7 @@ import { chooseContent } from '../content/chooseContent.ts';
 import { chooseOffers, chooseSchedule } from '../content/chooseSchedule.ts';
 import { isExpired } from '../lifetimes.ts';
 import type { ListingRow } from '../listings/toListingRow.ts';
-import type { CityParser } from '../matching/cityParser.ts';
+import { createCityParser } from '../matching/cityParser.ts';
 import { createTitleKey } from '../matching/titles.ts';
 import { planOfferUpdate, saveOfferUpdates, selectOfferStates } from '../prices/offerUpdates.ts';
 import type { VenueLookup } from '../venues/resolveVenues.ts';
@@ -23,7 +24,7 @@ import { resolveProductionIds } from './productions.ts';
 export interface CatalogueUpdate {
   now: Date;
   recoveringSiteIds: SiteId[];
-  parser: CityParser;
+  cityId: number;
   getVenue: VenueLookup;
   artistRegistry: ArtistRegistry;
 }
@@ -39,15 +40,16 @@ function sortBySite(rows: ListingRow[]): ListingRow[] {
   );
 }
 
-/** Writes one batch of a city's events, with their offers, artists and price history. */
+/** Writes a batch of a city's events with their offers, artists and history; returns the new performances' ids. */
 export async function saveEvents(
   transaction: Transaction,
   plans: EventPlan[],
   update: CatalogueUpdate,
-): Promise<void> {
-  const { now, parser, getVenue, artistRegistry } = update;
+): Promise<string[]> {
+  const { now, getVenue, artistRegistry } = update;
+  const parser = createCityParser(update.cityId);
   await mergeDuplicateEvents(transaction, plans, now);
-  const storedEventIds = plans.filter((plan) => !plan.isNewPerformance).map((plan) => plan.eventId);
+  const storedEventIds = plans.flatMap((plan) => plan.storedEventId ?? []);
   const liveListingIds = plans.flatMap((plan) => plan.listingIds);
   const { rowsById, rowsByEvent } = await selectListingRows(transaction, liveListingIds, storedEventIds);
   const storedEvents = new Map(
@@ -55,7 +57,8 @@ export async function saveEvents(
   );
   const getOfferState = await selectOfferStates(transaction, storedEventIds);
 
-  const drafts = plans.map(({ eventId, listingIds }) => {
+  const drafts = plans.map(({ storedEventId, listingIds }) => {
+    const eventId = storedEventId ?? randomUUID();
     const stored = storedEvents.get(eventId);
     const liveRows = sortBySite(listingIds.map((id) => rowsById.get(id)!));
     // Expired listings still describe the show, so its text and artists survive a site's outage.
@@ -81,12 +84,8 @@ export async function saveEvents(
     })),
   );
   const changedEvents = drafts.flatMap((draft, index): EventRow[] => {
-    const { stored, allRows, schedule, content, artists } = draft;
-    const searchedTexts = [
-      ...allRows.map((row) => row.title),
-      ...artists.map(({ name }) => name),
-      schedule.venueName,
-    ];
+    const { stored, allRows, schedule, content } = draft;
+    const searchedTexts = allRows.flatMap((row) => [row.title, ...row.artistNames, row.venueName]);
     const event: EventRow = {
       id: draft.eventId,
       source: 'listed',
@@ -116,4 +115,5 @@ export async function saveEvents(
     now,
   );
   await announceChanges(transaction, drafts, now);
+  return drafts.filter((_draft, index) => plans[index]!.isNewPerformance).map((draft) => draft.eventId);
 }

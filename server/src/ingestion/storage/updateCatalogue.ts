@@ -1,4 +1,5 @@
 import type { AppContext } from '../../context.ts';
+import type { Executor } from '../../db/client.ts';
 import { notifyArtistEvents } from '../../modules/notifications/notify.ts';
 import type { SiteId } from '../../vocabulary.ts';
 import { loadArtistRegistry } from '../artists/artistRegistry.ts';
@@ -21,19 +22,31 @@ export function updateCatalogue(context: AppContext, recoveringSiteIds: SiteId[]
     const artistRegistry = await loadArtistRegistry(transaction);
     const newEventIds: string[] = [];
     for (const cityId of await selectListedCityIds(transaction)) {
-      const parser = createCityParser(cityId);
-      const plans: EventPlan[] = [];
-      for (const days of await partitionDays(transaction, cityId)) {
-        const listings = await selectCityListings(transaction, cityId, days, now);
-        for (const plan of planEvents(listings, parser, now)) plans.push(plan);
-      }
-      const getVenue = await resolveVenues(transaction, { cityId, parser, plans, now });
+      const { plans, venueNameLists } = await planCity(transaction, cityId, now);
+      const getVenue = await resolveVenues(transaction, cityId, venueNameLists, now);
+      const update = { cityId, now, recoveringSiteIds, getVenue, artistRegistry };
       for (const batch of splitIntoBatches(plans, BATCH_SIZE)) {
-        await saveEvents(transaction, batch, { now, recoveringSiteIds, parser, getVenue, artistRegistry });
+        newEventIds.push(...(await saveEvents(transaction, batch, update)));
       }
-      for (const plan of plans) if (plan.isNewPerformance) newEventIds.push(plan.eventId);
     }
     // Once per run, so that a tour through several cities is one notification.
     await notifyArtistEvents(transaction, { eventIds: newEventIds, now });
   });
+}
+
+/** `venueNameLists` holds each distinct set of names that sites give to the venue of one performance. */
+async function planCity(
+  executor: Executor,
+  cityId: number,
+  now: Date,
+): Promise<{ plans: EventPlan[]; venueNameLists: string[][] }> {
+  const plans: EventPlan[] = [];
+  const venueNameLists = new Map<string, string[]>();
+  for (const days of await partitionDays(executor, cityId)) {
+    const listings = await selectCityListings(executor, cityId, days, now);
+    const partition = planEvents(listings, createCityParser(cityId), now);
+    for (const plan of partition.plans) plans.push(plan);
+    for (const names of partition.venueNameLists) venueNameLists.set(names.join('\n'), names);
+  }
+  return { plans, venueNameLists: [...venueNameLists.values()] };
 }

@@ -44,7 +44,7 @@ export function removeImplausiblePoints(
 ): VenueRecord[] {
   const recordsByPoint = groupBy(records, ({ siteId, lat, lng }) => `${siteId} ${lat} ${lng}`);
   return [...recordsByPoint.values()].flatMap((pointRecords) => {
-    const { lat, lng } = pointRecords[0]!;
+    const { lat, lng } = pointRecords[0];
     const isPlausible =
       lat !== null &&
       lng !== null &&

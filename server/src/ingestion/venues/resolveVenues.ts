@@ -7,9 +7,8 @@ import { normalizeText } from '../../text/normalizeText.ts';
 import { findBest, groupBy } from '../collections.ts';
 import { rankSpelling, removeCitySuffix } from '../content/spelling.ts';
 import { getExpiryCutoff } from '../lifetimes.ts';
-import type { CityParser } from '../matching/cityParser.ts';
+import { createCityParser } from '../matching/cityParser.ts';
 import { upsertRows } from '../storage/bulkSql.ts';
-import type { EventPlan } from '../storage/planEvents.ts';
 import { assignVenueIds } from './assignVenueIds.ts';
 import { locateVenue, removeImplausiblePoints, type VenueRecord } from './locateVenue.ts';
 
@@ -30,8 +29,11 @@ function selectVenueRecords(executor: Executor, cityId: number, now: Date): Prom
 /** Creates and updates the venues of a city's live listings, and stores each spelling as an alias. */
 export async function resolveVenues(
   executor: Executor,
-  { cityId, parser, plans, now }: { cityId: number; parser: CityParser; plans: EventPlan[]; now: Date },
+  cityId: number,
+  nameLists: string[][],
+  now: Date,
 ): Promise<VenueLookup> {
+  const parser = createCityParser(cityId);
   const rawRecords = await selectVenueRecords(executor, cityId, now);
   const records = removeImplausiblePoints(rawRecords, cityId, parser);
   const storedVenues = await executor.select().from(venues).where(eq(venues.cityId, cityId));
@@ -39,8 +41,7 @@ export async function resolveVenues(
   const storedVenuesById = new Map(storedVenues.map((venue) => [venue.id, venue]));
   const storedIdsByAlias = new Map(storedAliases.map((alias) => [alias.normalizedName, alias.venueId]));
 
-  const nameLists = plans.map((plan) => plan.venueNames);
-  const names = [...new Set([...records.map((record) => record.venueName), ...nameLists.flat()])];
+  const names = [...new Set(nameLists.flat())].sort();
   const idsByName = assignVenueIds(names, nameLists, storedIdsByAlias, parser);
   const recordsByVenue = groupBy(records, (record) => idsByName.get(record.venueName));
   const namesByVenue = groupBy(names, (name) => idsByName.get(name)!);

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.ts';
+import { listGroups } from '../collections.ts';
 import type { SiteAdapter } from '../siteAdapter.ts';
 import { fetchEventPage } from './eventPage.ts';
 import { fetchCityItems, SITE_ORIGIN, type CityItem } from './listing.ts';
@@ -14,7 +14,7 @@ export const biletinialAdapter: SiteAdapter<[CityItem, ...CityItem[]]> = {
   feeStatus: 'unknown',
 
   async fetchEntries(crawl) {
-    return groupBy(await fetchCityItems(crawl), (item) => item.seoUrl);
+    return listGroups(await fetchCityItems(crawl), (item) => item.seoUrl);
   },
 
   async fetchShow(crawl, items) {

@@ -1,7 +1,10 @@
+import type { ListedCategory } from '../../../vocabulary.ts';
 import { deduplicateBy } from '../collections.ts';
-import type { Crawl } from '../crawl.ts';
+import { skipIfDisallowed, type Crawl } from '../crawl.ts';
+import { refineCategory } from '../parsing/category.ts';
 import { findCityId } from '../parsing/city.ts';
 import { convertHtmlToText } from '../parsing/text.ts';
+import { hasEnded, isFestivalInProgress } from '../parsing/time.ts';
 import type { Performance, SaleState, SiteAdapter, SiteVenue } from '../siteAdapter.ts';
 import {
   fetchDetail,
@@ -41,7 +44,7 @@ export const biletixAdapter: SiteAdapter<BiletixDocument> = {
     const category = classifyDocument(document);
     if (category === 'unlisted') return undefined;
     const detail = await fetchDetail(crawl, document.id, 'tr');
-    const englishDetail = detail && (await fetchDetail(crawl, document.id, 'en'));
+    const englishDetail = detail && (await skipIfDisallowed(fetchDetail(crawl, document.id, 'en')));
     return {
       listingId: document.id,
       title: document.sname,
@@ -52,7 +55,12 @@ export const biletixAdapter: SiteAdapter<BiletixDocument> = {
       category,
       artistNames: getArtistNames(document),
       imageUrls: document.image_url ? [`${IMAGE_DIRECTORY_URL}/${document.image_url}`] : [],
-      performances: await fetchPerformances(crawl, document, detail),
+      performances: await fetchPerformances(
+        crawl,
+        document,
+        detail,
+        refineCategory(category, document.sname),
+      ),
     };
   },
 };
@@ -61,6 +69,7 @@ async function fetchPerformances(
   crawl: Crawl,
   document: BiletixDocument,
   detail: BiletixDetail | undefined,
+  category: ListedCategory | null,
 ): Promise<Performance[]> {
   const { id, start, end = start, status } = document;
   const items = await fetchPerformanceList(crawl, id);
@@ -73,8 +82,10 @@ async function fetchPerformances(
   const performances: Performance[] = [];
   for (const item of items) {
     const venue = createVenue(document, detail, item);
-    if (!venue || item.performanceDate < crawl.run.now) continue;
     const saleState = getSaleState(item.status);
+    const schedule = { startsAt: item.performanceDate, saleState };
+    const { now } = crawl.run;
+    if (!venue || (hasEnded(schedule, now) && !isFestivalInProgress(category, schedule, now))) continue;
     const tiers = saleState === 'on_sale' ? await fetchTiers(crawl, id, item.performanceCode) : [];
     performances.push({
       performanceId: item.performanceCode,

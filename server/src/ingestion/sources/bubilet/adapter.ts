@@ -1,7 +1,7 @@
 import { CITIES, type City } from '../../../modules/places/cities.ts';
 import { normalizeText } from '../../../text/normalizeText.ts';
 import type { ListedCategory } from '../../../vocabulary.ts';
-import { deduplicateBy, groupBy } from '../collections.ts';
+import { deduplicateBy, listGroups } from '../collections.ts';
 import type { Crawl } from '../crawl.ts';
 import type { SiteCategory } from '../parsing/category.ts';
 import { createSlug } from '../parsing/city.ts';
@@ -50,7 +50,7 @@ export const bubiletAdapter: SiteAdapter<[CityEvent, ...CityEvent[]]> = {
   async fetchEntries(crawl) {
     const cityEvents: CityEvent[][] = [];
     for (const city of CITIES) cityEvents.push(await fetchCityEvents(crawl, city));
-    return groupBy(cityEvents.flat(), ({ event }) => event.id);
+    return listGroups(cityEvents.flat(), ({ event }) => event.id);
   },
 
   async fetchShow(crawl, cityEvents) {

@@ -1,3 +1,8 @@
+import { SourceBlockedError } from '../../ticketSource.ts';
+
+/** The request was not sent. It blocks the site unless the page is optional. */
+export class RobotsDisallowedError extends SourceBlockedError {}
+
 /** One request failed or its response was unusable. The run can continue. */
 export class RequestFailedError extends Error {}
 

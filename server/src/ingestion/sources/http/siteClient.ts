@@ -1,8 +1,7 @@
 import parseRobots from 'robots-parser';
 import type { z } from 'zod';
-import { SourceBlockedError } from '../../ticketSource.ts';
 import { describeIssues, parseJson } from '../parsing/schemas.ts';
-import { RequestFailedError } from './errors.ts';
+import { RequestFailedError, RobotsDisallowedError } from './errors.ts';
 import { parseUrlOnOrigins } from './origins.ts';
 import { sendRequest, type RequestOptions, type SiteRequest, type SiteResponse } from './sendRequest.ts';
 import { createThrottle } from './throttle.ts';
@@ -64,7 +63,7 @@ export function createSiteClient(options: SiteClientOptions): SiteClient {
     const rules = robotsRulesByOrigin.get(url.origin) ?? fetchRobotsRules(url.origin);
     robotsRulesByOrigin.set(url.origin, rules);
     if ((await rules).isDisallowed(url.href, options.userAgent)) {
-      throw new SourceBlockedError(`robots.txt disallows ${url.href}`);
+      throw new RobotsDisallowedError(`robots.txt disallows ${url.href}`);
     }
   }
 

@@ -2,7 +2,7 @@ import { sortOffers } from '../../../modules/prices/cheapestOffer.ts';
 import { normalizeText } from '../../../text/normalizeText.ts';
 import { MINUTE_MS } from '../../../time/istanbulTime.ts';
 import type { Listing } from '../../ticketSource.ts';
-import { groupBy } from '../collections.ts';
+import { listGroups } from '../collections.ts';
 
 const DUPLICATE_WINDOW_MS = 2 * MINUTE_MS;
 
@@ -12,7 +12,7 @@ const DUPLICATE_WINDOW_MS = 2 * MINUTE_MS;
  */
 export function mergeDuplicates(listings: Listing[]): Listing[] {
   const getVenueKey = ({ venue }: Listing): string => `${venue.cityId} ${normalizeText(venue.name)}`;
-  return groupBy(listings.toSorted(compareStarts), getVenueKey)
+  return listGroups(listings.toSorted(compareStarts), getVenueKey)
     .flatMap((venueListings) => {
       const merged: Listing[] = [];
       for (const listing of venueListings) {

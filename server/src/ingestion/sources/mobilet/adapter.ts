@@ -1,4 +1,5 @@
 import { deduplicateBy } from '../collections.ts';
+import { skipIfDisallowed } from '../crawl.ts';
 import { classifyLabel } from '../parsing/category.ts';
 import { createSlug, findCityId } from '../parsing/city.ts';
 import { convertMarkdownToText } from '../parsing/text.ts';
@@ -31,7 +32,7 @@ export const mobiletAdapter: SiteAdapter<MobiletHit> = {
     const cityId = findCityId(hit.eventLocation.city.cityName);
     if (category === 'unlisted' || cityId === undefined) return undefined;
     const detail = await fetchDetail(crawl, createPageUrl(hit, 'tr'));
-    const englishDetail = detail && (await fetchDetail(crawl, createPageUrl(hit, 'en')));
+    const englishDetail = detail && (await skipIfDisallowed(fetchDetail(crawl, createPageUrl(hit, 'en'))));
     const images = [detail?.eventVerticalImage, hit.eventHorizontalImage, ...(detail?.eventImages ?? [])];
     return {
       listingId: hit.eventId,

@@ -1,5 +1,6 @@
 import type { ListedCategory } from '../../../vocabulary.ts';
 import { deduplicateBy } from '../collections.ts';
+import { skipIfDisallowed } from '../crawl.ts';
 import { classifyLabel, type SiteCategory } from '../parsing/category.ts';
 import { findCityId } from '../parsing/city.ts';
 import { convertHtmlToText } from '../parsing/text.ts';
@@ -34,7 +35,7 @@ export const passoAdapter: SiteAdapter<PassoEvent> = {
     const category = classifyEvent(event, detail);
     const cityId = findEventCityId(event, detail);
     if (category === 'unlisted' || cityId === undefined) return undefined;
-    const englishDetail = detail && (await fetchDetail(crawl, event, 'en'));
+    const englishDetail = detail && (await skipIfDisallowed(fetchDetail(crawl, event, 'en')));
     return {
       listingId: event.id,
       title: event.name,
