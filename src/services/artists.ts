@@ -33,6 +33,9 @@ export const artistKeys = {
   change: ['changeFollow'] as const,
 };
 
+/** Queries that hold follower counts or depend on the follows. */
+const FOLLOW_DEPENDENT_KEYS = [artistKeys.all, eventKeys.details, recommendationKeys.all, ['search']];
+
 export interface FollowChange {
   artist: Artist;
   isFollowed: boolean;
@@ -93,14 +96,13 @@ export function useChangeFollow(): UseMutationResult<unknown, Error, FollowChang
     mutationFn: ({ artist, isFollowed }: FollowChange) =>
       (isFollowed ? followArtist : unfollowArtist)({ path: { artistId: artist.id } }),
     async onSuccess(_result, { artist, isFollowed }) {
-      await queryClient.cancelQueries({ queryKey: artistKeys.followed });
+      // Invalidation would reuse a first request that is still in flight, and that could predate the change.
+      await Promise.all(FOLLOW_DEPENDENT_KEYS.map((queryKey) => queryClient.cancelQueries({ queryKey })));
       queryClient.setQueryData<Artist[]>(artistKeys.followed, (artists = []) => [
         ...artists.filter(({ id }) => id !== artist.id),
         ...(isFollowed ? [artist] : []),
       ]);
-      // These hold follower counts or depend on the follows.
-      for (const queryKey of [artistKeys.all, eventKeys.details, recommendationKeys.all, ['search']])
-        void queryClient.invalidateQueries({ queryKey });
+      for (const queryKey of FOLLOW_DEPENDENT_KEYS) void queryClient.invalidateQueries({ queryKey });
     },
   });
 }

@@ -62,12 +62,14 @@ export function EventDetailHeader({ event, isCollapsed }: EventDetailHeaderProps
           </>
         )}
       </View>
-      <IconButton
-        icon={Share}
-        label={t('event.share')}
-        variant={variant}
-        onPress={() => void shareLink(`${event.title} · ${date}`, event.shareUrl)}
-      />
+      {!isCollapsed && (
+        <IconButton
+          icon={Share}
+          label={t('event.share')}
+          variant={variant}
+          onPress={() => void shareLink(`${event.title} · ${date}`, event.shareUrl)}
+        />
+      )}
       <FavouriteButton event={event} variant={variant} />
     </View>
   );

@@ -45,7 +45,7 @@ export function RecommendedCard({ event, width, feedCityLabel }: RecommendedCard
       <EventImage
         imageUrl={event.imageUrl}
         category={event.category}
-        style={[tw`absolute inset-0 rounded-card`, { width }]}
+        style={[tw`absolute inset-0 rounded-card border border-border`, { width }]}
       >
         <LinearGradient
           colors={[colors.imageClear, colors.imageScrim, colors.imageShade]}
