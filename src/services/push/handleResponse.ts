@@ -27,6 +27,10 @@ export async function handleResponse(tray: NotificationTray, response: Notificat
   await tray.waitUntilIdle();
 }
 
+export function clearOpenedIds(): Promise<void> {
+  return AsyncStorage.removeItem(OPENED_IDS_KEY);
+}
+
 async function openNotification({ displayId, target, push }: NotificationPayload): Promise<void> {
   const openedIds: string[] = JSON.parse((await AsyncStorage.getItem(OPENED_IDS_KEY)) ?? '[]');
   if (openedIds.includes(displayId)) return;

@@ -7,7 +7,7 @@ import { useSessionStore } from '../../store/session';
 import { coalesceTask, createTaskQueue } from '../../utils/taskQueue';
 import { refreshNotifications, refreshReminders } from '../notifications';
 import { startDeviceSync } from './deviceSync';
-import { handleResponse } from './handleResponse';
+import { clearOpenedIds, handleResponse } from './handleResponse';
 import { ignoreRequestErrors } from './ignoreRequestErrors';
 import { NotificationTray } from './notificationTray';
 import { presentPush } from './presentPush';
@@ -71,6 +71,7 @@ function followAppState({ pushGateway, crashReporter }: NotificationPlatform, tr
   useSessionStore.subscribe(({ session }, previous) => {
     if (session?.token === previous.session?.token) return;
     useNotificationStore.setState(useNotificationStore.getInitialState());
+    runInBackground(clearOpenedIds());
     runInBackground(tray.clear());
     runInBackground(syncRegistration());
   });

@@ -14,7 +14,7 @@ type WordingKey = StripPluralSuffix<keyof typeof en>;
 
 export interface Wording {
   language: Language;
-  translate(key: WordingKey, values?: Record<string, string | number>): string;
+  translate: (key: WordingKey, values?: Record<string, string | number>) => string;
   formatDay(instant: Date): string;
   formatTime(instant: Date): string;
   formatDayAndTime(instant: Date): string;
