@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
+import { useTheme } from '../../hooks/useTheme';
 import type { NamedUser } from '../../services/blocks';
 import { ActionSheet } from '../ui/ActionSheet';
 import { IconButton } from '../ui/IconButton';
@@ -27,6 +28,7 @@ export function UserMenu({ user, isHost, isOpen, onClose }: UserMenuProps): Reac
 
 export function UserMenuButton(props: Pick<UserMenuProps, 'user' | 'isHost'>): ReactElement {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -35,6 +37,7 @@ export function UserMenuButton(props: Pick<UserMenuProps, 'user' | 'isHost'>): R
         variant="plain"
         label={t('safety.userMenu', { name: props.user.displayName })}
         onPress={() => setIsOpen(true)}
+        style={tw`-ml-2 -mr-2.5`}
       />
       <UserMenu {...props} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>

@@ -1,6 +1,3 @@
-import Activity from 'lucide-react-native/icons/activity';
-import Flag from 'lucide-react-native/icons/flag';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,9 +13,9 @@ import { useTheme } from '../../hooks/useTheme';
 import { useMember } from '../../store/session';
 
 const TABS = [
-  { name: 'queue', icon: Flag, Content: QueueTab },
-  { name: 'history', icon: RotateCcw, Content: HistoryTab },
-  { name: 'sources', icon: Activity, Content: SourcesTab },
+  { name: 'queue', Content: QueueTab },
+  { name: 'history', Content: HistoryTab },
+  { name: 'sources', Content: SourcesTab },
 ] as const;
 
 function ModerationTabs(): ReactElement {
@@ -33,7 +30,6 @@ function ModerationTabs(): ReactElement {
             <Chip
               key={tab.name}
               label={t(`safety.moderation.tabs.${tab.name}`)}
-              icon={tab.icon}
               isSelected={tab === selectedTab}
               onPress={() => setSelectedTab(tab)}
             />
