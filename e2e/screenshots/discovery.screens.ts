@@ -1,6 +1,7 @@
 import { EXAMPLE_TITLES } from '../../server/dev/catalogue/exampleTitles';
 import type { EventDetail } from '../../src/api/generated';
 import { createAccount, createSessionStorage } from '../support/accounts';
+import { requestApi } from '../support/api';
 import {
   blockApiAccess,
   findArtist,
@@ -71,25 +72,32 @@ defineScreenshots('search', async ({ openApp, capture }) => {
   await capture(page, 'discovery-search-offline');
 });
 
-defineScreenshots('favourites', async ({ openApp, capture, language }) => {
+defineScreenshots('no favourites', async ({ openApp, capture, language, t }) => {
   await capture(await openApp({ path: '/favourites' }), 'discovery-favourites-visitor');
-  const [account, host] = [await createAccount('Ece', { language }), await createAccount('Deniz')];
-  const page = await openApp({ path: '/favourites', storage: createSessionStorage(account) });
-  await page.waitForLoadState('networkidle');
+  const storage = createSessionStorage(await createAccount('Ece', { language }));
+  const page = await openApp({ path: '/favourites', storage });
+  await page.getByText(t('discovery.favourites.emptyTitle')).waitFor();
   await capture(page, 'discovery-favourites-empty');
+});
 
+defineScreenshots('saved favourites', async ({ openApp, capture, language }) => {
+  const [account, host] = [await createAccount('Ece', { language }), await createAccount('Deniz')];
   const meetup = await createMeetup(host);
   const concert = await findListedEvent(EXAMPLE_TITLES.priceComparison, { city: 'İstanbul' });
   const play = await findListedEvent(EXAMPLE_TITLES.longTitle);
   for (const { id } of [meetup, concert, play]) await saveFavourite(account, id);
   await cancelMeetup(host, meetup.id);
   // The catalogue has no past event to save.
-  await page.route(/\/favourites\?/, async (route) => {
-    const page: { items: EventDetail[] } = await (await route.fetch()).json();
-    const items = page.items.map((item) => (item.id === play.id ? { ...item, status: 'past' } : item));
-    await route.fulfill({ json: { ...page, items } });
+  const { items } = await requestApi<{ items: EventDetail[] }>('GET', '/favourites', account);
+  const json = {
+    items: items.map((item) => (item.id === play.id ? { ...item, status: 'past' } : item)),
+    nextCursor: null,
+  };
+  const page = await openApp({
+    path: '/favourites',
+    storage: createSessionStorage(account),
+    preparePage: (newPage) => newPage.route(/\/favourites\?/, (route) => route.fulfill({ json })),
   });
-  await page.reload();
   await waitForStoredFavourite(page, account, meetup.id);
   await capture(page, 'discovery-favourites');
   await blockApiAccess(page);
