@@ -1,10 +1,11 @@
 import { createAccount } from '../support/accounts';
-import { createRoom, openRoom, sendMessageInApp } from '../support/chat';
+import { createRoom, measureDeliveryMs, openRoom } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { joinMeetup } from '../support/meetups';
 import { getSystemNotifications, openAppWithPush, sendToBackground } from '../support/notifications';
 
 const DELIVERY_LIMIT_MS = 2000;
+const MESSAGE = 'Which gate do we start from?';
 
 test('Acceptance check 6: attendees see a message within 2 seconds, and get a push in the background', async ({
   openApp,
@@ -18,14 +19,9 @@ test('Acceptance check 6: attendees see a message within 2 seconds, and get a pu
   await sendToBackground(backgroundPage);
   await expect(readerPage.getByText('Selin joined')).toBeVisible();
 
-  await sendMessageInApp(senderPage, 'Which gate do we start from?');
-
-  await expect(readerPage.getByText('Which gate do we start from?')).toBeVisible({
-    timeout: DELIVERY_LIMIT_MS,
-  });
-  await expect(getSystemNotifications(backgroundPage)).toContainText(
-    `${title} · Ece: Which gate do we start from?`,
-  );
+  expect(await measureDeliveryMs(senderPage, readerPage, MESSAGE)).toBeLessThan(DELIVERY_LIMIT_MS);
+  await expect(readerPage.getByText(MESSAGE)).toBeVisible();
+  await expect(getSystemNotifications(backgroundPage)).toContainText(`${title} · Ece: ${MESSAGE}`);
   await expect(readerPage.getByRole('alert')).toHaveCount(0);
 
   await getSystemNotifications(backgroundPage).getByText('New message').click();

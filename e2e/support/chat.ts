@@ -60,3 +60,25 @@ export function createSocketSwitch() {
     },
   };
 }
+
+/** From the tap on Send until `readerPage` shows `text`. The pages take both times, so the test runner's latency is not counted. */
+export async function measureDeliveryMs(senderPage: Page, readerPage: Page, text: string) {
+  const sentAt = senderPage.evaluate(
+    () =>
+      new Promise<number>((resolve) =>
+        addEventListener('click', () => resolve(Date.now()), { capture: true }),
+      ),
+  );
+  const shownAt = readerPage.evaluate(
+    (expectedText) =>
+      new Promise<number>((resolve) => {
+        const observer = new MutationObserver(
+          () => document.body.textContent.includes(expectedText) && resolve(Date.now()),
+        );
+        observer.observe(document.body, { childList: true, subtree: true });
+      }),
+    text,
+  );
+  await sendMessageInApp(senderPage, text);
+  return (await shownAt) - (await sentAt);
+}
