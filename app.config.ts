@@ -1,8 +1,20 @@
 import type { ExpoConfig } from 'expo/config';
+import englishStrings from './src/i18n/native/en.json';
 
 const APPLICATION_ID = 'app.fuaye';
 const BRAND_BACKGROUND = '#070B26';
 const LANGUAGES = ['tr', 'en', 'de', 'fr', 'es', 'ru'];
+const PERMISSION_TEXTS = englishStrings.ios;
+
+/** Declared by Expo's template or by a library, and not used by the app. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'FOREGROUND_SERVICE',
+  'READ_EXTERNAL_STORAGE',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+];
 
 /** Values of `extra`, read by src/platform/native/buildSettings.ts. */
 function readBuildSetting(name: string): string {
@@ -11,8 +23,8 @@ function readBuildSetting(name: string): string {
   return value;
 }
 
-/** The native project that the production entry and the dev entry share. It needs no key. */
-export const nativeConfig: ExpoConfig = {
+/** The native project. A development build of it also opens the dev entry. */
+const NATIVE_CONFIG: ExpoConfig = {
   name: 'Fuaye',
   slug: 'fuaye',
   version: '1.0.0',
@@ -25,6 +37,7 @@ export const nativeConfig: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BACKGROUND },
   },
   plugins: [
@@ -38,12 +51,12 @@ export const nativeConfig: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     '@rnmapbox/maps',
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Fuaye uses your location to show events near you and how far away they are.',
+        locationWhenInUsePermission: PERMISSION_TEXTS.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -60,18 +73,24 @@ export const nativeConfig: ExpoConfig = {
     [
       'expo-calendar',
       {
-        calendarPermission:
-          'Fuaye adds the events that you choose to your calendar, and checks that they are not already there.',
+        calendarPermission: PERMISSION_TEXTS.NSCalendarsFullAccessUsageDescription,
         remindersPermission: false,
       },
     ],
-    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: PERMISSION_TEXTS.NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
   ],
 };
 
 export default function createConfig(): ExpoConfig {
   return {
-    ...nativeConfig,
+    ...NATIVE_CONFIG,
     extra: {
       apiUrl: readBuildSetting('API_URL'),
       googleClientIds: {

@@ -2,8 +2,10 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform, TextInput } from 'react-native';
 import type { AppPlatform } from '../src/platform/AppPlatform';
+import { configureNetInfo } from '../src/platform/native/configureNetInfo';
 import { expoCalendar } from '../src/platform/native/expoCalendar';
 import { expoLocation } from '../src/platform/native/expoLocation';
+import { setNativeAppearance } from '../src/platform/native/setNativeAppearance';
 import { shareLink } from '../src/platform/native/shareLink';
 import { WebViewTicketBrowser } from '../src/platform/native/WebViewTicketBrowser';
 import { createPhotoPicker } from '../src/platform/native/photoPicker';
@@ -22,6 +24,7 @@ import { fakePushGateway } from './notifications/fakePushGateway';
 const IS_BROWSER = Platform.OS === 'web';
 
 export function createDevPlatform(): AppPlatform {
+  configureNetInfo();
   return {
     apiUrl: getDevApiUrl(),
     calendar: IS_BROWSER ? fakeCalendar : expoCalendar,
@@ -35,6 +38,7 @@ export function createDevPlatform(): AppPlatform {
     secureStorage: AsyncStorage,
     googleSignIn: createFakeGoogleSignIn(getDevApiUrl()),
     photoPicker: createPhotoPicker(Platform.OS === 'web' ? browserFiles : temporaryFiles),
+    setAppearance: IS_BROWSER ? () => undefined : setNativeAppearance,
     shareLink: IS_BROWSER ? copyLink : shareLink,
     TicketBrowser: IS_BROWSER ? FrameTicketBrowser : WebViewTicketBrowser,
     // BottomSheetTextInput throws in a browser.

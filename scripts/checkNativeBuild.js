@@ -1,12 +1,26 @@
 // Checks the output of `npm run export:native` and the permissions that the config plugins produce.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
-const { readFileSync, statSync } = require('node:fs');
+const { existsSync, readFileSync, statSync } = require('node:fs');
 
 const MAX_BUNDLE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE = /^\/?(server\/)?(dev|e2e|test|src\/test)\//;
+const PERMISSION_ELEMENT = /<uses-permission[^>]*android:name="([^"]+)"/g;
 /** expo-dev-client adds it, and removes it again in a release build. */
 const DEV_CLIENT_PERMISSION = 'NSLocalNetworkUsageDescription';
+/** notifee's prebuilt core adds POST_NOTIFICATIONS, RECEIVE_BOOT_COMPLETED and WAKE_LOCK; see docs/building.md. */
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  'INTERNET',
+  'READ_CALENDAR',
+  'VIBRATE',
+  'WRITE_CALENDAR',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 function checkBundles() {
   const { fileMetadata } = JSON.parse(readFileSync('dist/metadata.json', 'utf8'));
@@ -25,10 +39,7 @@ function checkBundles() {
   }
 }
 
-function checkIosPermissions() {
-  const config = JSON.parse(
-    execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { maxBuffer: 1e8 }).toString(),
-  );
+function checkIosPermissions(config) {
   const { ios: translations } = JSON.parse(readFileSync('src/i18n/native/en.json', 'utf8'));
   const listPermissions = (entries) =>
     Object.keys(entries)
@@ -41,5 +52,34 @@ function checkIosPermissions() {
   );
 }
 
+/** The permissions in the source manifests of the installed packages, which Gradle merges into the app's. */
+function listLibraryPermissions() {
+  const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
+  return Object.keys(packages)
+    .map((directory) => `./${directory}/android/src/main/AndroidManifest.xml`)
+    .filter((manifestPath) => existsSync(manifestPath))
+    .flatMap((manifestPath) => [...readFileSync(manifestPath, 'utf8').matchAll(PERMISSION_ELEMENT)])
+    .map(([, name]) => name);
+}
+
+function checkAndroidPermissions(config) {
+  const entries = config._internal.modResults.android.manifest.manifest['uses-permission'].map(({ $ }) => $);
+  const permissions = new Set([
+    ...listLibraryPermissions(),
+    ...entries.map((entry) => entry['android:name']),
+  ]);
+  for (const entry of entries) {
+    if (entry['tools:node'] === 'remove') permissions.delete(entry['android:name']);
+  }
+  assert.deepEqual(
+    [...permissions].map((name) => name.replace('android.permission.', '')).sort(),
+    EXPECTED_ANDROID_PERMISSIONS,
+  );
+}
+
+const config = JSON.parse(
+  execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { maxBuffer: 1e8 }).toString(),
+);
+checkIosPermissions(config);
+checkAndroidPermissions(config);
 checkBundles();
-checkIosPermissions();

@@ -4,6 +4,7 @@ import { AppEffects } from './AppEffects';
 import { AppProviders } from './AppProviders';
 import { NotificationOverlays } from './components/notifications/NotificationOverlays';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
+import { SheetUnderlay } from './components/ui/SheetUnderlay';
 import { AccountGate } from './navigators/AccountGate';
 import { RootNavigator } from './navigators/RootNavigator';
 import type { AppPlatform } from './platform/AppPlatform';
@@ -30,10 +31,12 @@ export function App({ platform, initialization }: AppProps): ReactElement | null
   return (
     <AppProviders platform={platform}>
       <ErrorBoundary onError={platform.crashReporter.reportError}>
-        <AccountGate>
-          <RootNavigator />
-          <NotificationOverlays />
-        </AccountGate>
+        <SheetUnderlay>
+          <AccountGate>
+            <RootNavigator />
+            <NotificationOverlays />
+          </AccountGate>
+        </SheetUnderlay>
         <AppEffects />
       </ErrorBoundary>
     </AppProviders>

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -24,13 +25,15 @@ export function AppProviders({
   children: ReactNode;
 }): ReactElement {
   const { tw, mode, navigationTheme } = useTheme();
+  const barStyle = mode === 'dark' ? 'light' : 'dark';
   return (
     <PlatformContext value={platform}>
       <GestureHandlerRootView style={tw`flex-1 bg-background`}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <QueryClientProvider client={queryClient}>
-              <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
+              <StatusBar style={barStyle} />
+              <NavigationBar style={barStyle} />
               <NavigationContainer
                 ref={navigationRef}
                 theme={navigationTheme}

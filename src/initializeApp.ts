@@ -23,9 +23,17 @@ export async function initializeApp(platform: AppPlatform): Promise<void> {
 async function restoreState(platform: AppPlatform): Promise<void> {
   configureApiClient(platform.apiUrl);
   await usePreferencesStore.persist.rehydrate();
+  followAppearancePreference(platform);
   await followLanguagePreference();
   await startSessionPersistence(platform);
   await startQueryPersistence();
+}
+
+function followAppearancePreference(platform: AppPlatform): void {
+  platform.setAppearance(usePreferencesStore.getState().appearance);
+  usePreferencesStore.subscribe(({ appearance }, previous) => {
+    if (appearance !== previous.appearance) platform.setAppearance(appearance);
+  });
 }
 
 /** Cached responses are in the previous language, so a change refetches them. */

@@ -55,5 +55,8 @@ const LIGHT_COLORS: Colors = {
 
 export const COLORS: Record<ThemeMode, Colors> = { dark: DARK_COLORS, light: LIGHT_COLORS };
 
+/** The light theme of Google's sign-in branding guidelines. */
+export const GOOGLE_BUTTON_COLORS = { fill: '#FFFFFF', stroke: '#747775', text: '#1F1F1F' };
+
 /** Each has a contrast of at least 4.5:1 with `onImage`. */
 export const AVATAR_COLORS = ['#6250F0', '#C2307A', '#0B66D6', '#0F7F5C', '#B4560E', '#8A3FC7'] as const;

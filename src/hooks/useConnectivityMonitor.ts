@@ -13,8 +13,6 @@ export function useConnectivityMonitor(): void {
   const isOffline = useIsOffline();
 
   useEffect(() => {
-    // NetInfo's own reachability test would request a Google address; probeServer replaces it.
-    NetInfo.configure({ reachabilityShouldRun: () => false });
     return NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected === false) setIsOffline(true);
       else void probeServer();

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { confirmAction } from '../store/confirmation';
 
 /** Asks before the back button, the back gesture or any other navigation removes the screen. */
@@ -8,7 +7,6 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
     void confirmAction({
       title: t('meetups.discard.title'),
       message: t('meetups.discard.message'),

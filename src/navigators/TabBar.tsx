@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { CountBadge } from '../components/ui/CountBadge';
 import { Touchable } from '../components/ui/Touchable';
@@ -22,6 +22,11 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Profile: User,
 };
 
+/** iOS has no trait for `tab`, so VoiceOver would not announce the control as pressable. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+/** The inset of the iOS home indicator has spare room; that of Android's navigation buttons has none. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : 8;
+
 /** Draws the `Create` route as the centre button and a numeric `tabBarBadge` as a count. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +37,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       role="tablist"
       style={[
         tw`flex-row border-t border-border bg-surface px-2 pt-1`,
-        { paddingBottom: Math.max(insets.bottom - 8, 6) },
+        { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 6) },
       ]}
     >
       {state.routes.map((route, index) => {
@@ -51,7 +56,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Touchable
             key={route.key}
-            role={name === 'Create' ? 'button' : 'tab'}
+            role={name === 'Create' ? 'button' : TAB_ROLE}
             aria-selected={isFocused}
             label={unreadCount > 0 ? t('common.labelWithUnread', { label, count: unreadCount }) : label}
             onPress={selectTab}

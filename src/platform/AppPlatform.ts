@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { Preferences } from '../store/preferences';
 import type { DeviceCalendar } from './calendar';
 import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
@@ -26,6 +27,8 @@ export interface AppPlatform {
   secureStorage: SecureStorage;
   googleSignIn: GoogleSignIn;
   photoPicker: PhotoPicker;
+  /** Applies the appearance setting to native views, such as date dialogs and the share sheet. */
+  setAppearance(appearance: Preferences['appearance']): void;
   /** Opens the system's share sheet. */
   shareLink(text: string, url: string): Promise<void>;
   TicketBrowser: ComponentType<TicketBrowserProps>;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { GOOGLE_BUTTON_COLORS } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
 import { GOOGLE_LOGO_DRAWING } from '../artwork/googleLogoDrawing';
 import { AppText } from '../ui/AppText';
@@ -13,10 +14,11 @@ interface GoogleButtonProps {
   isDisabled: boolean;
 }
 
-/** White in both themes, because Google's branding rules put its logo on a neutral ground. */
+/** Has the colours and the pill shape of Google's branding guidelines, in both of the app's themes. */
 export function GoogleButton({ onPress, isLoading, isDisabled }: GoogleButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
+  const { fill, stroke, text } = GOOGLE_BUTTON_COLORS;
   return (
     <Touchable
       label={t('account.signIn.withGoogle')}
@@ -24,16 +26,17 @@ export function GoogleButton({ onPress, isLoading, isDisabled }: GoogleButtonPro
       disabled={isLoading || isDisabled}
       aria-busy={isLoading}
       style={tw.style(
-        'min-h-13 flex-1 flex-row items-center justify-center gap-3 rounded-button border border-text-muted bg-on-image px-5',
+        'min-h-13 flex-1 flex-row items-center justify-center gap-3 rounded-full border px-5',
+        { backgroundColor: fill, borderColor: stroke },
         isDisabled && 'opacity-50',
       )}
     >
       {isLoading ? (
-        <ActivityIndicator color={colors.onAccent} />
+        <ActivityIndicator color={text} />
       ) : (
         <SvgXml xml={GOOGLE_LOGO_DRAWING} width={20} height={20} />
       )}
-      <AppText variant="cardTitle" color="onAccent" style={tw`shrink text-center`}>
+      <AppText variant="cardTitle" weight="medium" style={[tw`shrink text-center`, { color: text }]}>
         {t('account.signIn.withGoogle')}
       </AppText>
     </Touchable>

@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, Keyboard, View } from 'react-native';
+import { ActivityIndicator, FlatList, View } from 'react-native';
 import type { ChatMessage, ChatRoom } from '../../api/generated';
 import { useMessageScroll } from '../../hooks/chat/useMessageScroll';
 import { useReadTracking } from '../../hooks/chat/useReadTracking';
@@ -55,10 +55,7 @@ export function MessageList({
   const olderMessages = useLoadOlderMessages(event.id);
   const [menu, setMenu] = useState<{ message: ChatMessage; isOpen: boolean }>();
 
-  const openMenu = useCallback((message: ChatMessage) => {
-    Keyboard.dismiss();
-    setMenu({ message, isOpen: true });
-  }, []);
+  const openMenu = useCallback((message: ChatMessage) => setMenu({ message, isOpen: true }), []);
 
   const renderRow = useCallback(
     ({ item: { key: _key, ...row } }: { item: RoomRow }): ReactElement => {

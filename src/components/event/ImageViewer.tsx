@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Category } from '../../api/generated';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../ui/IconButton';
 import { EventImage } from './EventImage';
@@ -20,6 +21,7 @@ export function ImageViewer({ imageUrls, category, initialIndex, onClose }: Imag
   const { tw } = useTheme();
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
+  useCloseOnBlur(true, onClose);
   return (
     <Modal
       transparent

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
@@ -7,7 +8,16 @@ import { EventListCard } from '../event/EventListCard';
 import { SectionHeader } from '../ui/SectionHeader';
 import type { FeedRow } from './feedRows';
 
-export function FeedRowView({ row }: { row: FeedRow }): ReactElement {
+interface FeedRowViewProps {
+  row: FeedRow;
+}
+
+/** Rows are rebuilt from each response, and an event that changes its index gets a new object. */
+function arePropsEqual(previous: FeedRowViewProps, next: FeedRowViewProps): boolean {
+  return replaceEqualDeep(previous.row, next.row) === previous.row;
+}
+
+export const FeedRowView = memo(function FeedRowView({ row }: FeedRowViewProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { formatDay } = useFormatters();
@@ -19,4 +29,4 @@ export function FeedRowView({ row }: { row: FeedRow }): ReactElement {
       style={tw`px-5 pt-3`}
     />
   );
-}
+}, arePropsEqual);

@@ -1,8 +1,7 @@
-import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFilterQuery } from '../../hooks/useFilterQuery';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -73,20 +72,13 @@ export function FilterSheet({ scope, isOpen, onClose }: FilterSheetProps): React
     if (isOpen) reset(createFilterForm(useFiltersStore.getState()));
   }, [isOpen, reset]);
 
-  // The price fields come last, where the keyboard would cover them.
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
-    return () => subscription.remove();
-  }, []);
-
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       title={t('filters.title')}
       isFullHeight
-      scrollRef={scrollRef}
+      hasTrailingInput
       footer={
         <FilterFooter
           scope={scope}

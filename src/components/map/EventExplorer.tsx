@@ -92,7 +92,8 @@ export function EventExplorer({ size }: { size: Size }): ReactElement {
   return (
     <>
       {view !== 'mapFailed' && (
-        <View aria-hidden={isSearching || view === 'list'} style={tw`absolute inset-0`}>
+        // Without collapsable={false}, each aria-hidden change would unflatten this view and reparent the native map.
+        <View collapsable={false} aria-hidden={isSearching || view === 'list'} style={tw`absolute inset-0`}>
           <MapView
             target={camera.target}
             userLocation={locate.location.point}

@@ -5,6 +5,7 @@ import { Modal, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { Place } from '../../api/generated';
 import { PLACE_ZOOMS } from '../../constants/map';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { useDefaultCamera } from '../../hooks/useDefaultCamera';
 import { useFollowDefaultCamera } from '../../hooks/useFollowDefaultCamera';
 import { useLocateAction } from '../../hooks/useLocateAction';
@@ -49,6 +50,7 @@ interface LocationPickerProps {
 
 /** A full-screen map that moves under a fixed pin, with place search. */
 export function LocationPicker({ isOpen, ...props }: LocationPickerProps): ReactElement | null {
+  useCloseOnBlur(isOpen, props.onClose);
   return isOpen ? <LocationPickerModal {...props} /> : null;
 }
 

@@ -38,7 +38,12 @@ export function SuspensionSheet({ name, isOpen, onClose, onSubmit }: SuspensionS
   }
 
   return (
-    <Sheet title={t('safety.suspension.title', { name })} isOpen={isOpen} onClose={closeSheet}>
+    <Sheet
+      title={t('safety.suspension.title', { name })}
+      isOpen={isOpen}
+      onClose={closeSheet}
+      hasTrailingInput
+    >
       <View style={tw`gap-4`}>
         <AppText color="textSecondary">{t('safety.suspension.message')}</AppText>
         <TextField

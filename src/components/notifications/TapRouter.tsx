@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { navigationRef } from '../../navigators/navigationRef';
@@ -15,12 +16,15 @@ function clearPendingTap(): void {
 export function TapRouter(): ReactElement {
   const { t } = useTranslation();
   const pendingTap = useNotificationStore((state) => state.pendingTap);
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
 
   useEffect(() => {
     if (!pendingTap?.target) return;
     clearPendingTap();
+    // Confirmations and reports are mounted at the root, so no screen's blur closes them.
+    dismissSheets();
     openTarget(pendingTap.target);
-  }, [pendingTap]);
+  }, [pendingTap, dismissSheets]);
 
   function browseEvents(): void {
     clearPendingTap();

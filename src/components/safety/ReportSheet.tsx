@@ -10,7 +10,12 @@ function TargetSheet({ target, isOpen }: { target: ReportTarget; isOpen: boolean
   const { t } = useTranslation();
   const [draft, setDraft] = useState<ReportDraft>({ note: '' });
   return (
-    <Sheet title={t(`safety.report.titles.${target.targetType}`)} isOpen={isOpen} onClose={closeReportSheet}>
+    <Sheet
+      title={t(`safety.report.titles.${target.targetType}`)}
+      isOpen={isOpen}
+      onClose={closeReportSheet}
+      hasTrailingInput
+    >
       <ReportForm target={target} draft={draft} onChange={setDraft} />
     </Sheet>
   );

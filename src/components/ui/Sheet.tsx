@@ -1,17 +1,17 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  type BottomSheetBackdropProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { useTheme } from '../../hooks/useTheme';
+import { registerOpenSheet } from '../../store/openSheets';
 import { AppText } from './AppText';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 export const IsInSheetContext = createContext(false);
 
@@ -19,29 +19,16 @@ const TOP_GAP = 12;
 
 export interface SheetProps {
   isOpen: boolean;
-  /** Called when the user swipes the sheet down, taps outside it or presses Android's back button. */
+  /** Called on a swipe down, a tap outside, Android's back button, and when the sheet's screen loses focus. */
   onClose: () => void;
   title?: string;
   /** Stays below the scrolling content. Requires `isFullHeight`. */
   footer?: ReactNode;
   /** By default the sheet is as tall as its content. */
   isFullHeight?: boolean;
-  scrollRef?: Ref<BottomSheetScrollViewMethods>;
+  /** Scrolls to the end when the keyboard opens, for content whose text field comes last. */
+  hasTrailingInput?: boolean;
   children: ReactNode;
-}
-
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
-  );
 }
 
 /** The content renders in a portal at the app's root, outside the context of the screen that opens it. */
@@ -51,13 +38,14 @@ export function Sheet({
   title,
   footer,
   isFullHeight = false,
-  scrollRef,
+  hasTrailingInput = false,
   children,
 }: SheetProps): ReactElement {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   // dismiss() on a closed sheet makes the next present() do nothing, so the real state is tracked.
   const isPresentedRef = useRef(false);
   const maxHeight = windowHeight - insets.top - TOP_GAP;
@@ -69,7 +57,21 @@ export function Sheet({
     else modalRef.current?.dismiss();
   }, [isOpen]);
 
+  useEffect(() => {
+    if (!isOpen) return;
+    // A keyboard that the screen opened would cover the sheet.
+    Keyboard.dismiss();
+    return registerOpenSheet();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || !hasTrailingInput) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, [isOpen, hasTrailingInput]);
+
   useBackHandler(isOpen, onClose);
+  useCloseOnBlur(isOpen, onClose);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -91,8 +93,8 @@ export function Sheet({
       accessibilityLabel={null}
       accessibilityRole={null}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={tw`rounded-b-none rounded-t-sheet border-t border-border bg-background`}
-      handleIndicatorStyle={tw`w-10 bg-text-muted`}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <IsInSheetContext value>
         <BottomSheetScrollView

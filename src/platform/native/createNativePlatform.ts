@@ -3,6 +3,7 @@ import { createSocketPushGateway } from '../../services/push/socketPushGateway';
 import type { AppPlatform } from '../AppPlatform';
 import { createBugsnagCrashReporter } from './bugsnagCrashReporter';
 import { getBuildSettings } from './buildSettings';
+import { configureNetInfo } from './configureNetInfo';
 import { expoBackgroundScheduler } from './expoBackgroundScheduler';
 import { expoCalendar } from './expoCalendar';
 import { expoLocation } from './expoLocation';
@@ -12,12 +13,14 @@ import { createPhotoPicker } from './photoPicker';
 import { temporaryFiles } from './temporaryFiles';
 import { configureMapbox, MapboxMapView, MapboxMarker } from './MapboxMapView';
 import { notifeeDisplay } from './notifeeDisplay';
+import { setNativeAppearance } from './setNativeAppearance';
 import { shareLink } from './shareLink';
 import { SystemDatePicker } from './SystemDatePicker';
 import { WebViewTicketBrowser } from './WebViewTicketBrowser';
 
 export function createNativePlatform(): AppPlatform {
   const settings = getBuildSettings();
+  configureNetInfo();
   const crashReporter = createBugsnagCrashReporter(settings.bugsnag.apiKey);
   void configureMapbox(settings.mapboxAccessToken);
   return {
@@ -33,6 +36,7 @@ export function createNativePlatform(): AppPlatform {
     secureStorage: keychainStorage,
     googleSignIn: createGoogleSignIn(settings.googleClientIds),
     photoPicker: createPhotoPicker(temporaryFiles),
+    setAppearance: setNativeAppearance,
     shareLink,
     TicketBrowser: WebViewTicketBrowser,
     SheetTextInput: BottomSheetTextInput,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, View } from 'react-native';
@@ -29,7 +30,7 @@ export function TicketBrowserScreen({ route, navigation }: ScreenProps<'TicketBr
   const canGoBack = page.canGoBack && !hasFailed;
   const goToPreviousPage = useCallback(() => browserRef.current?.goBack(), []);
   const handleLoadError = useCallback(() => setHasFailed(true), []);
-  useBackHandler(canGoBack, goToPreviousPage);
+  useBackHandler(useIsFocused() && canGoBack, goToPreviousPage);
 
   function openInSystem(url: string): void {
     Linking.openURL(url).catch(() => showToast('error', t('prices.browser.noApp')));

@@ -1,4 +1,5 @@
 import { setAppState, startProductionNotifications } from '../../test/productionNotifications';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { EventType } from '@notifee/react-native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -207,6 +208,15 @@ describe('sign-out', () => {
     endSession({ hasExpired: false });
     await waitFor(async () => expect(await runBackgroundTasks()).toEqual([]));
     expect([notifeeState.shown.size, apiMock.history.length]).toEqual([0, 0]);
+  });
+
+  it("removes the account's push and notification keys", async () => {
+    const listKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => /push|opened/.test(key));
+    await receivePush();
+    await pressShownNotification('default');
+    await waitFor(async () => expect(await listKeys()).toHaveLength(3));
+    endSession({ hasExpired: false });
+    await waitFor(async () => expect(await listKeys()).toEqual([]));
   });
 
   it("drops the previous account's response that arrives after the next sign-in", async () => {

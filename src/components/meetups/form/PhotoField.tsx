@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme';
 import type { MeetupFormValues } from '../../../schemas/meetup';
 import type { useUploadImage } from '../../../services/images';
@@ -23,14 +23,9 @@ export function PhotoField({ upload }: { upload: ReturnType<typeof useUploadImag
   const actionLabel = t(photo ? 'meetups.form.changePhoto' : 'meetups.form.addPhoto');
   const label = upload.isPending ? t('meetups.form.uploadingPhoto') : actionLabel;
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
-      <Touchable label={label} disabled={upload.isPending} onPress={openSheet}>
+      <Touchable label={label} disabled={upload.isPending} onPress={() => setIsSheetOpen(true)}>
         <EventImage
           imageUrl={photo?.url}
           category={category}

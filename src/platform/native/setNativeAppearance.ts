@@ -1,0 +1,6 @@
+import { Appearance } from 'react-native';
+import type { Preferences } from '../../store/preferences';
+
+export function setNativeAppearance(appearance: Preferences['appearance']): void {
+  Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+}
