@@ -4,10 +4,12 @@ import { App } from '../src/App';
 import { initializeApp } from '../src/initializeApp';
 import { AccountPicker } from './accounts/AccountPicker';
 import { createDevPlatform } from './createDevPlatform';
+import { installRandomUuid } from './installRandomUuid';
 import { BrowserDevMenu } from './menu/BrowserDevMenu';
 import { registerDevCommands } from './menu/devCommands';
 import { FakeSystemUi } from './notifications/FakeSystemUi';
 
+installRandomUuid();
 const platform = createDevPlatform();
 const initialization = initializeApp(platform);
 registerDevCommands();

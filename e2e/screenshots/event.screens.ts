@@ -51,28 +51,33 @@ defineScreenshots('offer states', async ({ openApp, t, capture }) => {
   }
 });
 
+const EVENT_STATES: Record<string, Partial<EventDetail>> = {
+  cancelled: { status: 'cancelled' },
+  past: { status: 'past' },
+  noOffers: { offers: [], offerCount: 0, minPriceKurus: null, imageUrls: [] },
+};
+
 // These states are in no list, so the response of a listed event is adjusted.
-defineScreenshots('event states', async ({ openApp, t, capture }) => {
-  const event = await requestApi<EventDetail>('GET', `/events/${(await findConcert()).id}`);
-  const states: Record<string, Partial<EventDetail>> = {
-    cancelled: { status: 'cancelled' },
-    past: { status: 'past' },
-    noOffers: { offers: [], offerCount: 0, minPriceKurus: null, imageUrls: [] },
-  };
-  for (const [state, values] of Object.entries(states)) {
+for (const [state, values] of Object.entries(EVENT_STATES)) {
+  defineScreenshots(`event state ${state}`, async ({ openApp, t, capture }) => {
+    const event = await requestApi<EventDetail>('GET', `/events/${(await findConcert()).id}`);
     const preparePage = (page: Page) =>
       page.route(DETAIL_URL, (route) => route.fulfill({ json: { ...event, ...values } }));
     const page = await openApp({ path: `/e/${event.id}`, preparePage });
     await page.getByRole('heading', { name: t('event.about') }).waitFor();
     await capture(page, `event-${state}`);
-  }
-  await capture(await openApp({ path: `/e/${crypto.randomUUID()}` }), 'event-gone');
-  await capture(
-    await openApp({ path: `/e/${event.id}`, preparePage: stallRequests(DETAIL_URL) }),
-    'event-loading',
-  );
-  await capture(
-    await openApp({ path: `/e/${event.id}`, preparePage: failRequests(DETAIL_URL) }),
-    'event-error',
-  );
+  });
+}
+
+defineScreenshots('event without content', async ({ openApp, t, capture }) => {
+  const page = await openApp({ path: `/e/${crypto.randomUUID()}` });
+  await page.getByText(t('event.gone.title')).waitFor();
+  await capture(page, 'event-gone');
+  await failRequests(DETAIL_URL)(page);
+  await page.reload();
+  await page.getByText(t('errors.loadFailedTitle')).waitFor();
+  await capture(page, 'event-error');
+  await stallRequests(DETAIL_URL)(page);
+  await page.reload();
+  await capture(page, 'event-loading');
 });

@@ -36,6 +36,8 @@ const VARIANTS = [
   },
 ] as const;
 
+/** With reduced motion no image catches a transition, and skeletons use no CPU. */
+const DEVICE = { deviceScaleFactor: 2, reducedMotion: 'reduce' } as const;
 const SETTLE_DELAY_MS = 700;
 
 export interface Scenario {
@@ -52,6 +54,7 @@ export interface Scenario {
 export function defineScreenshots(title: string, runScenario: (scenario: Scenario) => Promise<void>) {
   for (const { name: variantName, language, translation, colorScheme, viewport } of VARIANTS) {
     test(`${title} (${variantName})`, async ({ openApp }) => {
+      test.slow();
       await runScenario({
         language,
         t: await createInstance().init({
@@ -63,7 +66,7 @@ export function defineScreenshots(title: string, runScenario: (scenario: Scenari
           openApp({
             ...options,
             preferences: options.preferences === null ? null : { language, ...options.preferences },
-            device: { colorScheme, viewport, locale: language, deviceScaleFactor: 2, ...options.device },
+            device: { ...DEVICE, colorScheme, viewport, locale: language, ...options.device },
           }),
         async capture(page, name) {
           await page.locator('#root > *').first().waitFor();

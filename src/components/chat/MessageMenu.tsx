@@ -36,7 +36,11 @@ export function MessageMenu({ message, isOwn, isOpen, onClose }: MessageMenuProp
 
   const actions: SheetAction[] = [
     { label: t('chat.menu.copy'), icon: Copy, onPress: () => void copyText() },
-    ...[...urls].map((url) => ({ label: url, icon: ExternalLink, onPress: () => openLink(url) })),
+    ...[...urls].map((url) => ({
+      label: url.replace(/^https?:\/\//, ''),
+      icon: ExternalLink,
+      onPress: () => openLink(url),
+    })),
     ...(isOwn ? [] : safetyActions),
   ];
   return (

@@ -13,6 +13,7 @@ import { TONES, type Tone } from '../../constants/tones';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { getMessageText } from '../../i18n/chatText';
+import { isPhoneOnIstanbulTime } from '../../utils/istanbulTime';
 import { AppText } from '../ui/AppText';
 
 const SYSTEM_LINE_STYLES: Record<NonNullable<ChatMessage['systemCode']>, { icon: LucideIcon; tone: Tone }> = {
@@ -26,11 +27,12 @@ const SYSTEM_LINE_STYLES: Record<NonNullable<ChatMessage['systemCode']>, { icon:
 };
 
 export const DaySeparator = memo(function DaySeparator({ createdAt }: { createdAt: string }): ReactElement {
+  const { t } = useTranslation();
   const { tw } = useTheme();
-  const { formatDay } = useFormatters();
+  const day = useFormatters().formatDay(createdAt, 'longDay');
   return (
     <AppText role="heading" variant="caption" color="textMuted" style={tw`pt-3 text-center`}>
-      {formatDay(createdAt, 'longDay')}
+      {isPhoneOnIstanbulTime() ? day : `${day} · ${t('common.istanbulTime')}`}
     </AppText>
   );
 });

@@ -104,8 +104,8 @@ export const EventListCard = memo(function EventListCard({
             <AppText
               variant="cardTitle"
               color={isInactive ? 'textMuted' : 'text'}
-              numberOfLines={2}
-              style={tw`pr-8`}
+              numberOfLines={3}
+              style={tw`pr-7`}
             >
               {event.title}
             </AppText>

@@ -11,7 +11,12 @@ export function EventStrip({ content }: { content: StripContent }): ReactElement
   const { tone, icon: Icon, label, value, isLowestPrice, previousPrice } = content;
   const { background, foreground } = TONES[tone];
   const valueText = (
-    <AppText variant={tone === 'neutral' ? 'label' : 'cardTitle'} weight="bold" color={foreground} isTabular>
+    <AppText
+      variant={tone === 'neutral' ? 'label' : 'cardTitle'}
+      weight="bold"
+      color={foreground}
+      isTabular={tone !== 'meetup'}
+    >
       {value}
     </AppText>
   );

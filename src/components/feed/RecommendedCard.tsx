@@ -66,7 +66,13 @@ export function RecommendedCard({ event, width, feedCityLabel }: RecommendedCard
           </View>
           {value ? (
             <View style={[tw`max-w-2/5 rounded-chip px-2.5 py-1.5`, { backgroundColor: colors[background] }]}>
-              <AppText variant="label" weight="bold" color={foreground} isTabular style={tw`text-center`}>
+              <AppText
+                variant="label"
+                weight="bold"
+                color={foreground}
+                isTabular={tone !== 'meetup'}
+                style={tw`text-center`}
+              >
                 {value}
               </AppText>
             </View>

@@ -66,7 +66,6 @@ export function PinCarousel({ marker, filters, userPoint, width, onClose }: PinC
             <AppText
               variant="label"
               weight="semibold"
-              isTabular
               aria-live="polite"
             >{`${index + 1} / ${totalCount}`}</AppText>
             <IconButton

@@ -28,6 +28,7 @@ export function PagedList<Row>({
   empty,
   onRefresh,
   listRef,
+  contentContainerStyle,
   ...listProps
 }: PagedListProps<Row>): ReactElement {
   const { t } = useTranslation();
@@ -67,6 +68,8 @@ export function PagedList<Row>({
         </QueryContent>
       }
       ListFooterComponent={footer}
+      // The container fills the list, so that an empty or error state is centred in the free space.
+      contentContainerStyle={[!rows?.length && tw`grow`, contentContainerStyle]}
       {...listProps}
     />
   );

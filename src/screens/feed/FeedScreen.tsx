@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EventListSkeleton } from '../../components/event/EventListSkeleton';
 import { FeedHeader } from '../../components/feed/FeedHeader';
 import { createFeedRows, type FeedRow } from '../../components/feed/feedRows';
@@ -14,6 +15,7 @@ import { OfflineBanner } from '../../components/ui/OfflineBanner';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { useFilterQuery } from '../../hooks/useFilterQuery';
+import { useTheme } from '../../hooks/useTheme';
 import { useFeed } from '../../services/events';
 import { refreshRecommendations } from '../../services/recommendations';
 
@@ -23,6 +25,7 @@ function renderFeedRow({ item }: { item: FeedRow }): ReactElement {
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const filters = useFilterQuery('feed');
   const feed = useFeed(filters);
   const rows = useMemo(() => feed.data && createFeedRows(feed.data), [feed.data]);
@@ -32,7 +35,9 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen>
       <FeedHeader />
-      <FilterBar />
+      <View style={tw`pb-1`}>
+        <FilterBar />
+      </View>
       <OfflineBanner savedAt={feed.dataUpdatedAt} />
       <PagedList
         // New filters start a new list, at its top.
