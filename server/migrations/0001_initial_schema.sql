@@ -386,6 +386,8 @@ CREATE INDEX "events_city_feed_index" ON "events" USING btree ("city_id","starts
 CREATE INDEX "events_long_feed_index" ON "events" USING btree ("starts_at","id") WHERE status = 'scheduled' and (effective_ends_at - starts_at > interval '6 hours');--> statement-breakpoint
 CREATE INDEX "events_category_feed_index" ON "events" USING btree ("category","starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX "events_map_index" ON "events" USING btree ("lat","lng","effective_ends_at","starts_at","host_id","min_price_kurus","city_id","category") WHERE status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user');--> statement-breakpoint
+CREATE INDEX "events_unfiltered_map_index" ON "events" USING btree ("lat","lng","effective_ends_at","host_id") WHERE status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user');--> statement-breakpoint
+CREATE INDEX "events_search_prefix_index" ON "events" USING spgist ("search_text") WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX "events_search_index" ON "events" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "events_production_index" ON "events" USING btree ("production_id","starts_at");--> statement-breakpoint
 CREATE INDEX "events_venue_index" ON "events" USING btree ("venue_id");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../db/client.ts';
 import type { ServerFrame } from './frames.ts';
 
@@ -22,10 +22,10 @@ export type Signal =
   | { type: 'close'; selector: SocketSelector };
 
 /**
- * Sends `signal` when the executor's transaction commits, as chunks of `id:remainingCount:base64`.
+ * An expression that sends `signal` when its transaction commits, as chunks of `id:remainingCount:base64`.
  * The id keeps PostgreSQL from merging equal payloads.
  */
-export async function publishSignal(executor: Executor, signal: Signal): Promise<void> {
+export function createSignalExpression(signal: Signal): SQL {
   const id = randomUUID();
   const encoded = Buffer.from(JSON.stringify(signal)).toString('base64');
   const chunkCount = Math.ceil(encoded.length / CHUNK_LENGTH);
@@ -34,9 +34,11 @@ export async function publishSignal(executor: Executor, signal: Signal): Promise
     (_, index) =>
       `${id}:${chunkCount - index - 1}:${encoded.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH)}`,
   );
-  await executor.execute(
-    sql`select pg_notify(${SIGNAL_CHANNEL}, payload) from unnest(${sql.param(payloads)}::text[]) payload`,
-  );
+  return sql`(select count(pg_notify(${SIGNAL_CHANNEL}, payload)) from unnest(${sql.param(payloads)}::text[]) payload)`;
+}
+
+export async function publishSignal(executor: Executor, signal: Signal): Promise<void> {
+  await executor.execute(sql`select ${createSignalExpression(signal)}`);
 }
 
 /** Returns the signal at its last chunk. PostgreSQL delivers a transaction's payloads consecutively. */

@@ -37,6 +37,17 @@ describe('GET /events/nearby', () => {
     ]);
   });
 
+  it('pages through more coordinates than a page holds, including equally distant ones', async () => {
+    const lngOffsets = [0.01, -0.01, 0.02, -0.02, 0.03, 0.03, 0.04, 0.05];
+    await createEvents(
+      server,
+      lngOffsets.map((offset) => ({ ...KADIKOY, lng: KADIKOY.lng + offset })),
+    );
+    const expectedEvents = await fetchAllPages(KADIKOY);
+    expect(expectedEvents).toHaveLength(lngOffsets.length);
+    expect(await fetchAllPages({ ...KADIKOY, limit: 1 })).toEqual(expectedEvents);
+  });
+
   it('keeps to the bounds and the filters', async () => {
     await createListedEvent(server, { category: 'theatre', lat: 39.92, lng: 32.85 });
     await createListedEvent(server, { category: 'concert' });

@@ -19,6 +19,7 @@ import { users } from './users.ts';
 import { venues } from './venues.ts';
 
 export const LONG_EVENT_DURATION = sql`interval '6 hours'`;
+const isMappable = sql`status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user')`;
 export const isLongEvent = sql`(effective_ends_at - starts_at > ${LONG_EVENT_DURATION})`;
 
 /** One row is one performance (source `listed`) or one meetup (source `user`). */
@@ -107,7 +108,15 @@ export const events = pgTable(
         table.cityId,
         table.category,
       )
-      .where(sql`status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user')`),
+      .where(isMappable),
+    // A map without filters reads the most rows, and these narrower entries are faster to decode.
+    index('events_unfiltered_map_index')
+      .on(table.lat, table.lng, table.effectiveEndsAt, table.hostId)
+      .where(isMappable),
+    // For "starts with", where trigrams also select every row that has the words elsewhere. Unlike a B-tree, SP-GiST accepts text of any length.
+    index('events_search_prefix_index')
+      .using('spgist', table.searchText)
+      .where(sql`status = 'scheduled'`),
     index('events_search_index').using('gin', table.searchText.op('gin_trgm_ops')),
     index('events_production_index').on(table.productionId, table.startsAt),
     index('events_venue_index').on(table.venueId),

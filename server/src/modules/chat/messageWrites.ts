@@ -1,12 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
 import { events } from '../../db/schema/events.ts';
 import { messages } from '../../db/schema/messages.ts';
-import { publishSignal } from '../../realtime/signals.ts';
+import { createSignalExpression } from '../../realtime/signals.ts';
 import { mapMessage, messageColumns } from './messageRow.ts';
 import type { ChatMessage } from './schemas.ts';
 
-export type NewMessage = Omit<typeof messages.$inferInsert, 'sequence' | 'changeSequence'>;
+export type NewMessage = Omit<typeof messages.$inferInsert, 'id' | 'sequence' | 'changeSequence'>;
 type MessageUpdate = Partial<Pick<NewMessage, 'isConfirmed' | 'isHidden'>>;
 
 /** Serialises the room's writes with each other and with joining, leaving and cancelling. */
@@ -19,15 +20,27 @@ export function selectLastSequence(event: string | SQLWrapper): SQL<number> {
   return sql`(select coalesce(max(latest.change_sequence), 0) from ${messages} latest where latest.event_id = ${event})`;
 }
 
-/** Stores a message and delivers it on commit. The transaction must hold `lockRoom`. */
-export async function appendMessage(transaction: Transaction, values: NewMessage): Promise<ChatMessage> {
+/** A RETURNING selection that also delivers the written message on commit, which saves a round trip. */
+function createPublishingColumns(messageId: string): typeof messageColumns & { signal: SQL } {
+  return { ...messageColumns, signal: createSignalExpression({ type: 'message', messageId }) };
+}
+
+/**
+ * Stores a message and delivers it on commit. The transaction must hold `lockRoom`.
+ * Returns undefined, and stores nothing, when the sender has already used `clientMessageId`.
+ */
+export async function appendMessage(
+  transaction: Transaction,
+  values: NewMessage,
+): Promise<ChatMessage | undefined> {
+  const id = randomUUID();
   const sequence = sql`${selectLastSequence(values.eventId)} + 1`;
   const [row] = await transaction
     .insert(messages)
-    .values({ ...values, sequence, changeSequence: sequence })
-    .returning(messageColumns);
-  await publishSignal(transaction, { type: 'message', messageId: row!.id });
-  return mapMessage(row!);
+    .values({ ...values, id, sequence, changeSequence: sequence })
+    .onConflictDoNothing({ target: [messages.senderId, messages.clientMessageId] })
+    .returning(createPublishingColumns(id));
+  return row && mapMessage(row);
 }
 
 /** Applies `update` and marks the message changed, so that open sockets and later catch-ups receive it. */
@@ -41,8 +54,7 @@ export async function changeMessage(
     .update(messages)
     .set({ ...update, changeSequence: sql`${selectLastSequence(eventId)} + 1` })
     .where(eq(messages.id, id))
-    .returning(messageColumns);
+    .returning(createPublishingColumns(id));
   if (!row) throw new Error(`message (${id}) does not exist`);
-  await publishSignal(transaction, { type: 'message', messageId: id });
   return mapMessage(row);
 }

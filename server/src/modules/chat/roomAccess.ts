@@ -23,13 +23,19 @@ export async function requireRoomAccess(executor: Executor, member: RoomMember):
   const [event] = await executor
     .select({ hostId: events.hostId, status: events.status })
     .from(events)
-    .where(and(eq(events.id, member.eventId), canAccessRoom(member.userId)));
+    .where(and(eq(events.id, member.eventId), canAccessRoom(member.userId)))
+    .prepare('select_room_access')
+    .execute();
   if (!event) throw createAccessError(member);
   return { isHost: event.hostId === member.userId, isCancelled: event.status === 'cancelled' };
 }
 
+export function createCancellationError(): ProblemError {
+  return new ProblemError('event_cancelled', 'a cancelled event accepts no new messages');
+}
+
 export function assertRoomOpen({ isCancelled }: RoomAccess): void {
-  if (isCancelled) throw new ProblemError('event_cancelled', 'a cancelled event accepts no new messages');
+  if (isCancelled) throw createCancellationError();
 }
 
 export function assertHost({ isHost }: RoomAccess): void {

@@ -6,7 +6,12 @@ import { ProblemError } from '../../http/problem.ts';
 import { notifyMessage } from '../notifications/notify.ts';
 import { findMessage } from './messageReads.ts';
 import { appendMessage, lockRoom, type NewMessage } from './messageWrites.ts';
-import { assertRoomOpen, requireRoomAccess, type RoomAccess, type RoomMember } from './roomAccess.ts';
+import {
+  createCancellationError,
+  requireRoomAccess,
+  type RoomAccess,
+  type RoomMember,
+} from './roomAccess.ts';
 import type { ChatMessage, TextInput } from './schemas.ts';
 
 type MessageContent = Pick<NewMessage, 'kind' | 'text' | 'lat' | 'lng' | 'clientMessageId'>;
@@ -43,17 +48,19 @@ export function sendMessage(
   return database.transaction(async (transaction) => {
     await lockRoom(transaction, member.eventId);
     const access = await requireRoomAccess(transaction, member);
-    const original = await findOriginal(transaction, member, content);
-    if (original) return original;
-
-    assertRoomOpen(access);
-    const message = await appendMessage(transaction, {
+    const values = {
       ...content,
       eventId: member.eventId,
       senderId: member.userId,
       createdAt: clock.getNow(),
-    });
-    return onAppend(transaction, message, access);
+    };
+    const message = access.isCancelled ? undefined : await appendMessage(transaction, values);
+    if (message) return onAppend(transaction, message, access);
+
+    // A resend is acknowledged even if the event was cancelled in between.
+    const original = await findOriginal(transaction, member, content);
+    if (!original) throw createCancellationError();
+    return original;
   });
 }
 

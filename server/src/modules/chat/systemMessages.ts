@@ -16,13 +16,15 @@ export async function appendSystemMessage(
   { eventId, code, actorId, now }: SystemMessageInput,
 ): Promise<number> {
   await lockRoom(transaction, eventId);
-  const { sequence } = await appendMessage(transaction, {
+  const line = await appendMessage(transaction, {
     eventId,
     kind: 'system',
     systemCode: code,
     senderId: actorId,
     createdAt: now,
   });
+  // Without a clientMessageId the insert cannot conflict.
+  const { sequence } = line!;
   if (code !== 'joined' || !actorId) return sequence;
   await transaction
     .insert(readPositions)

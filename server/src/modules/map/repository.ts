@@ -18,7 +18,7 @@ export function isWithinBounds({ west, south, east, north }: Record<keyof Bounds
   return sql`(lat between ${south} and ${north} and lng between ${west} and ${east})`;
 }
 
-/** Counts per coordinate first, in the order of `events_map_index`, so that only venues are projected. */
+/** Counts per coordinate first, in the order of the map indexes, so that only venues are projected. */
 export async function selectCells(
   executor: Executor,
   condition: SQL | undefined,
@@ -74,6 +74,24 @@ function createDistanceColumn(origin: Point): SQL<number> {
     + cos(radians(lat)) * cos(radians(${origin.lat})) * sin(radians(lng - ${origin.lng}) / 2) ^ 2))))::int`;
 }
 
+/**
+ * The coordinates at the `distanceCount` smallest distances from `minDistanceMeters` on. The scan reads only
+ * a map index, and computes one distance per coordinate rather than per event.
+ */
+function selectNearestCoordinates(
+  condition: SQL | undefined,
+  distance: SQL<number>,
+  minDistanceMeters: number,
+  distanceCount: number,
+): SQL {
+  return sql`(
+    with coordinates as materialized (select lat, lng from ${events} where ${condition} group by lat, lng)
+    select lat, lng from (
+      select lat, lng, dense_rank() over (order by ${distance}) as distance_rank
+      from coordinates where ${distance} >= ${minDistanceMeters}
+    ) ranked where distance_rank <= ${distanceCount})`;
+}
+
 export function selectNearbyEvents(
   executor: Executor,
   condition: SQL | undefined,
@@ -84,6 +102,8 @@ export function selectNearbyEvents(
   const distance = createDistanceColumn(origin);
   const isAfterCursor =
     after && sql`(${distance}, ${events.startsAt}, ${events.id}) > (${after[0]}, ${after[1]}, ${after[2]})`;
+  // Each distance has at least one event, except that none may remain at the cursor's own.
+  const nearestCoordinates = selectNearestCoordinates(condition, distance, after?.[0] ?? 0, rowCount + 1);
   return executor
     .select({
       ...eventCardColumns,
@@ -91,7 +111,7 @@ export function selectNearbyEvents(
       distanceMeters: distance.as('distance_meters'),
     })
     .from(events)
-    .where(and(condition, isAfterCursor))
+    .where(and(condition, sql`(lat, lng) in ${nearestCoordinates}`, isAfterCursor))
     .orderBy(sql`distance_meters`, events.startsAt, events.id)
     .limit(rowCount);
 }

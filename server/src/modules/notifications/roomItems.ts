@@ -24,14 +24,16 @@ export const isRoomItem = sql`(${messages.eventId} = ${notifications.eventId}
     else ${messages.systemCode} = 'joined' and ${isAttending(messages.senderId)} end
   and ${isMessageVisible(notifications.userId)})`;
 
+/** Only a join notification counts senders; skipping the others avoids two sorts per row. */
+const isJoin = sql`${notifications.type} = 'join'`;
 const isUnreadItem = sql`sequence > ${notifications.readSequence}`;
 
 /** A lateral subquery that aggregates a notification's items. Its counts are 0 for other types. */
 export const roomActivity = sql`lateral (
   select count(*)::int as item_count,
          count(*) filter (where ${isUnreadItem})::int as unread_item_count,
-         count(distinct sender_id)::int as sender_count,
-         count(distinct sender_id) filter (where ${isUnreadItem})::int as unread_sender_count,
+         count(distinct sender_id) filter (where ${isJoin})::int as sender_count,
+         count(distinct sender_id) filter (where ${isJoin} and ${isUnreadItem})::int as unread_sender_count,
          max(sequence) as latest_sequence,
          max(created_at) as latest_at,
          (array_agg(id order by sequence desc))[1:${sql.raw(String(MAX_PREVIEW_COUNT))}] as latest_ids

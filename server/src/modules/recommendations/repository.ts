@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { events } from '../../db/schema/events.ts';
 import { users } from '../../db/schema/users.ts';
@@ -39,18 +39,23 @@ export function selectCandidates(
   { viewerId, now }: Reader,
 ): Promise<CandidateRow[]> {
   const productionId = sql<string>`coalesce(${events.productionId}, ${events.id})`;
-  const score = createScoreColumn(bonuses, now).as('score');
+  const score = createScoreColumn(bonuses, now);
+  const isCandidate = and(
+    isEventDiscoverable(viewerId, now),
+    gt(events.startsAt, now),
+    notInArray(productionId, excludedProductionIds),
+    ...requiredBonuses.map((bonus) => bonus.condition),
+  );
+  // Scoring reads every candidate anyway, so one pass keeps only the best date of each production.
+  const bestDateIds = executor
+    .selectDistinctOn([productionId], { id: events.id })
+    .from(events)
+    .where(isCandidate)
+    .orderBy(productionId, desc(score), events.startsAt, events.id);
   return executor
     .select({ ...eventCardColumns, productionId, score, reason: createReasonColumn(bonuses) })
     .from(events)
-    .where(
-      and(
-        isEventDiscoverable(viewerId, now),
-        gt(events.startsAt, now),
-        notInArray(productionId, excludedProductionIds),
-        ...requiredBonuses.map((bonus) => bonus.condition),
-      ),
-    )
+    .where(order === 'score' ? inArray(events.id, bestDateIds) : isCandidate)
     .orderBy(...(order === 'score' ? [desc(score)] : []), events.startsAt, events.id)
     .limit(rowCount);
 }

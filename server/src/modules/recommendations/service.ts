@@ -11,15 +11,22 @@ const BATCH_SIZE = 20;
  * Queries whose first ten productions together contain the top ten, without scoring the whole catalogue.
  * Events of followed artists are few, so all of them are scored. The others are read in start order, once per
  * combination of bonuses: an event is outranked by every earlier one that has at least its bonuses.
+ * Those queries leave out the artist bonus, since the first query returns every winner that has it.
  */
 function planCandidateQueries(bonuses: Bonus[]): CandidateQuery[] {
   const artistBonuses = bonuses.filter((bonus) => bonus.reason === 'artist');
-  const combinations = bonuses
-    .filter((bonus) => !artistBonuses.includes(bonus))
-    .reduce<Bonus[][]>((subsets, bonus) => subsets.flatMap((subset) => [subset, [...subset, bonus]]), [[]]);
+  const otherBonuses = bonuses.filter((bonus) => !artistBonuses.includes(bonus));
+  const combinations = otherBonuses.reduce<Bonus[][]>(
+    (subsets, bonus) => subsets.flatMap((subset) => [subset, [...subset, bonus]]),
+    [[]],
+  );
   return [
     ...artistBonuses.map((bonus) => ({ bonuses, requiredBonuses: [bonus], order: 'score' as const })),
-    ...combinations.map((requiredBonuses) => ({ bonuses, requiredBonuses, order: 'start' as const })),
+    ...combinations.map((requiredBonuses) => ({
+      bonuses: otherBonuses,
+      requiredBonuses,
+      order: 'start' as const,
+    })),
   ];
 }
 

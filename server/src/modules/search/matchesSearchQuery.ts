@@ -1,6 +1,6 @@
 import { and, like, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { normalizeText } from '../../text/normalizeText.ts';
-import { createTypoPattern } from './typoPattern.ts';
+import { createTypoPattern, splitAroundMiddleLetter } from './typoPattern.ts';
 
 /** Bounds the size of the condition. The longest words are kept, because they are the most selective. */
 const MAX_WORD_COUNT = 8;
@@ -26,8 +26,13 @@ export function createMatchTiers(searchText: Column, query: string): SQL[] {
   const containsAllWords = and(...words.map(containsWord))!;
   const typoConditions = words.map((word) => {
     const pattern = phrase.length < MIN_TYPO_QUERY_LENGTH ? undefined : createTypoPattern(word);
+    if (!pattern) return undefined;
     const otherWords = words.filter((otherWord) => otherWord !== word);
-    return pattern ? and(...otherWords.map(containsWord), sql`${searchText} ~ ${pattern}`) : undefined;
+    // Implied by the pattern, and rejects most rows at a fraction of its cost.
+    const containsWordPart = or(
+      ...splitAroundMiddleLetter(word).map((part) => like(searchText, `%${part}%`)),
+    );
+    return and(...otherWords.map(containsWord), containsWordPart, sql`${searchText} ~ ${pattern}`);
   });
 
   return [

@@ -23,3 +23,10 @@ export function createTypoPattern(word: string): string | undefined {
   const wordEnd = letters.length < MIN_PREFIX_LENGTH ? '( |$)' : '';
   return `(^| )(${[...new Set(variants)].join('|')})${wordEnd}`;
 }
+
+/** The letters before and after the middle one. A typo affects two adjacent letters at most, so it leaves one part intact. */
+export function splitAroundMiddleLetter(word: string): string[] {
+  const letters = [...word];
+  const middleIndex = Math.floor(letters.length / 2);
+  return [letters.slice(0, middleIndex).join(''), letters.slice(middleIndex + 1).join('')];
+}
