@@ -8,6 +8,8 @@ export const pageQueryShape = {
   limit: z.coerce.number().int().min(1).max(100).default(DEFAULT_PAGE_SIZE),
 };
 
+export const pageQuerySchema = z.strictObject(pageQueryShape);
+
 export interface PageQuery {
   cursor?: string;
   limit: number;
@@ -25,7 +27,7 @@ export function createPageSchema<Item extends z.ZodType>(
 }
 
 /** The sort key of lists ordered by a timestamp and then an id. */
-export const instantCursorSchema = z.tuple([z.iso.datetime().regex(/^[12]/), z.uuid()]);
+export const instantCursorSchema = z.tuple([z.iso.datetime().max(30).regex(/^[12]/), z.uuid()]);
 
 export function decodeCursor<Key>(cursor: string | undefined, keySchema: z.ZodType<Key>): Key | undefined {
   if (cursor === undefined) return undefined;

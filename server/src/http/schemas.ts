@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { isLengthBetween } from '../text/textLimits.ts';
 import { CATEGORIES, LANGUAGES } from '../vocabulary.ts';
 
 export const categorySchema = z.enum(CATEGORIES).meta({ id: 'Category' });
 export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
 export const instantSchema = z.iso.datetime();
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
 export const idParamsSchema = z.object({ id: z.uuid() });
 
 export const userSummarySchema = z
@@ -21,7 +24,7 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .trim()
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'must not contain NUL or an unpaired surrogate')
     .refine(
-      (text) => [...text].length >= minLength && [...text].length <= maxLength,
+      (text) => isLengthBetween(text, minLength, maxLength),
       `length must be ${minLength}–${maxLength} characters`,
     )
     .meta({ minLength, maxLength });

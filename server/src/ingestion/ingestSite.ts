@@ -5,7 +5,12 @@ import { ingestionRuns, listings } from '../db/schema/ingestion.ts';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time/istanbulTime.ts';
 import { hasEnded } from './lifetimes.ts';
 import { saveListings } from './listings/saveListings.ts';
-import { findListingDefect, toListingRow, toStorableText, type ListingRow } from './listings/toListingRow.ts';
+import {
+  findListingError,
+  createListingRow,
+  removeUnstorableCharacters,
+  type ListingRow,
+} from './listings/createListingRow.ts';
 import { withSharedCatalogueLock } from './locks.ts';
 import { BATCH_SIZE } from './storage/bulkSql.ts';
 import { SourceBlockedError, type TicketSource } from './ticketSource.ts';
@@ -52,7 +57,7 @@ export async function ingestSite(
     summary.state = 'succeeded';
   } catch (error) {
     summary.state = error instanceof SourceBlockedError ? 'blocked' : 'failed';
-    summary.errors.unshift(toStorableText(describeError(error).message));
+    summary.errors.unshift(removeUnstorableCharacters(describeError(error).message));
   }
   summary.durationMs = Math.round(performance.now() - startTime);
   await database.update(ingestionRuns).set(summary).where(eq(ingestionRuns.id, run!.id));
@@ -74,7 +79,8 @@ async function fetchAndSaveListings(
   const now = summary.startedAt;
   const countError = (counter: 'malformedItemCount' | 'failedRequestCount', message: string): void => {
     summary[counter]++;
-    if (summary.errors.length < MAX_RECORDED_ERROR_COUNT) summary.errors.push(toStorableText(message));
+    if (summary.errors.length < MAX_RECORDED_ERROR_COUNT)
+      summary.errors.push(removeUnstorableCharacters(message));
   };
   const timeoutSignal = AbortSignal.timeout(SITE_TIMEOUT_MS);
   const shows = source.fetchListings({
@@ -93,12 +99,12 @@ async function fetchAndSaveListings(
   try {
     for await (const show of shows) {
       const fetchedAt = roundFetchTime(clock.getNow(), now);
-      for (const row of show.map((listing) => toListingRow(listing, fetchedAt, now))) {
-        const defect = findListingDefect(row);
-        if (defect) countError('malformedItemCount', `listing ${row.listingId}: ${defect}`);
+      for (const row of show.map((listing) => createListingRow(listing, fetchedAt, now))) {
+        const validationError = findListingError(row);
+        if (validationError) countError('malformedItemCount', `listing ${row.listingId}: ${validationError}`);
         // A festival without an end may be in progress according to another site.
         const mayBeInProgress = row.category === 'festival' && !row.endsAt;
-        if (defect || (hasEnded(row, now) && !mayBeInProgress)) continue;
+        if (validationError || (hasEnded(row, now) && !mayBeInProgress)) continue;
         pendingRows.push(row);
         summary.listingCount++;
       }

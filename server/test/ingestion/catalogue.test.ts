@@ -8,7 +8,7 @@ import { startTestServer } from '../support/testServer.ts';
 import { createIngestionDriver, createListing, createVenue, getStartAfter } from './support.ts';
 
 const server = await startTestServer();
-const { ingest, ingestNextDay, selectEvents, selectOnlyEvent } = createIngestionDriver(server);
+const { ingestListings, ingestNextDay, selectEvents, selectOnlyEvent } = createIngestionDriver(server);
 
 const EXACT_POINT = { lat: 41.0667, lng: 29.0172, isLocationApproximate: false };
 
@@ -19,7 +19,7 @@ function createListingOnDay(day: number, values: Partial<Listing> = {}, venue: P
 
 describe('venues', () => {
   it('stores two spellings as one venue with two aliases', async () => {
-    await ingest(
+    await ingestListings(
       createListingOnDay(0, {}, { name: 'Fener KM' }),
       createListingOnDay(1, {}, { name: 'Fener Kültür Merkezi - İstanbul' }),
     );
@@ -29,13 +29,16 @@ describe('venues', () => {
   });
 
   it('learns an alias from a performance that two sites sell', async () => {
-    await ingest(createListing('biletix'), createListingOnDay(0, {}, { name: 'Liman Sahne Beşiktaş' }));
+    await ingestListings(
+      createListing('biletix'),
+      createListingOnDay(0, {}, { name: 'Liman Sahne Beşiktaş' }),
+    );
 
     expect(await server.database.$count(venues)).toBe(1);
   });
 
   it('keeps two halls apart', async () => {
-    await ingest(
+    await ingestListings(
       createListingOnDay(0, {}, { name: 'Fener KM A Salonu' }),
       createListingOnDay(1, {}, { name: 'Fener KM B Salonu' }),
     );
@@ -48,13 +51,16 @@ describe('venues', () => {
     ['0,0', { lat: 0, lng: 0 }],
     ['in another city', { lat: 39.92, lng: 32.85 }],
   ])('takes another site’s coordinates when they are %s', async (_name, coordinates) => {
-    await ingest(createListing('bubilet'), createListingOnDay(1, { title: 'Son Perde' }, { coordinates }));
+    await ingestListings(
+      createListing('bubilet'),
+      createListingOnDay(1, { title: 'Son Perde' }, { coordinates }),
+    );
 
     expect(await selectEvents()).toMatchObject([EXACT_POINT, EXACT_POINT]);
   });
 
   it('falls back to the centre of the district in the address', async () => {
-    await ingest(
+    await ingestListings(
       createListingOnDay(0, {}, { coordinates: null, address: 'Rıhtım Cad. 5, KADIKÖY / İstanbul' }),
     );
 
@@ -68,14 +74,14 @@ describe('venues', () => {
   });
 
   it('falls back to the centre of the city', async () => {
-    await ingest(createListingOnDay(0, {}, { coordinates: null }));
+    await ingestListings(createListingOnDay(0, {}, { coordinates: null }));
 
     const { lat, lng } = getCity(34);
     expect(await selectOnlyEvent()).toMatchObject({ lat, lng, district: null, isLocationApproximate: true });
   });
 
   it('replaces an approximate location once a site gives coordinates', async () => {
-    await ingest(createListingOnDay(0, {}, { coordinates: null }));
+    await ingestListings(createListingOnDay(0, {}, { coordinates: null }));
 
     await ingestNextDay(createListingOnDay(0));
 
@@ -83,7 +89,7 @@ describe('venues', () => {
   });
 
   it('keeps known coordinates when the site stops giving them', async () => {
-    await ingest(createListingOnDay(0));
+    await ingestListings(createListingOnDay(0));
 
     await ingestNextDay(createListingOnDay(0, {}, { coordinates: null }));
 
@@ -91,7 +97,7 @@ describe('venues', () => {
   });
 
   it('distrusts one point that a site gives to three unrelated venues', async () => {
-    await ingest(
+    await ingestListings(
       ...['Liman Sahnesi', 'Fener KM', 'Poyraz Salonu'].map((name, day) =>
         createListingOnDay(day, {}, { name }),
       ),
@@ -108,7 +114,7 @@ describe('artists', () => {
     ['Kum & Koy', 'Kum ve Köy'],
     ['VAPUR 34', 'Vapur34'],
   ])('stores %s and %s as one artist in the better spelling', async (firstName, betterName) => {
-    await ingest(createListingOnDay(0, { artistNames: [firstName] }));
+    await ingestListings(createListingOnDay(0, { artistNames: [firstName] }));
 
     await ingestNextDay(createListingOnDay(1, { artistNames: [betterName] }));
 
@@ -117,7 +123,7 @@ describe('artists', () => {
   });
 
   it('links the artists of all sellers', async () => {
-    await ingest(
+    await ingestListings(
       createListing('biletix', { artistNames: ['Duru Er'] }),
       createListing('passo', { artistNames: ['Can Su'] }),
     );
@@ -128,7 +134,7 @@ describe('artists', () => {
   });
 
   it('unlinks an artist who leaves the line-up', async () => {
-    await ingest(createListing('passo', { artistNames: ['Duru Er', 'Can Su'] }));
+    await ingestListings(createListing('passo', { artistNames: ['Duru Er', 'Can Su'] }));
 
     await ingestNextDay(createListing('passo', { artistNames: ['Duru Er'] }));
 
@@ -136,7 +142,7 @@ describe('artists', () => {
   });
 
   it('prefers the poster of a solo event as the image', async () => {
-    await ingest(
+    await ingestListings(
       createListingOnDay(0, {
         artistNames: ['Duru Er', 'Can Su'],
         imageUrls: ['https://passo.example/festival.jpg'],
@@ -167,13 +173,13 @@ describe('productions', () => {
     ['neither in common', [createListingOnDay(0), createListingOnDay(1, {}, IN_ANKARA)], 2],
     ['another category', [createListingOnDay(0), createListingOnDay(1, { category: 'theatre' })], 2],
   ])('counts the productions of one title with %s', async (_name, listings, expectedCount) => {
-    await ingest(...listings);
+    await ingestListings(...listings);
 
     expect(await countProductions()).toBe(expectedCount);
   });
 
   it('gives a later date the stored production id', async () => {
-    await ingest(createListingOnDay(1));
+    await ingestListings(createListingOnDay(1));
     const { productionId } = await selectOnlyEvent();
 
     await ingestNextDay(createListingOnDay(0), createListingOnDay(1));
@@ -183,7 +189,7 @@ describe('productions', () => {
 
   it('merges two productions that a new date links', async () => {
     const listings = [createListingOnDay(0), createListingOnDay(1, { artistNames }, IN_ANKARA)];
-    await ingest(...listings);
+    await ingestListings(...listings);
 
     await ingestNextDay(...listings, createListingOnDay(2, { artistNames }));
 

@@ -10,7 +10,8 @@ import { startTestServer, TEST_NOW } from '../support/testServer.ts';
 import { createIngestionDriver, createListing, createVenue, getStartAfter, SHOW_START } from './support.ts';
 
 const server = await startTestServer();
-const { ingest, ingestNextDay, advanceHours, selectEvents, selectOnlyEvent } = createIngestionDriver(server);
+const { ingestListings, ingestNextDay, advanceHours, selectEvents, selectOnlyEvent } =
+  createIngestionDriver(server);
 
 const DAY_MINUTES = 24 * 60;
 const HOUR_LATER = getStartAfter(60);
@@ -23,7 +24,7 @@ describe('one seller', () => {
     ['without a performance id by an hour', null, HOUR_LATER],
     ['without a performance id by a week', null, WEEK_LATER],
   ])('keeps the event id of a listing that moves %s', async (_name, performanceId, startsAt) => {
-    await ingest(createListing('mobilet', { performanceId }));
+    await ingestListings(createListing('mobilet', { performanceId }));
     const { id } = await selectOnlyEvent();
 
     await ingestNextDay(createListing('mobilet', { performanceId, startsAt }));
@@ -32,7 +33,7 @@ describe('one seller', () => {
   });
 
   it('keeps the event id when the venue changes', async () => {
-    await ingest(createListing('mobilet', { performanceId: null }));
+    await ingestListings(createListing('mobilet', { performanceId: null }));
     const { id } = await selectOnlyEvent();
 
     const venue = createVenue({ name: 'Fener KM', coordinates: { lat: 40.99, lng: 29.03 } });
@@ -44,7 +45,7 @@ describe('one seller', () => {
   it('moves one date of a run without performance ids within its day', async () => {
     const createRun = (startsAt: Date) =>
       [startsAt, WEEK_LATER].map((date) => createListing('mobilet', { performanceId: null, startsAt: date }));
-    await ingest(...createRun(SHOW_START));
+    await ingestListings(...createRun(SHOW_START));
     const ids = (await selectEvents()).map((event) => event.id);
 
     await ingestNextDay(...createRun(HOUR_LATER));
@@ -53,10 +54,10 @@ describe('one seller', () => {
   });
 
   it('creates a new event when a site reuses the id of a performance that took place', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     server.clock.now = getStartAfter(DAY_MINUTES);
 
-    await ingest(createListing('biletix', { startsAt: WEEK_LATER }));
+    await ingestListings(createListing('biletix', { startsAt: WEEK_LATER }));
 
     expect(await selectEvents()).toMatchObject([
       { status: 'past' },
@@ -65,7 +66,7 @@ describe('one seller', () => {
   });
 
   it('keeps the event when a performance id appears', async () => {
-    await ingest(createListing('bubilet', { performanceId: null, isDetailMissing: true }));
+    await ingestListings(createListing('bubilet', { performanceId: null, isDetailMissing: true }));
     const { id } = await selectOnlyEvent();
 
     await ingestNextDay(createListing('bubilet', { performanceId: '77' }));
@@ -76,7 +77,7 @@ describe('one seller', () => {
 
 describe('several sellers', () => {
   it('keeps both offers on the event while only one seller has the new hour', async () => {
-    await ingest(createListing('biletix'), createListing('passo'));
+    await ingestListings(createListing('biletix'), createListing('passo'));
     const { id } = await selectOnlyEvent();
 
     await ingestNextDay(createListing('biletix'), createListing('passo', { startsAt: HOUR_LATER }));
@@ -85,7 +86,7 @@ describe('several sellers', () => {
   });
 
   it('never shows offers for different days on one event', async () => {
-    await ingest(createListing('biletix'), createListing('passo'));
+    await ingestListings(createListing('biletix'), createListing('passo'));
     const { id } = await selectOnlyEvent();
 
     await ingestNextDay(createListing('biletix'), createListing('passo', { startsAt: WEEK_LATER }));
@@ -98,7 +99,7 @@ describe('several sellers', () => {
 
   it('re-pairs an offer when the other site adds a nearer session', async () => {
     const laterSession = { performanceId: '002', startsAt: getStartAfter(30) };
-    await ingest(createListing('biletix'), createListing('passo', laterSession));
+    await ingestListings(createListing('biletix'), createListing('passo', laterSession));
     const { id } = await selectOnlyEvent();
 
     await ingestNextDay(
@@ -111,11 +112,11 @@ describe('several sellers', () => {
   });
 
   it('gives an event whose offers expired to a new seller', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     const { id } = await selectOnlyEvent();
     advanceHours(72);
 
-    await ingest(createListing('passo'));
+    await ingestListings(createListing('passo'));
 
     expect(await selectOnlyEvent()).toMatchObject({ id, offerCount: 1 });
   });
@@ -125,13 +126,13 @@ describe('matching partitions', () => {
   const selectPartitionCount = async () => (await partitionDays(server.database, 34, 1)).length;
 
   it('separates days that nothing links', async () => {
-    await ingest(createListing('biletix'), createListing('passo', { startsAt: WEEK_LATER }));
+    await ingestListings(createListing('biletix'), createListing('passo', { startsAt: WEEK_LATER }));
 
     expect(await selectPartitionCount()).toBe(2);
   });
 
   it('keeps two days together when a match window spans them', async () => {
-    await ingest(
+    await ingestListings(
       createListing('biletix', { title: 'Son Perde', startsAt: new Date('2027-01-29T23:50:00Z') }),
       createListing('passo', { startsAt: new Date('2027-01-30T00:10:00Z') }),
     );
@@ -140,7 +141,7 @@ describe('matching partitions', () => {
   });
 
   it('keeps two days together when one event has listings on both', async () => {
-    await ingest(createListing('biletix'), createListing('passo'));
+    await ingestListings(createListing('biletix'), createListing('passo'));
     await server.database.update(listings).set({ startsAt: WEEK_LATER }).where(eq(listings.siteId, 'passo'));
 
     expect(await selectPartitionCount()).toBe(1);
@@ -149,7 +150,7 @@ describe('matching partitions', () => {
 
 describe('two events that turn out to be one', () => {
   async function ingestSeparateEvents() {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     await ingestNextDay(createListing('biletix'), createListing('passo', { startsAt: WEEK_LATER }));
     const [older, newer] = await selectEvents();
     return { older: older!, newer: newer! };

@@ -8,7 +8,8 @@ import { startTestServer, TEST_NOW } from '../support/testServer.ts';
 import { createIngestionDriver, createListing, createSource, createVenue, getStartAfter } from './support.ts';
 
 const server = await startTestServer();
-const { ingest, ingestNextDay, runSources, advanceHours, selectOnlyEvent } = createIngestionDriver(server);
+const { ingestListings, ingestNextDay, runSources, advanceHours, selectOnlyEvent } =
+  createIngestionDriver(server);
 
 const artistNames = ['Işık Deniz'];
 
@@ -17,7 +18,7 @@ function selectNotifications() {
 }
 
 async function ingestAndFollowArtist() {
-  await ingest(createListing('biletix', { artistNames }));
+  await ingestListings(createListing('biletix', { artistNames }));
   const [artist] = await server.database.select().from(artists);
   const { id: userId } = await createMember(server);
   await server.database.insert(follows).values({ userId, artistId: artist!.id, createdAt: TEST_NOW });
@@ -25,7 +26,7 @@ async function ingestAndFollowArtist() {
 }
 
 async function ingestAndSaveEvent(listings: Listing[], hasPriceAlert = true) {
-  await ingest(...listings);
+  await ingestListings(...listings);
   const { id: eventId } = await selectOnlyEvent();
   const { id: userId } = await createMember(server);
   await server.database.insert(favourites).values({ userId, eventId, hasPriceAlert, createdAt: TEST_NOW });
@@ -62,9 +63,9 @@ describe('artist events', () => {
   it('sends nothing when a site returns after its offers expired', async () => {
     await ingestAndFollowArtist();
     advanceHours(72);
-    await ingest();
+    await ingestListings();
 
-    await ingest(createListing('biletix', { artistNames }));
+    await ingestListings(createListing('biletix', { artistNames }));
 
     expect(await selectNotifications()).toEqual([]);
   });
@@ -94,7 +95,7 @@ describe('price alerts', () => {
 
     await ingestNextDay(createListing('biletix', { priceMinKurus: 35_000 }));
     advanceHours(1);
-    await ingest(createListing('biletix', { priceMinKurus: 30_000 }));
+    await ingestListings(createListing('biletix', { priceMinKurus: 30_000 }));
 
     expect(await selectNotifications()).toHaveLength(1);
   });

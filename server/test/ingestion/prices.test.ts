@@ -8,7 +8,7 @@ import { createIngestionDriver, createListing, createSource, getStartAfter } fro
 
 const server = await startTestServer();
 const {
-  ingest,
+  ingestListings,
   ingestNextDay,
   runSources,
   advanceHours,
@@ -23,7 +23,7 @@ const runExpiryJob = () => expireCatalogueJob.run(server.context, {});
 
 describe('price history', () => {
   it('stores one entry per change of the lowest price', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     await ingestNextDay(createListing('biletix'));
     await ingestNextDay(createListing('biletix', { priceMinKurus: 35_000 }));
     await ingestNextDay(createListing('biletix', { availability: 'sold_out' }));
@@ -32,7 +32,7 @@ describe('price history', () => {
   });
 
   it('keeps a drop on the event while the price stays', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     await ingestNextDay(createListing('biletix', { priceMinKurus: 35_000 }));
     const priceDroppedAt = server.clock.now;
 
@@ -42,7 +42,7 @@ describe('price history', () => {
   });
 
   it('clears a drop when the price rises', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     await ingestNextDay(createListing('biletix', { priceMinKurus: 35_000 }));
 
     await ingestNextDay(createListing('biletix', { priceMinKurus: 36_000 }));
@@ -51,7 +51,7 @@ describe('price history', () => {
   });
 
   it('counts a cheaper new seller as a drop', async () => {
-    await ingest(dearerListing);
+    await ingestListings(dearerListing);
 
     await ingestNextDay(dearerListing, createListing('biletix'));
 
@@ -61,7 +61,7 @@ describe('price history', () => {
 
 describe('after an outage', () => {
   async function ingestThroughOutage(failingSource = createSource('biletix', [], new Error('HTTP 503'))) {
-    await ingest(createListing('biletix'), dearerListing);
+    await ingestListings(createListing('biletix'), dearerListing);
     for (let day = 0; day < 3; day++) {
       advanceHours(24);
       await runSources([failingSource, createSource('passo', [dearerListing])]);
@@ -109,7 +109,7 @@ describe('after an outage', () => {
 
 describe('the expiry job', () => {
   it('keeps an offer that is younger than 48 hours', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     advanceHours(47.9);
 
     await runExpiryJob();
@@ -118,7 +118,7 @@ describe('the expiry job', () => {
   });
 
   it('drops an offer after 48 hours and recomputes the lowest price', async () => {
-    await ingest(createListing('biletix'), dearerListing);
+    await ingestListings(createListing('biletix'), dearerListing);
     await ingestNextDay(dearerListing);
     advanceHours(24);
 
@@ -128,7 +128,7 @@ describe('the expiry job', () => {
   });
 
   it('takes an event without offers off the feed and leaves it reachable', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     advanceHours(48);
 
     await runExpiryJob();
@@ -143,7 +143,7 @@ describe('the expiry job', () => {
     ['before its end', getStartAfter(600), 599, 'scheduled'],
     ['at its end', getStartAfter(60), 60, 'past'],
   ])('leaves an event %s in the right status', async (_name, endsAt, minutes, expectedStatus) => {
-    await ingest(createListing('biletix', { endsAt }));
+    await ingestListings(createListing('biletix', { endsAt }));
     server.clock.now = getStartAfter(minutes);
 
     await runExpiryJob();
@@ -175,7 +175,7 @@ describe('the daily job', () => {
   });
 
   it('prunes runs, listings and history 90 days after the performance', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     advanceHours(120 * 24);
 
     await ingestListingsJob.run(server.context, {});

@@ -9,8 +9,15 @@ import { startTestServer, TEST_NOW } from '../support/testServer.ts';
 import { createIngestionDriver, createListing, createSource, createVenue, getStartAfter } from './support.ts';
 
 const server = await startTestServer();
-const { ingest, ingestNextDay, runSources, advanceHours, selectEvents, selectOnlyEvent, selectOffers } =
-  createIngestionDriver(server);
+const {
+  ingestListings,
+  ingestNextDay,
+  runSources,
+  advanceHours,
+  selectEvents,
+  selectOnlyEvent,
+  selectOffers,
+} = createIngestionDriver(server);
 
 const catalogue = [
   createListing('biletix', { artistNames: ['LODOS'], imageUrls: ['https://biletix.example/1.jpg'] }),
@@ -145,7 +152,7 @@ describe('failing sites', () => {
   });
 
   it('fails a site that suddenly returns nothing and keeps its offers', async () => {
-    await ingest(createListing('passo'));
+    await ingestListings(createListing('passo'));
     advanceHours(24);
 
     const summaries = await runSources([createSource('passo', [])]);
@@ -159,7 +166,7 @@ describe('failing sites', () => {
     ['an unknown city', { venue: createVenue({ cityId: 99 }) }],
     ['a blank title', { title: ' ' }],
   ])('counts and skips a listing with %s', async (_name, values) => {
-    const summaries = await ingest(
+    const summaries = await ingestListings(
       createListing('passo', { listingId: 'bad', ...values }),
       createListing('passo'),
     );
@@ -179,7 +186,7 @@ describe('failing sites', () => {
       { venue: createVenue({ coordinates: { lat: NaN, lng: Infinity } }) },
     ],
   ])('stores a listing with %s', async (_name, values) => {
-    await ingest(createListing('passo', values));
+    await ingestListings(createListing('passo', values));
 
     expect((await selectOnlyEvent()).offerCount).toBe(1);
   });
@@ -187,7 +194,7 @@ describe('failing sites', () => {
 
 describe('repeated runs', () => {
   it('changes nothing but fetchedAt the second time', async () => {
-    await ingest(...catalogue);
+    await ingestListings(...catalogue);
     const expectedTables = await selectCatalogueTables();
 
     await ingestNextDay(...catalogue);
@@ -198,17 +205,17 @@ describe('repeated runs', () => {
   it('gives the same events for any order of the sites', async () => {
     const selectContent = async () =>
       (await selectEvents()).map((event) => ({ ...event, id: null, venueId: null, productionId: null }));
-    await ingest(...catalogue);
+    await ingestListings(...catalogue);
     const expectedContent = await selectContent();
     await server.database.execute(sql`truncate listings, venues, artists cascade`);
 
-    await ingest(...catalogue.toReversed());
+    await ingestListings(...catalogue.toReversed());
 
     expect(await selectContent()).toEqual(expectedContent);
   });
 
   it('makes no duplicates when two runs start at once', async () => {
-    await Promise.all([ingest(...catalogue), ingest(...catalogue)]);
+    await Promise.all([ingestListings(...catalogue), ingestListings(...catalogue)]);
 
     expect(await selectEvents()).toMatchObject([{ offerCount: 3 }, { offerCount: 1 }]);
     expect(await server.database.$count(listings)).toBe(catalogue.length);
@@ -221,7 +228,7 @@ describe('repeated runs', () => {
     await expect(runIngestion(context, { signal: controller.signal })).rejects.toThrow('aborted');
     expect(await selectEvents()).toEqual([]);
 
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
 
     expect((await selectOnlyEvent()).offerCount).toBe(1);
     expect(await server.database.$count(listings)).toBe(1);
@@ -232,7 +239,7 @@ describe('repeated runs', () => {
       .insert(ingestionRuns)
       .values({ siteId: 'passo', state: 'running', startedAt: TEST_NOW });
 
-    await ingest(createListing('passo'));
+    await ingestListings(createListing('passo'));
 
     expect(await selectRuns()).toMatchObject([{ state: 'failed' }, { state: 'succeeded' }]);
   });

@@ -4,7 +4,8 @@ import { startTestServer, TEST_NOW } from '../support/testServer.ts';
 import { createIngestionDriver, createListing, createVenue, getStartAfter } from './support.ts';
 
 const server = await startTestServer();
-const { ingest, ingestNextDay, selectEvents, selectOnlyEvent, selectOffers } = createIngestionDriver(server);
+const { ingestListings, ingestNextDay, selectEvents, selectOnlyEvent, selectOffers } =
+  createIngestionDriver(server);
 
 const SOLD_OUT = { availability: 'sold_out' } as const;
 const CANCELLED = { availability: 'unknown', saleNotice: 'cancelled' } as const;
@@ -12,7 +13,7 @@ const NO_DETAIL = { isDetailMissing: true, priceMinKurus: null, availability: 'u
 
 describe('offers', () => {
   it('shows three sellers as one event with the cheapest on-sale offer marked', async () => {
-    await ingest(
+    await ingestListings(
       createListing('biletix', { priceMinKurus: 45_000 }),
       createListing('biletinial', { title: 'Gece Vapuru Konseri', priceMinKurus: 38_000, ...SOLD_OUT }),
       createListing('bubilet', { title: 'GECE VAPURU | İstanbul', startsAt: getStartAfter(30) }),
@@ -34,19 +35,19 @@ describe('offers', () => {
   });
 
   it('marks an event sold out when no site sells it', async () => {
-    await ingest(createListing('biletix', SOLD_OUT), createListing('passo', SOLD_OUT));
+    await ingestListings(createListing('biletix', SOLD_OUT), createListing('passo', SOLD_OUT));
 
     expect(await selectOnlyEvent()).toMatchObject({ isSoldOut: true, minPriceKurus: null, offerCount: 2 });
   });
 
   it('does not mark an event sold out while a site’s availability is unknown', async () => {
-    await ingest(createListing('biletix', SOLD_OUT), createListing('passo', NO_DETAIL));
+    await ingestListings(createListing('biletix', SOLD_OUT), createListing('passo', NO_DETAIL));
 
     expect((await selectOnlyEvent()).isSoldOut).toBe(false);
   });
 
   it('keeps the open one of a site’s duplicate sessions', async () => {
-    await ingest(
+    await ingestListings(
       createListing('biletix', { performanceId: '001', availability: 'unknown', priceMinKurus: 10_000 }),
       createListing('biletix', { performanceId: '002', startsAt: getStartAfter(1) }),
       createListing('biletix', { performanceId: '003', ...CANCELLED }),
@@ -57,7 +58,7 @@ describe('offers', () => {
   });
 
   it('replaces an offer that its site lists again under a new id', async () => {
-    await ingest(createListing('passo', { priceMinKurus: 30_000 }));
+    await ingestListings(createListing('passo', { priceMinKurus: 30_000 }));
 
     await ingestNextDay(createListing('passo', { listingId: 'show-2' }));
 
@@ -71,7 +72,7 @@ describe('offers', () => {
     ];
     server.clock.now = getStartAfter(24 * 60);
 
-    await ingest(...festival);
+    await ingestListings(...festival);
     const summaries = await ingestNextDay(...festival);
 
     expect(await selectOnlyEvent()).toMatchObject({ status: 'scheduled', offerCount: 2 });
@@ -79,7 +80,7 @@ describe('offers', () => {
   });
 
   it('never changes isHidden', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     await server.database.update(events).set({ isHidden: true });
 
     await ingestNextDay(createListing('biletix', { priceMinKurus: 30_000 }));
@@ -90,13 +91,13 @@ describe('offers', () => {
 
 describe('a failed detail request', () => {
   it('stores what the listing gave for a new offer', async () => {
-    await ingest(createListing('bubilet', { isDetailMissing: true, priceMinKurus: 35_000 }));
+    await ingestListings(createListing('bubilet', { isDetailMissing: true, priceMinKurus: 35_000 }));
 
     expect(await selectOffers()).toMatchObject([{ priceMinKurus: 35_000, fetchedAt: TEST_NOW }]);
   });
 
   it('keeps the price and fetchedAt through success, failure and success', async () => {
-    await ingest(createListing('bubilet'));
+    await ingestListings(createListing('bubilet'));
 
     await ingestNextDay(createListing('bubilet', { ...NO_DETAIL, performanceId: null }));
     expect(await selectOffers()).toMatchObject([
@@ -109,7 +110,7 @@ describe('a failed detail request', () => {
   });
 
   it('stops showing the stored price after 48 hours', async () => {
-    await ingest(createListing('biletix', { description: { tr: 'Boğazda bir gece.' } }));
+    await ingestListings(createListing('biletix', { description: { tr: 'Boğazda bir gece.' } }));
 
     await ingestNextDay(createListing('biletix', NO_DETAIL));
     await ingestNextDay(createListing('biletix', NO_DETAIL));
@@ -123,7 +124,7 @@ describe('a failed detail request', () => {
 
   it('finds the stored performance by its start when the adapter guessed the id', async () => {
     const secondDate = { performanceId: '002', startsAt: getStartAfter(24 * 60), priceMinKurus: 50_000 };
-    await ingest(createListing('biletix'), createListing('biletix', secondDate));
+    await ingestListings(createListing('biletix'), createListing('biletix', secondDate));
     const storedEvents = await selectEvents();
 
     await ingestNextDay(createListing('biletix', { ...NO_DETAIL, startsAt: secondDate.startsAt }));
@@ -134,7 +135,7 @@ describe('a failed detail request', () => {
 
 describe('content', () => {
   it('takes a missing category from another seller', async () => {
-    await ingest(
+    await ingestListings(
       createListing('biletix', { category: null }),
       createListing('passo', { category: 'theatre' }),
     );
@@ -143,13 +144,13 @@ describe('content', () => {
   });
 
   it('files an event that no seller categorises under other', async () => {
-    await ingest(createListing('biletix', { category: null }));
+    await ingestListings(createListing('biletix', { category: null }));
 
     expect((await selectOnlyEvent()).category).toBe('other');
   });
 
   it('prefers stand-up to theatre', async () => {
-    await ingest(
+    await ingestListings(
       createListing('biletix', { category: 'theatre' }),
       createListing('biletinial', { category: 'theatre' }),
       createListing('bubilet', { category: 'standup' }),
@@ -159,7 +160,7 @@ describe('content', () => {
   });
 
   it('chooses the title in mixed case, with its apostrophe and without affixes', async () => {
-    await ingest(
+    await ingestListings(
       createListing('biletix', { title: 'Martının Sesi' }),
       createListing('biletinial', { title: "MARTI'NIN SESİ" }),
       createListing('passo', { title: "Martı'nın Sesi Oyunu" }),
@@ -170,7 +171,7 @@ describe('content', () => {
   });
 
   it('chooses the longest description in each language', async () => {
-    await ingest(
+    await ingestListings(
       createListing('biletix', { description: { tr: 'Kısa.', en: 'A night on the ferry.' } }),
       createListing('passo', { description: { tr: 'Daha uzun bir açıklama.' } }),
     );
@@ -183,7 +184,7 @@ describe('content', () => {
 
   it('takes the images of the seller that has the most', async () => {
     const imageUrls = ['https://passo.example/1.jpg', 'https://passo.example/2.jpg'];
-    await ingest(
+    await ingestListings(
       createListing('biletix', { imageUrls: ['https://biletix.example/1.jpg'] }),
       createListing('passo', { imageUrls }),
     );
@@ -192,7 +193,7 @@ describe('content', () => {
   });
 
   it('makes the title, artists and venue searchable', async () => {
-    await ingest(
+    await ingestListings(
       createListing('biletix', { artistNames: ['Işık Deniz'], venue: createVenue({ name: 'Çınar Salonu' }) }),
     );
 
@@ -202,7 +203,7 @@ describe('content', () => {
 
 describe('cancellation and postponement', () => {
   it('cancels an event that its only seller cancels', async () => {
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
 
     await ingestNextDay(createListing('biletix', CANCELLED));
 
@@ -210,13 +211,13 @@ describe('cancellation and postponement', () => {
   });
 
   it('keeps an event scheduled while another site sells it', async () => {
-    await ingest(createListing('biletix', CANCELLED), createListing('passo'));
+    await ingestListings(createListing('biletix', CANCELLED), createListing('passo'));
 
     expect((await selectOnlyEvent()).status).toBe('scheduled');
   });
 
   it('keeps an event cancelled after the cancelling site stops listing it', async () => {
-    await ingest(createListing('biletix', CANCELLED), createListing('passo', SOLD_OUT));
+    await ingestListings(createListing('biletix', CANCELLED), createListing('passo', SOLD_OUT));
 
     await ingestNextDay(createListing('passo', SOLD_OUT));
     await ingestNextDay(createListing('passo', SOLD_OUT));
@@ -225,13 +226,13 @@ describe('cancellation and postponement', () => {
   });
 
   it('keeps the id of a postponed event that gets a new date after the old one', async () => {
-    await ingest(createListing('biletix', { availability: 'unknown', saleNotice: 'postponed' }));
+    await ingestListings(createListing('biletix', { availability: 'unknown', saleNotice: 'postponed' }));
     const { id } = await selectOnlyEvent();
     server.clock.now = getStartAfter(3 * 24 * 60);
-    await ingest();
+    await ingestListings();
     const startsAt = getStartAfter(30 * 24 * 60);
 
-    await ingest(createListing('biletix', { startsAt }));
+    await ingestListings(createListing('biletix', { startsAt }));
 
     expect(await selectOnlyEvent()).toMatchObject({ id, startsAt, status: 'scheduled' });
   });

@@ -67,7 +67,7 @@ export function createSource(siteId: SiteId, listings: Listing[], error?: Error)
 export function createIngestionDriver(server: TestServer) {
   const { database } = server;
   const runSources = (ticketSources: TicketSource[]) => runIngestion({ ...server.context, ticketSources });
-  const ingest = (...listings: Listing[]) =>
+  const ingestListings = (...listings: Listing[]) =>
     runSources(
       [...groupBy(listings, (listing) => listing.siteId)].map(([siteId, rows]) => createSource(siteId, rows)),
     );
@@ -82,12 +82,12 @@ export function createIngestionDriver(server: TestServer) {
       .orderBy(events.startsAt, events.searchText);
   return {
     runSources,
-    ingest,
+    ingestListings,
     advanceHours,
     selectEvents,
     ingestNextDay: (...listings: Listing[]) => {
       advanceHours(24);
-      return ingest(...listings);
+      return ingestListings(...listings);
     },
     /** Throws unless exactly one listed event is stored. */
     selectOnlyEvent: async () => {

@@ -19,7 +19,7 @@ export async function createEnglishMember(server: TestServer, displayName: strin
   return member;
 }
 
-export async function createSaver(
+export async function createMemberWithFavourite(
   server: TestServer,
   eventId: string,
   values: { hasPriceAlert?: boolean } = {},

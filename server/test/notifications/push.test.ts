@@ -23,7 +23,7 @@ import {
   readRoom,
   runDispatch,
 } from './actions.ts';
-import { createFollowedArtist, createRoom, createSaver } from './fixtures.ts';
+import { createFollowedArtist, createRoom, createMemberWithFavourite } from './fixtures.ts';
 
 const server = await startTestServer();
 const { database } = server;
@@ -159,7 +159,7 @@ describe('toggles', () => {
     },
     async notifyPriceAlerts() {
       const { id: eventId } = await createListedEvent(server);
-      const saver = await createSaver(server, eventId);
+      const saver = await createMemberWithFavourite(server, eventId);
       await notifyPriceAlerts(database, {
         alerts: [{ eventId, previousPriceKurus: 500, priceKurus: 400 }],
         now,
@@ -223,7 +223,7 @@ describe('room mute', () => {
 
   it('is refused for a member who is not going', async () => {
     const { eventId } = await createRoom(server);
-    const outsider = await createSaver(server, eventId);
+    const outsider = await createMemberWithFavourite(server, eventId);
     const { body } = await outsider.api.put(`/events/${eventId}/mute`).send({ duration: 'one_hour' });
     expect(body.code).toBe('not_attending');
   });

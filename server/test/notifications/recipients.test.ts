@@ -13,7 +13,7 @@ import {
 } from '../../src/modules/notifications/notify.ts';
 import { createListedEvent } from '../support/factories.ts';
 import { startTestServer, TEST_NOW as now } from '../support/testServer.ts';
-import { createFollowedArtist, createRoom, createSaver } from './fixtures.ts';
+import { createFollowedArtist, createRoom, createMemberWithFavourite } from './fixtures.ts';
 
 const server = await startTestServer();
 const { database } = server;
@@ -87,7 +87,7 @@ describe('notifyEventChanged', () => {
   it('notifies savers of a listed event and attendees of its meetups once each', async () => {
     const { id: eventId } = await createListedEvent(server);
     const { host, ece, selin } = await createRoom(server, { listedEventId: eventId });
-    const saver = await createSaver(server, eventId);
+    const saver = await createMemberWithFavourite(server, eventId);
     await database.insert(favourites).values({ userId: ece.id, eventId, createdAt: now });
     await notifyEventChanged(database, { eventId, changes: ['cancelled'], actorId: null, now });
     expect(await listRecipientIds()).toEqual(sortIds(host, ece, selin, saver));
@@ -113,7 +113,7 @@ describe('notifyArtistEvents', () => {
 describe('notifyPriceAlerts', () => {
   it('alerts once per event per Istanbul day', async () => {
     const { id: eventId } = await createListedEvent(server);
-    await createSaver(server, eventId);
+    await createMemberWithFavourite(server, eventId);
     const priceByInstant = { '2027-01-10T09:00Z': 400, '2027-01-10T20:59Z': 300, '2027-01-10T21:00Z': 200 };
     for (const [instant, priceKurus] of Object.entries(priceByInstant)) {
       const alerts = [{ eventId, previousPriceKurus: 500, priceKurus }];
@@ -125,7 +125,7 @@ describe('notifyPriceAlerts', () => {
 
   it('skips a favourite whose alert is off', async () => {
     const { id: eventId } = await createListedEvent(server);
-    await createSaver(server, eventId, { hasPriceAlert: false });
+    await createMemberWithFavourite(server, eventId, { hasPriceAlert: false });
     await notifyPriceAlerts(database, {
       alerts: [{ eventId, previousPriceKurus: null, priceKurus: 400 }],
       now,

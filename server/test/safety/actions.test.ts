@@ -40,9 +40,9 @@ describe('Hide', () => {
   });
 
   it('keeps a listed event hidden after the next ingestion', async () => {
-    const { ingest, ingestNextDay, selectOnlyEvent } = createIngestionDriver(server);
+    const { ingestListings, ingestNextDay, selectOnlyEvent } = createIngestionDriver(server);
     const moderator = await createMember(server, { isModerator: true });
-    await ingest(createListing('biletix'));
+    await ingestListings(createListing('biletix'));
     const target = { targetType: 'event', targetId: (await selectOnlyEvent()).id } as const;
     await fileReports([await createMember(server)], target);
     await decideTarget(moderator, target, 'hide');

@@ -4,7 +4,7 @@ import { sortOffers } from '../../modules/prices/cheapestOffer.ts';
 import { findBest, groupBy } from '../collections.ts';
 import { hasEnded } from '../lifetimes.ts';
 import { pickSaleValues } from '../listings/saveListings.ts';
-import type { ListingRow } from '../listings/toListingRow.ts';
+import type { ListingRow } from '../listings/createListingRow.ts';
 import type { EventRow } from '../storage/eventRows.ts';
 import type { VenueLookup } from '../venues/resolveVenues.ts';
 import { rankSpelling, removeCitySuffix } from './spelling.ts';

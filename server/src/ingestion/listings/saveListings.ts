@@ -9,7 +9,7 @@ import { createCityParser } from '../matching/cityParser.ts';
 import { areVenueNamesSimilar } from '../matching/venueNames.ts';
 import { isAnyOf, upsertRows } from '../storage/bulkSql.ts';
 import { pairListings } from './pairListings.ts';
-import type { ListingRow } from './toListingRow.ts';
+import type { ListingRow } from './createListingRow.ts';
 
 function getShowKey(row: ListingRow): string {
   return `${row.cityId} ${row.listingId}`;
@@ -51,10 +51,10 @@ function removeRepeatedRows(rows: ListingRow[]): ListingRow[] {
 }
 
 function mergeListing(fetched: ListingRow, stored: ListingRow, now: Date): ListingRow {
-  const knowsLess =
+  const hasLessDetail =
     fetched.isDetailMissing &&
     (!stored.isDetailMissing || (fetched.priceMinKurus === null && stored.priceMinKurus !== null));
-  const merged = knowsLess ? restoreDetail(fetched, stored, now) : fetched;
+  const merged = hasLessDetail ? restoreDetail(fetched, stored, now) : fetched;
   const hasMoved =
     merged.startsAt.getTime() !== stored.startsAt.getTime() ||
     (!stored.isDetailMissing && hasVenueChanged(merged, stored));

@@ -1,3 +1,4 @@
+import { LARGEST_CITY_IDS } from '../../modules/places/cities.ts';
 import { getDistanceMeters, type Point } from '../../modules/places/geometry.ts';
 import { compareTitles, type ParsedTitle, type TitleSimilarity } from './titles.ts';
 import { compareVenueNames, type ParsedVenueName, type VenueSimilarity } from './venueNames.ts';
@@ -10,8 +11,6 @@ export interface ParsedPerformance {
   point: Point | null;
 }
 
-/** İstanbul, Ankara and İzmir, where two companies can stage one play at the same hour. */
-const METROPOLIS_IDS = [34, 6, 35];
 const MAX_VENUE_DISTANCE_METERS = 1000;
 
 /** A weaker title needs a stronger venue. A combination that is not listed is no match. */
@@ -41,13 +40,14 @@ export function areVenuesInConflict(first: ParsedPerformance, second: ParsedPerf
 }
 
 /**
- * Sites name one place by its building, hall or operator. Outside a metropolis, one title of several words at
- * one minute is one performance, unless the sites' coordinates disagree.
+ * Sites name one place by its building, hall or operator. Outside the largest cities, where two companies can
+ * stage one play at once, one title of several words at one minute is one performance, unless the sites'
+ * coordinates disagree.
  */
 function isOneVenueWithTwoNames(first: ParsedPerformance, second: ParsedPerformance): boolean {
   return (
     first.startTime === second.startTime &&
-    !METROPOLIS_IDS.includes(first.cityId) &&
+    !LARGEST_CITY_IDS.includes(first.cityId) &&
     Math.min(first.title.words.length, second.title.words.length) > 1 &&
     (!first.point ||
       !second.point ||

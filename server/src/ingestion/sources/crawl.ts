@@ -18,7 +18,7 @@ export interface ListingPage {
 }
 
 /** Counts a failed request and resolves to undefined. A block or an abort still rejects. */
-export async function tolerateFailure<Result>(
+export async function catchRequestFailure<Result>(
   crawl: Crawl,
   request: Promise<Result>,
 ): Promise<Result | undefined> {
@@ -62,7 +62,7 @@ export async function fetchAllPages(
   let previousPageJson = '';
   for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber++) {
     const request = fetchPage({ offset: items.length, pageNumber });
-    const page = await (pageNumber === 1 ? request : tolerateFailure(crawl, request));
+    const page = await (pageNumber === 1 ? request : catchRequestFailure(crawl, request));
     const pageJson = JSON.stringify(page?.items);
     if (!page?.items.length || pageJson === previousPageJson) return items;
     items = items.concat(page.items);

@@ -4,7 +4,7 @@ import { events } from '../../db/schema/events.ts';
 import { listings } from '../../db/schema/ingestion.ts';
 import { groupBy } from '../collections.ts';
 import { getExpiryCutoff } from '../lifetimes.ts';
-import type { ListingRow } from '../listings/toListingRow.ts';
+import type { ListingRow } from '../listings/createListingRow.ts';
 import { isAnyOf } from './bulkSql.ts';
 import { startsOnAnyDay } from './partitionDays.ts';
 

@@ -46,8 +46,8 @@ export async function partitionDays(
 
   const partitions: DayGroup[] = [];
   for (const group of new Set(groupsByDay.values())) {
-    const hasRoom = (partitions.at(-1)?.listingCount ?? Infinity) < targetListingCount;
-    partitions.push(hasRoom ? mergeGroups([partitions.pop()!, group]) : group);
+    const hasCapacity = (partitions.at(-1)?.listingCount ?? Infinity) < targetListingCount;
+    partitions.push(hasCapacity ? mergeGroups([partitions.pop()!, group]) : group);
   }
   return partitions.map((partition) => partition.days);
 }

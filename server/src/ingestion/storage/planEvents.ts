@@ -33,8 +33,8 @@ export function planEvents(
   const liveListings = cityListings.filter((listing) => !isExpired(listing, now));
   const groups = groupPerformances(liveListings, parser).map((listings): Group => ({ listings, events: [] }));
   const claimedEventIds = assignStoredEvents(groups, parser);
-  const dormantListings = cityListings.filter(({ event }) => event && !claimedEventIds.has(event.id));
-  assignDormantEvents(groups, dormantListings, parser);
+  const expiredListings = cityListings.filter(({ event }) => event && !claimedEventIds.has(event.id));
+  assignExpiredEvents(groups, expiredListings, parser);
 
   const plans = groups
     .filter((group) => group.listings.length > 0)
@@ -108,14 +108,14 @@ function isMoveInProgress(firstGroup: Group, secondGroup: Group, parser: CityPar
 }
 
 /** An event whose offers all expired is taken over by a new listing of the same performance. */
-function assignDormantEvents(groups: Group[], dormantListings: CityListing[], parser: CityParser): void {
-  if (dormantListings.length === 0) return;
+function assignExpiredEvents(groups: Group[], expiredListings: CityListing[], parser: CityParser): void {
+  if (expiredListings.length === 0) return;
   const newGroups = groups.filter((group) => group.events.length === 0);
   const groupsByListing = new Map(
     newGroups.flatMap((group) => group.listings.map((listing) => [listing, group])),
   );
   const assignedEventIds = new Set<string>();
-  for (const listings of groupPerformances([...groupsByListing.keys(), ...dormantListings], parser)) {
+  for (const listings of groupPerformances([...groupsByListing.keys(), ...expiredListings], parser)) {
     const group = listings.map((listing) => groupsByListing.get(listing)).find(Boolean);
     const event = listings.find((listing) => !groupsByListing.has(listing))?.event;
     if (!group || !event || assignedEventIds.has(event.id)) continue;

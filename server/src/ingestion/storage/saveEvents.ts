@@ -9,7 +9,7 @@ import { compareText } from '../collections.ts';
 import { chooseContent } from '../content/chooseContent.ts';
 import { chooseOffers, chooseSchedule } from '../content/chooseSchedule.ts';
 import { isExpired } from '../lifetimes.ts';
-import type { ListingRow } from '../listings/toListingRow.ts';
+import type { ListingRow } from '../listings/createListingRow.ts';
 import { createCityParser } from '../matching/cityParser.ts';
 import { createTitleKey } from '../matching/titles.ts';
 import { planOfferUpdate, saveOfferUpdates, selectOfferStates } from '../prices/offerUpdates.ts';

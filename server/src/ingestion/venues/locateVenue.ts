@@ -3,7 +3,7 @@ import { getDistanceMeters, type Point } from '../../modules/places/geometry.ts'
 import { findDistrict, resolveLocation } from '../../modules/places/locations.ts';
 import { DISTRICTS, type District } from '../../modules/places/placeData.ts';
 import { findBest, groupBy } from '../collections.ts';
-import type { ListingRow } from '../listings/toListingRow.ts';
+import type { ListingRow } from '../listings/createListingRow.ts';
 import type { CityParser } from '../matching/cityParser.ts';
 import { compareVenueNames } from '../matching/venueNames.ts';
 import type { Venue } from './resolveVenues.ts';

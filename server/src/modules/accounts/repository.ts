@@ -30,6 +30,16 @@ export async function updateUserRow(
     await executor.update(users).set(values).where(eq(users.id, userId));
 }
 
+/** Keeps the account from being deleted until the transaction ends. False unless it exists and has a name. */
+export async function lockMember(transaction: Transaction, userId: string): Promise<boolean> {
+  const [user] = await transaction
+    .select({ displayName: users.displayName })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('key share');
+  return Boolean(user?.displayName);
+}
+
 export async function isIdentityBanned(executor: Executor, googleSubHash: string): Promise<boolean> {
   return (await executor.$count(bannedIdentities, eq(bannedIdentities.googleSubHash, googleSubHash))) > 0;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { categorySchema, createTextSchema, instantSchema, languageSchema } from '../../http/schemas.ts';
+import { MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH } from '../../text/textLimits.ts';
 import { CATEGORIES } from '../../vocabulary.ts';
 import { cityNameSchema } from '../places/cities.ts';
 
@@ -37,7 +38,7 @@ const displayNameSchema = z
   .normalize('NFC')
   .overwrite((name) => name.replace(/[\p{Control}\p{Bidi_Control}\s]+/gu, ' '))
   .pipe(
-    createTextSchema(2, 30).refine(
+    createTextSchema(MIN_DISPLAY_NAME_LENGTH, MAX_DISPLAY_NAME_LENGTH).refine(
       (name) => /[\p{Letter}\p{Number}]/u.test(name),
       'must contain a letter or a digit',
     ),

@@ -1,9 +1,8 @@
 import { and, desc, eq, exists, sql, type SQL } from 'drizzle-orm';
-import type { Executor, Transaction } from '../../db/client.ts';
+import type { Executor } from '../../db/client.ts';
 import { artists, eventArtists } from '../../db/schema/artists.ts';
 import { events } from '../../db/schema/events.ts';
 import { follows } from '../../db/schema/interests.ts';
-import { users } from '../../db/schema/users.ts';
 import type { Artist } from '../events/schemas.ts';
 import { createMatchOrder, matchesSearchQuery } from '../search/matchesSearchQuery.ts';
 import { isEventDiscoverable } from '../visibility/visibility.ts';
@@ -61,16 +60,6 @@ export function selectFollowedArtists(executor: Executor, userId: string): Promi
     .innerJoin(artists, eq(artists.id, follows.artistId))
     .where(eq(follows.userId, userId))
     .orderBy(artists.searchText);
-}
-
-/** Waits for a deletion of the account, which also changes follower counts. False if the user is gone. */
-export async function lockFollower(transaction: Transaction, userId: string): Promise<boolean> {
-  const rows = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('key share');
-  return rows.length > 0;
 }
 
 /** Returns the number of rows inserted. */

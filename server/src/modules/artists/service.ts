@@ -3,6 +3,7 @@ import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/client.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { ProblemError } from '../../http/problem.ts';
+import { lockMember } from '../accounts/repository.ts';
 import type { EventCard, Reader } from '../events/eventCard.ts';
 import type { Artist } from '../events/schemas.ts';
 import { listEventCards } from '../events/service.ts';
@@ -12,7 +13,6 @@ import {
   deleteFollow,
   insertFollow,
   isEventOfArtist,
-  lockFollower,
   selectArtist,
   selectMatchingArtists,
   selectPopularArtists,
@@ -50,7 +50,8 @@ export function setFollow(
   isFollowed: boolean,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    if (!(await lockFollower(transaction, key.userId)))
+    // Account deletion also changes follower counts.
+    if (!(await lockMember(transaction, key.userId)))
       throw new ProblemError('unauthorized', `user (${key.userId}) does not exist`);
     if (isFollowed) await getArtist(transaction, key.artistId);
     const change = isFollowed

@@ -27,16 +27,6 @@ export function lockHostedMeetups(
     .for('no key update');
 }
 
-/** The lock keeps the account from being deleted until the transaction ends. */
-export async function lockMember(transaction: Transaction, userId: string): Promise<boolean> {
-  const [user] = await transaction
-    .select({ displayName: users.displayName })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('key share');
-  return Boolean(user?.displayName);
-}
-
 /** Returns false when the block already exists. */
 export async function insertBlock(executor: Executor, key: BlockKey, createdAt: Date): Promise<boolean> {
   const { rowCount } = await executor

@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { createPageSchema, pageQueryShape } from '../../http/pagination.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { blockedUserSchema, blockParamsSchema, blockRevisionSchema } from './schemas.ts';
 import { blockUser, getBlockRevision, listBlockedUsers, unblockUser } from './service.ts';
@@ -11,7 +10,7 @@ export const blockRoutes: Route[] = [
     method: 'get',
     path: '/blocks',
     access: 'member',
-    query: z.strictObject(pageQueryShape),
+    query: pageQuerySchema,
     result: createPageSchema(blockedUserSchema),
     handle: ({ context, viewer, query }) => listBlockedUsers(context.database, viewer.id, query),
   }),

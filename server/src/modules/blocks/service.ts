@@ -9,13 +9,13 @@ import {
   type PageQuery,
 } from '../../http/pagination.ts';
 import { ProblemError } from '../../http/problem.ts';
+import { lockMember } from '../accounts/repository.ts';
 import { endAttendance } from '../meetups/attendanceService.ts';
 import { announceVisibilityChange } from '../visibility/announceVisibilityChange.ts';
 import {
   deleteBlock,
   insertBlock,
   lockHostedMeetups,
-  lockMember,
   selectBlockedUsers,
   selectBlockState,
   type BlockKey,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQueryShape } from '../../http/pagination.ts';
+import { pageQuerySchema, pageQueryShape } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { createReader } from '../events/eventCard.ts';
@@ -30,7 +30,7 @@ export const chatRoutes: Route[] = [
     method: 'get',
     path: '/chats',
     access: 'member',
-    query: z.strictObject(pageQueryShape),
+    query: pageQuerySchema,
     result: chatPageSchema,
     handle: (input) => listChats(input.context.database, input.viewer.id, input.query, createReader(input)),
   }),

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { MESSAGE_KINDS, SYSTEM_CODES } from '../../db/schema/messages.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import { createTextSchema, instantSchema } from '../../http/schemas.ts';
+import { createTextSchema, instantSchema, latitudeSchema, longitudeSchema } from '../../http/schemas.ts';
+import { MAX_MESSAGE_LENGTH, MAX_POINT_NOTE_LENGTH } from '../../text/textLimits.ts';
 import { eventCardSchema } from '../events/eventCard.ts';
 
-const MAX_TEXT_LENGTH = 1000;
-const MAX_NOTE_LENGTH = 200;
 const MAX_SEQUENCE = 2 ** 31 - 1;
 
 export const sequenceParameterSchema = z.coerce.number().int().min(0).max(MAX_SEQUENCE);
@@ -16,14 +15,14 @@ export const clientMessageIdSchema = z
   .meta({ description: 'Repeating a request with the same id returns the first message.' });
 
 export const textInputShape = {
-  text: createTextSchema(1, MAX_TEXT_LENGTH),
+  text: createTextSchema(1, MAX_MESSAGE_LENGTH),
   clientMessageId: clientMessageIdSchema,
 };
 
 export const pointInputShape = {
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-  note: createTextSchema(0, MAX_NOTE_LENGTH),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  note: createTextSchema(0, MAX_POINT_NOTE_LENGTH),
   confirmed: z.boolean().optional().meta({ description: 'Pins the point at once. Only for the host.' }),
   clientMessageId: clientMessageIdSchema,
 };

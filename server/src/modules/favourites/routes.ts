@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, pageQueryShape } from '../../http/pagination.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { createReader } from '../events/eventCard.ts';
 import { eventDetailSchema } from '../events/schemas.ts';
@@ -18,7 +18,7 @@ export const favouriteRoutes: Route[] = [
     method: 'get',
     path: '/favourites',
     access: 'member',
-    query: z.strictObject(pageQueryShape),
+    query: pageQuerySchema,
     result: createPageSchema(eventDetailSchema),
     handle: (input) => listFavourites(input.context, input.viewer.id, input.query, createReader(input)),
   }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQueryShape } from '../../http/pagination.ts';
+import { instantCursorSchema, pageQueryShape } from '../../http/pagination.ts';
 import { categorySchema } from '../../http/schemas.ts';
 import { eventCardSchema } from '../events/eventCard.ts';
 import { eventFiltersSchema } from '../events/eventFilters.ts';
@@ -63,7 +63,7 @@ export const nearbyEventSchema = z
   .object({ ...eventCardSchema.shape, distanceMeters: z.int(), isLocationApproximate: z.boolean() })
   .meta({ id: 'NearbyEvent' });
 
-export const nearbyCursorSchema = z.tuple([z.int32(), z.iso.datetime().regex(/^[12]/), z.uuid()]);
+export const nearbyCursorSchema = z.tuple([z.int32(), ...instantCursorSchema.def.items]);
 
 export type Bounds = z.infer<typeof boundsSchema>;
 export type MarkerQuery = z.infer<typeof markerQuerySchema>;

@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { createPageSchema, pageQueryShape } from '../../http/pagination.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { createReader, eventCardSchema } from '../events/eventCard.ts';
@@ -15,8 +14,6 @@ import {
   myEventsQuerySchema,
   newMeetupSchema,
 } from './schemas.ts';
-
-const pageQuerySchema = z.strictObject(pageQueryShape);
 
 export const meetupRoutes: Route[] = [
   defineRoute({

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { pageQueryShape } from '../../http/pagination.ts';
-import { createTextSchema, instantSchema, userSummarySchema } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  userSummarySchema,
+} from '../../http/schemas.ts';
 import { MEETUP_CATEGORIES } from '../../vocabulary.ts';
 import { MEETUP_LIMITS } from './meetupRules.ts';
 
@@ -15,8 +21,8 @@ const editableFieldsSchema = z.strictObject({
   description: createTextSchema(description.min, description.max).nullish(),
   venueName: createTextSchema(venueName.min, venueName.max),
   address: createTextSchema(address.min, address.max).nullish(),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
   startsAt: instantInputSchema,
   endsAt: instantInputSchema.nullish(),
   capacity: z.int(CAPACITY_MESSAGE).min(capacity.min, CAPACITY_MESSAGE).max(capacity.max, CAPACITY_MESSAGE),

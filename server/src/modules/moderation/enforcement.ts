@@ -7,7 +7,7 @@ import { changeMessage } from '../chat/messageWrites.ts';
 import { isAttendedBy } from '../meetups/attendanceRepository.ts';
 import { updateMeetup } from '../meetups/meetupRepository.ts';
 import { selectActiveSuspension } from './actionRepository.ts';
-import { applyToAudience, announceMessageChange } from './audience.ts';
+import { applyVisibilityChange, announceMessageChange } from './visibilityChanges.ts';
 import { selectCaseCounts, updateHiddenBy, type CaseCounts, type CaseRow } from './caseRepository.ts';
 
 export const AUTO_HIDE_REPORTER_COUNT = 3;
@@ -25,7 +25,7 @@ export async function refreshHiddenState(transaction: Transaction, row: CaseRow,
 /** A user is suspended while any Suspend action against them stands, with the latest one's reason. */
 export async function refreshSuspension(transaction: Transaction, userId: string, now: Date): Promise<void> {
   const suspension = await selectActiveSuspension(transaction, userId);
-  await applyToAudience(transaction, isAttendedBy(userId), now, () =>
+  await applyVisibilityChange(transaction, isAttendedBy(userId), now, () =>
     updateUserRow(transaction, userId, {
       status: suspension ? 'suspended' : 'active',
       suspensionReason: suspension?.reason ?? null,
@@ -51,11 +51,11 @@ async function setTargetHidden(
     await changeMessage(transaction, { id: messageId, eventId }, { isHidden });
     await announceMessageChange(transaction, eventId);
   } else if (eventId) {
-    await applyToAudience(transaction, eq(events.id, eventId), now, () =>
+    await applyVisibilityChange(transaction, eq(events.id, eventId), now, () =>
       updateMeetup(transaction, eventId, { isHidden, updatedAt: now }),
     );
   } else if (authorId) {
-    await applyToAudience(transaction, isAttendedBy(authorId), now, () =>
+    await applyVisibilityChange(transaction, isAttendedBy(authorId), now, () =>
       updateUserRow(transaction, authorId, { isHidden }),
     );
   }

@@ -21,13 +21,19 @@ export async function findVisibleTarget(
   { targetType, targetId }: TargetReference,
   viewerId: string,
 ): Promise<Target | undefined> {
-  const selectTarget = { user: selectUser, event: selectEvent, message: selectMessage }[targetType];
+  const selectTarget = { user: selectUserTarget, event: selectEventTarget, message: selectMessageTarget }[
+    targetType
+  ];
   const [row] = await selectTarget(transaction, targetId, viewerId);
   return row && { targetType, authorId: null, eventId: null, messageId: null, ...row };
 }
 
 /** A user whom the viewer blocked is visible in the viewer's blocked list. */
-function selectUser(transaction: Transaction, id: string, viewerId: string): Promise<Partial<Target>[]> {
+function selectUserTarget(
+  transaction: Transaction,
+  id: string,
+  viewerId: string,
+): Promise<Partial<Target>[]> {
   const isInBlockedList = sql`exists (select from ${blocks} where blocker_id = ${viewerId} and blocked_id = ${id})`;
   return transaction
     .select({ authorId: users.id })
@@ -41,14 +47,22 @@ function selectUser(transaction: Transaction, id: string, viewerId: string): Pro
     );
 }
 
-function selectEvent(transaction: Transaction, id: string, viewerId: string): Promise<Partial<Target>[]> {
+function selectEventTarget(
+  transaction: Transaction,
+  id: string,
+  viewerId: string,
+): Promise<Partial<Target>[]> {
   return transaction
     .select({ authorId: events.hostId, eventId: events.id })
     .from(events)
     .where(and(eq(events.id, id), isEventAccessible(viewerId)));
 }
 
-function selectMessage(transaction: Transaction, id: string, viewerId: string): Promise<Partial<Target>[]> {
+function selectMessageTarget(
+  transaction: Transaction,
+  id: string,
+  viewerId: string,
+): Promise<Partial<Target>[]> {
   return transaction
     .select({ authorId: messages.senderId, eventId: messages.eventId, messageId: messages.id })
     .from(messages)

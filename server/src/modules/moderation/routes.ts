@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, pageQueryShape } from '../../http/pagination.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { createReader } from '../events/eventCard.ts';
@@ -16,8 +16,6 @@ import {
   sourceStatusSchema,
 } from './schemas.ts';
 import { listSourceStatuses } from './sourceStatus.ts';
-
-const pageQuerySchema = z.strictObject(pageQueryShape);
 
 export const moderationRoutes: Route[] = [
   defineRoute({

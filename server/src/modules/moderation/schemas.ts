@@ -9,12 +9,10 @@ import {
 } from '../../db/schema/moderation.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { createTextSchema, instantSchema, userSummarySchema } from '../../http/schemas.ts';
+import { MAX_REPORT_NOTE_LENGTH, MAX_SUSPENSION_REASON_LENGTH } from '../../text/textLimits.ts';
 import { SITE_IDS } from '../../vocabulary.ts';
 import { messageSchema } from '../chat/schemas.ts';
 import { eventCardSchema } from '../events/eventCard.ts';
-
-const MAX_NOTE_LENGTH = 500;
-const MAX_REASON_LENGTH = 300;
 
 const targetTypeSchema = z.enum(TARGET_TYPES).meta({ id: 'ReportTargetType' });
 const reportReasonSchema = z.enum(REPORT_REASONS).meta({ id: 'ReportReason' });
@@ -24,7 +22,7 @@ export const newReportSchema = z
     targetType: targetTypeSchema,
     targetId: z.uuid(),
     reason: reportReasonSchema,
-    note: createTextSchema(0, MAX_NOTE_LENGTH).nullish(),
+    note: createTextSchema(0, MAX_REPORT_NOTE_LENGTH).nullish(),
   })
   .meta({ id: 'NewReport' });
 
@@ -75,7 +73,7 @@ export const queuePageSchema = createPageSchema(queueItemSchema)
 export const decisionSchema = z
   .discriminatedUnion('type', [
     z.strictObject({ type: z.enum(['hide', 'dismiss']) }),
-    z.strictObject({ type: z.literal('suspend'), reason: createTextSchema(1, MAX_REASON_LENGTH) }),
+    z.strictObject({ type: z.literal('suspend'), reason: createTextSchema(1, MAX_SUSPENSION_REASON_LENGTH) }),
   ])
   .meta({ id: 'ModerationDecision' });
 

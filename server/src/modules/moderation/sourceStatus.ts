@@ -1,24 +1,15 @@
-import { desc, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
-import { ingestionRuns } from '../../db/schema/ingestion.ts';
 import { DAY_MS } from '../../time/istanbulTime.ts';
 import { SITE_IDS, SITE_NAMES } from '../../vocabulary.ts';
+import { selectLatestRuns, type RunRow } from './runRepository.ts';
 import type { SourceStatus } from './schemas.ts';
-
-type RunRow = typeof ingestionRuns.$inferSelect;
 
 const RUN_COUNT = 7;
 /** Ingestion runs daily, so a latest run of this age means that one was missed. */
 const STALE_AGE_MS = 2 * DAY_MS;
 
 export async function listSourceStatuses({ database, config, clock }: AppContext): Promise<SourceStatus[]> {
-  const latestRunIds = sql`select latest.id from unnest(${sql.param([...SITE_IDS])}::text[]) site,
-    lateral (select id from ${ingestionRuns} where site_id = site order by id desc limit ${RUN_COUNT}) latest`;
-  const rows = await database
-    .select()
-    .from(ingestionRuns)
-    .where(sql`${ingestionRuns.id} in (${latestRunIds})`)
-    .orderBy(desc(ingestionRuns.id));
+  const rows = await selectLatestRuns(database, RUN_COUNT);
 
   return SITE_IDS.map((siteId) => {
     const runs = rows.filter((row) => row.siteId === siteId);

@@ -15,7 +15,7 @@ import {
   type NotificationRow,
 } from './repository.ts';
 import { MAX_MESSAGE_COUNT } from './roomItems.ts';
-import { getWording } from './wording.ts';
+import { getLocalizer } from './localizer.ts';
 
 /** Lets a burst of messages share one push, and lets readers of an open room mark it read first. */
 const ROOM_DISPATCH_DELAY_MS = 500;
@@ -113,7 +113,7 @@ async function sendPushes(executor: Executor, rows: NotificationRow[]): Promise<
       row.latestMessageIds,
     ].join();
     const delivery = deliveries.get(contentKey) ?? {
-      frame: { type: 'push', push: mapPush(row, previews, getWording(row.recipientLanguage)) },
+      frame: { type: 'push', push: mapPush(row, previews, getLocalizer(row.recipientLanguage)) },
       userIds: [],
     };
     delivery.userIds.push(row.userId);

@@ -6,7 +6,7 @@ import {
 } from './renderNotification.ts';
 import type { MessagePreview, NotificationRow } from './repository.ts';
 import type { NotificationItem, NotificationTarget, Push } from './schemas.ts';
-import type { Wording } from './wording.ts';
+import type { Localizer } from './localizer.ts';
 
 type MessagePreviews = Map<string, MessagePreview>;
 type Content = Pick<Push, 'groupKey' | 'type' | 'title' | 'body' | 'target' | 'createdAt'>;
@@ -14,11 +14,11 @@ type Content = Pick<Push, 'groupKey' | 'type' | 'title' | 'body' | 'target' | 'c
 export function mapNotificationItem(
   row: NotificationRow,
   previews: MessagePreviews,
-  wording: Wording,
+  localizer: Localizer,
 ): NotificationItem {
   return {
     id: row.id,
-    ...mapContent(row, previews, wording),
+    ...mapContent(row, previews, localizer),
     refId: row.event.id,
     change: row.change,
     count: row.count,
@@ -29,19 +29,19 @@ export function mapNotificationItem(
 }
 
 /** Holds nothing specific to the recipient, so that equal pushes can share one frame. */
-export function mapPush(row: NotificationRow, previews: MessagePreviews, wording: Wording): Push {
+export function mapPush(row: NotificationRow, previews: MessagePreviews, localizer: Localizer): Push {
   return {
-    ...mapContent(row, previews, wording),
+    ...mapContent(row, previews, localizer),
     revision: row.revision,
-    conversation: row.type === 'message' ? mapConversation(row, previews, wording) : null,
+    conversation: row.type === 'message' ? mapConversation(row, previews, localizer) : null,
   };
 }
 
-function mapContent(row: NotificationRow, previews: MessagePreviews, wording: Wording): Content {
+function mapContent(row: NotificationRow, previews: MessagePreviews, localizer: Localizer): Content {
   return {
     groupKey: row.groupKey,
     type: row.type,
-    ...renderNotification(row, getLatestMessages(row, previews)[0], wording),
+    ...renderNotification(row, getLatestMessages(row, previews)[0], localizer),
     target: getTarget(row),
     createdAt: row.occurredAt.toISOString(),
   };
@@ -50,17 +50,17 @@ function mapContent(row: NotificationRow, previews: MessagePreviews, wording: Wo
 function mapConversation(
   row: NotificationRow,
   previews: MessagePreviews,
-  wording: Wording,
+  localizer: Localizer,
 ): Push['conversation'] {
   return {
-    title: renderEventTitle(row.event, wording),
+    title: renderEventTitle(row.event, localizer),
     canReply: row.event.status !== 'cancelled',
     messages: getLatestMessages(row, previews)
       .slice(0, row.count)
       .reverse()
       .map((message) => ({
-        senderName: renderSenderName(message, wording),
-        text: renderMessageText(message, wording),
+        senderName: renderSenderName(message, localizer),
+        text: renderMessageText(message, localizer),
         sentAt: message.createdAt.toISOString(),
       })),
   };

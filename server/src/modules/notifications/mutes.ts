@@ -1,22 +1,13 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
-import { roomMutes } from '../../db/schema/notifications.ts';
 import { addMilliseconds, HOUR_MS } from '../../time/istanbulTime.ts';
 import { requireRoomAccess, type RoomMember } from '../chat/roomAccess.ts';
+import { deleteMute, selectActiveMute, upsertMute } from './muteRepository.ts';
 import type { MuteDuration, RoomMute } from './schemas.ts';
 
 const MUTE_DURATIONS_MS = { one_hour: HOUR_MS, eight_hours: 8 * HOUR_MS };
 
-export function isMuteActive(now: Date): SQL {
-  return sql`(${roomMutes.endsAt} is null or ${roomMutes.endsAt} > ${now})`;
-}
-
 export async function getRoomMute({ database, clock }: AppContext, member: RoomMember): Promise<RoomMute> {
-  const [mute] = await database
-    .select()
-    .from(roomMutes)
-    .where(and(isMuteOf(member), isMuteActive(clock.getNow())));
-  return mapRoomMute(mute);
+  return mapRoomMute(await selectActiveMute(database, member, clock.getNow()));
 }
 
 export async function muteRoom(
@@ -27,20 +18,13 @@ export async function muteRoom(
   await requireRoomAccess(database, member);
   const endsAt =
     duration === 'indefinite' ? null : addMilliseconds(clock.getNow(), MUTE_DURATIONS_MS[duration]);
-  await database
-    .insert(roomMutes)
-    .values({ ...member, endsAt })
-    .onConflictDoUpdate({ target: [roomMutes.eventId, roomMutes.userId], set: { endsAt } });
+  await upsertMute(database, member, endsAt);
   return mapRoomMute({ endsAt });
 }
 
 export async function unmuteRoom({ database }: AppContext, member: RoomMember): Promise<RoomMute> {
-  await database.delete(roomMutes).where(isMuteOf(member));
+  await deleteMute(database, member);
   return mapRoomMute(undefined);
-}
-
-function isMuteOf({ eventId, userId }: RoomMember): SQL | undefined {
-  return and(eq(roomMutes.eventId, eventId), eq(roomMutes.userId, userId));
 }
 
 function mapRoomMute(mute: { endsAt: Date | null } | undefined): RoomMute {

@@ -3,7 +3,7 @@ import { events } from '../../db/schema/events.ts';
 import { notifications, roomMutes } from '../../db/schema/notifications.ts';
 import { sessions, users } from '../../db/schema/users.ts';
 import { isUserSuspended } from '../visibility/visibility.ts';
-import { isMuteActive } from './mutes.ts';
+import { isMuteActive } from './muteRepository.ts';
 import { isAttending } from './roomItems.ts';
 
 /**

@@ -3,7 +3,7 @@ import { selectText } from '../../text/selectText.ts';
 import { getCityName } from '../places/cities.ts';
 import type { MessagePreview, NotificationRow } from './repository.ts';
 import { MAX_MESSAGE_COUNT } from './roomItems.ts';
-import type { Wording } from './wording.ts';
+import type { Localizer } from './localizer.ts';
 
 const MAX_PREVIEW_LENGTH = 140;
 
@@ -12,43 +12,43 @@ export interface NotificationText {
   body: string;
 }
 
-/** The wording of both the list and the push. `latestMessage` is set for `message` and `join`. */
+/** The text of both the list and the push. `latestMessage` is set for `message` and `join`. */
 export function renderNotification(
   row: NotificationRow,
   latestMessage: MessagePreview | undefined,
-  wording: Wording,
+  localizer: Localizer,
 ): NotificationText {
   switch (row.type) {
     case 'message':
-      return renderMessages(row, latestMessage, wording);
+      return renderMessages(row, latestMessage, localizer);
     case 'join':
-      return renderJoins(row, latestMessage, wording);
+      return renderJoins(row, latestMessage, localizer);
     case 'artist_event':
-      return renderNewDates(row, wording);
+      return renderNewDates(row, localizer);
     case 'price_alert':
-      return renderPriceAlert(row, wording);
+      return renderPriceAlert(row, localizer);
     case 'event_changed':
-      return renderChange(row, row.isEventAccessible ? row.change! : 'unavailable', wording);
+      return renderChange(row, row.isEventAccessible ? row.change! : 'unavailable', localizer);
   }
 }
 
 export function renderEventTitle(
   { title }: Pick<NotificationRow['event'], 'title'>,
-  wording: Wording,
+  localizer: Localizer,
 ): string {
-  return selectText(title, wording.language)?.text ?? '';
+  return selectText(title, localizer.language)?.text ?? '';
 }
 
-export function renderSenderName(message: MessagePreview | undefined, wording: Wording): string {
-  return message?.senderName ?? wording.translate('deletedUser');
+export function renderSenderName(message: MessagePreview | undefined, localizer: Localizer): string {
+  return message?.senderName ?? localizer.translate('deletedUser');
 }
 
-export function renderMessageText({ kind, text }: MessagePreview, wording: Wording): string {
+export function renderMessageText({ kind, text }: MessagePreview, localizer: Localizer): string {
   const characters = [...(text ?? '').replace(/\s+/g, ' ')];
   const excerpt =
     characters.slice(0, MAX_PREVIEW_LENGTH).join('') + (characters.length > MAX_PREVIEW_LENGTH ? '…' : '');
-  if (kind === 'meeting_point') return joinParts(wording.translate('proposedPoint'), excerpt);
-  return excerpt || wording.translate('erasedMessage');
+  if (kind === 'meeting_point') return joinParts(localizer.translate('proposedPoint'), excerpt);
+  return excerpt || localizer.translate('erasedMessage');
 }
 
 export function joinParts(...parts: string[]): string {
@@ -58,18 +58,18 @@ export function joinParts(...parts: string[]): string {
 function renderMessages(
   row: NotificationRow,
   message: MessagePreview | undefined,
-  wording: Wording,
+  localizer: Localizer,
 ): NotificationText {
-  const eventTitle = renderEventTitle(row.event, wording);
+  const eventTitle = renderEventTitle(row.event, localizer);
   const preview = message
-    ? `${renderSenderName(message, wording)}: ${renderMessageText(message, wording)}`
+    ? `${renderSenderName(message, localizer)}: ${renderMessageText(message, localizer)}`
     : '';
   if (row.isRead) return { title: eventTitle, body: preview };
   return {
     title:
       row.count < MAX_MESSAGE_COUNT
-        ? wording.translate('newMessages', { count: row.count })
-        : wording.translate('manyNewMessages', { limit: MAX_MESSAGE_COUNT - 1 }),
+        ? localizer.translate('newMessages', { count: row.count })
+        : localizer.translate('manyNewMessages', { limit: MAX_MESSAGE_COUNT - 1 }),
     body: joinParts(eventTitle, preview),
   };
 }
@@ -77,54 +77,61 @@ function renderMessages(
 function renderJoins(
   { count, event }: NotificationRow,
   line: MessagePreview | undefined,
-  wording: Wording,
+  localizer: Localizer,
 ): NotificationText {
-  const name = renderSenderName(line, wording);
+  const name = renderSenderName(line, localizer);
   return {
     title:
       count === 1
-        ? wording.translate('joined', { name })
-        : wording.translate('joinedWithOthers', { name, count: count - 1 }),
-    body: joinParts(renderEventTitle(event, wording), `${event.attendeeCount}\u00A0/\u00A0${event.capacity}`),
+        ? localizer.translate('joined', { name })
+        : localizer.translate('joinedWithOthers', { name, count: count - 1 }),
+    body: joinParts(
+      renderEventTitle(event, localizer),
+      `${event.attendeeCount}\u00A0/\u00A0${event.capacity}`,
+    ),
   };
 }
 
-function renderNewDates({ count, event, artist }: NotificationRow, wording: Wording): NotificationText {
-  const day = wording.formatDay(event.startsAt);
+function renderNewDates({ count, event, artist }: NotificationRow, localizer: Localizer): NotificationText {
+  const day = localizer.formatDay(event.startsAt);
   return {
-    title: wording.translate('newDates', { count, artist: artist!.name }),
+    title: localizer.translate('newDates', { count, artist: artist!.name }),
     body: joinParts(
-      count === 1 ? day : wording.translate('firstDate', { day }),
-      `${event.venueName}, ${getCityName(event.cityId, wording.language)}`,
+      count === 1 ? day : localizer.translate('firstDate', { day }),
+      `${event.venueName}, ${getCityName(event.cityId, localizer.language)}`,
     ),
   };
 }
 
 function renderPriceAlert(
   { event, priceKurus, previousPriceKurus }: NotificationRow,
-  wording: Wording,
+  localizer: Localizer,
 ): NotificationText {
-  const eventTitle = renderEventTitle(event, wording);
-  const price = wording.formatPrice(priceKurus!);
+  const eventTitle = renderEventTitle(event, localizer);
+  const price = localizer.formatPrice(priceKurus!);
   if (previousPriceKurus === null) {
     return {
-      title: wording.translate('backOnSale'),
-      body: joinParts(eventTitle, wording.translate('fromPrice', { price })),
+      title: localizer.translate('backOnSale'),
+      body: joinParts(eventTitle, localizer.translate('fromPrice', { price })),
     };
   }
   return {
-    title: wording.translate('priceDropped', { price }),
+    title: localizer.translate('priceDropped', { price }),
     body: joinParts(
       eventTitle,
-      wording.translate('previousPrice', { price: wording.formatPrice(previousPriceKurus) }),
+      localizer.translate('previousPrice', { price: localizer.formatPrice(previousPriceKurus) }),
     ),
   };
 }
 
-function renderChange({ event }: NotificationRow, change: EventChange, wording: Wording): NotificationText {
-  const { translate } = wording;
-  const eventTitle = renderEventTitle(event, wording);
-  const start = wording.formatDayAndTime(event.startsAt);
+function renderChange(
+  { event }: NotificationRow,
+  change: EventChange,
+  localizer: Localizer,
+): NotificationText {
+  const { translate } = localizer;
+  const eventTitle = renderEventTitle(event, localizer);
+  const start = localizer.formatDayAndTime(event.startsAt);
   const describeCurrent = (value: string): string =>
     joinParts(eventTitle, translate('currentValue', { value }));
   switch (change) {

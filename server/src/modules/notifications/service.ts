@@ -16,7 +16,7 @@ import { isPushAllowed } from './pushRules.ts';
 import { markRead } from './readState.ts';
 import { findMessagePreviews, findNotifications, isRead, occurredAt } from './repository.ts';
 import type { NotificationItem, NotificationTab, Push } from './schemas.ts';
-import { getWording } from './wording.ts';
+import { getLocalizer } from './localizer.ts';
 
 /** Older ones stay in the list but leave the system's tray, whose size per app is limited. */
 const MAX_OUTSTANDING_PUSH_COUNT = 20;
@@ -46,7 +46,7 @@ export async function listNotifications(
     rows,
     limit,
     (row) => [row.occurredAt, row.id],
-    (row) => mapNotificationItem(row, previews, getWording(language)),
+    (row) => mapNotificationItem(row, previews, getLocalizer(language)),
   );
 }
 
@@ -66,7 +66,7 @@ export async function listOutstandingPushes(
   );
   const rows = await findNotifications(database, { filter, now, limit: MAX_OUTSTANDING_PUSH_COUNT });
   const previews = await findMessagePreviews(database, rows);
-  return rows.reverse().map((row) => mapPush(row, previews, getWording(row.recipientLanguage)));
+  return rows.reverse().map((row) => mapPush(row, previews, getLocalizer(row.recipientLanguage)));
 }
 
 /** Without `groupKey`, marks all of the user's notifications. */

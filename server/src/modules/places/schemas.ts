@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { pageQueryShape } from '../../http/pagination.ts';
 import { createTextSchema } from '../../http/schemas.ts';
+import { MAX_QUERY_LENGTH } from '../../text/textLimits.ts';
 import { cityNameSchema } from './cities.ts';
 
 export const citySchema = z
@@ -25,9 +27,9 @@ export const placeSchema = z
   .meta({ id: 'Place' });
 
 export const placeQuerySchema = z.strictObject({
-  q: createTextSchema(0, 100),
+  q: createTextSchema(0, MAX_QUERY_LENGTH),
   city: cityNameSchema.optional().meta({ description: 'Ranks places in this city above their namesakes.' }),
-  limit: z.coerce.number().int().min(1).max(100).default(20),
+  limit: pageQueryShape.limit,
 });
 
 export type CityOption = z.infer<typeof citySchema>;

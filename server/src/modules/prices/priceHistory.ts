@@ -1,52 +1,19 @@
-import { and, desc, eq } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Executor } from '../../db/client.ts';
-import { events } from '../../db/schema/events.ts';
-import { priceHistory } from '../../db/schema/offers.ts';
-import { instantSchema } from '../../http/schemas.ts';
 import { addMilliseconds, DAY_MS } from '../../time/istanbulTime.ts';
 import type { Reader } from '../events/eventCard.ts';
-import { isEventAccessible } from '../visibility/visibility.ts';
+import { selectPricePoints, type PricePoint } from './repository.ts';
+import type { PriceHistory } from './schemas.ts';
 
 const HISTORY_PERIOD_MS = 30 * DAY_MS;
 const MAX_POINT_COUNT = 200;
 const MIN_LOWEST_DAY_COUNT = 2;
 
-export const priceHistorySchema = z
-  .object({
-    points: z
-      .array(z.object({ recordedAt: instantSchema, minPriceKurus: z.int().nullable() }))
-      .meta({
-        description:
-          'Changes of the lowest price in the last 30 days, oldest first; null while nothing was on sale.',
-      }),
-    lowestInDays: z
-      .int()
-      .nullable()
-      .meta({
-        description:
-          'Days for which the price has not been lower than now; null unless it has been higher in them.',
-      }),
-  })
-  .meta({ id: 'PriceHistory' });
-
-interface PricePoint {
-  recordedAt: Date;
-  minPriceKurus: number | null;
-}
-
 export async function getPriceHistory(
   executor: Executor,
   eventId: string,
   { viewerId, now }: Reader,
-): Promise<z.infer<typeof priceHistorySchema>> {
-  const newestFirst = await executor
-    .select({ recordedAt: priceHistory.recordedAt, minPriceKurus: priceHistory.minPriceKurus })
-    .from(priceHistory)
-    .innerJoin(events, eq(events.id, priceHistory.eventId))
-    .where(and(eq(events.id, eventId), isEventAccessible(viewerId)))
-    .orderBy(desc(priceHistory.recordedAt))
-    .limit(MAX_POINT_COUNT);
+): Promise<PriceHistory> {
+  const newestFirst = await selectPricePoints(executor, eventId, viewerId, MAX_POINT_COUNT);
   const points = clipToPeriod(newestFirst.reverse(), addMilliseconds(now, -HISTORY_PERIOD_MS));
   return {
     points: points.map(({ recordedAt, minPriceKurus }) => ({

@@ -1,10 +1,10 @@
-import { z } from 'zod';
-import { createPageSchema, pageQueryShape } from '../../http/pagination.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { createReader, eventCardSchema } from '../events/eventCard.ts';
-import { getPriceHistory, priceHistorySchema } from './priceHistory.ts';
+import { getPriceHistory } from './priceHistory.ts';
 import { listProductionDates } from './productionDates.ts';
+import { priceHistorySchema } from './schemas.ts';
 
 export const priceRoutes: Route[] = [
   defineRoute({
@@ -24,7 +24,7 @@ export const priceRoutes: Route[] = [
     path: '/events/:id/dates',
     access: 'public',
     params: idParamsSchema,
-    query: z.strictObject(pageQueryShape),
+    query: pageQuerySchema,
     result: createPageSchema(eventCardSchema),
     handle: (input) =>
       listProductionDates(input.context.database, input.params.id, input.query, createReader(input)),

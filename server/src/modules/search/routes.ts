@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, pageQueryShape } from '../../http/pagination.ts';
+import { createPageSchema, pageQuerySchema, pageQueryShape } from '../../http/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { createReader, eventCardSchema } from '../events/eventCard.ts';
@@ -24,7 +24,7 @@ export const searchRoutes: Route[] = [
     path: '/venues/:id/events',
     access: 'public',
     params: idParamsSchema,
-    query: z.strictObject(pageQueryShape),
+    query: pageQuerySchema,
     result: createPageSchema(eventCardSchema),
     handle: (input) =>
       listVenueEvents(input.context.database, input.params.id, input.query, createReader(input)),

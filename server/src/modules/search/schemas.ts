@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.ts';
 import { createTextSchema } from '../../http/schemas.ts';
+import { MAX_QUERY_LENGTH } from '../../text/textLimits.ts';
 import { eventCardSchema } from '../events/eventCard.ts';
 import { artistSchema } from '../events/schemas.ts';
 
-export const searchQuerySchema = createTextSchema(0, 100);
+export const searchQuerySchema = createTextSchema(0, MAX_QUERY_LENGTH);
 
 export const venueSchema = z
   .object({

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { renderHtmlPage } from '../../http/htmlPage.ts';
+import { createPriceFormatter } from '../../text/priceFormatter.ts';
 import type { Language } from '../../vocabulary.ts';
 import type { EventDetail } from '../events/schemas.ts';
 
@@ -21,15 +22,10 @@ const STYLES = `
 
 function renderPrices({ offers, status }: EventDetail, language: Language): string {
   if (status !== 'scheduled') return '';
-  const priceFormat = new Intl.NumberFormat(language, {
-    style: 'currency',
-    currency: 'TRY',
-    currencyDisplay: 'narrowSymbol',
-    trailingZeroDisplay: 'stripIfInteger',
-  });
+  const formatPrice = createPriceFormatter(language);
   const rows = offers.map(({ siteName, availability, priceMinKurus }) =>
     availability === 'on_sale' && priceMinKurus !== null
-      ? `<li>${siteName} <strong>${priceFormat.format(priceMinKurus / 100)}</strong></li>`
+      ? `<li>${siteName} <strong>${formatPrice(priceMinKurus)}</strong></li>`
       : '',
   );
   return `<ul>${rows.join('')}</ul>`;

@@ -18,7 +18,7 @@ export function isUserSuspended(user: UserReference): SQL {
 }
 
 /** Suspended, or hidden by reports or a moderator. */
-function isUserWithheld(user: UserReference): SQL {
+function isUserSuspendedOrHidden(user: UserReference): SQL {
   return sql`exists (select from ${users} withheld_user where withheld_user.id = ${user}
     and (withheld_user.status = 'suspended' or withheld_user.is_hidden))`;
 }
@@ -27,7 +27,7 @@ function isUserWithheld(user: UserReference): SQL {
 export function isAuthorVisible(author: SQLWrapper, viewer: UserReference | null): SQL {
   const isViewer = viewer ? sql`or ${author} = ${viewer}` : sql``;
   const isNotBlocked = viewer ? sql`and not ${isBlockedBetween(author, viewer)}` : sql``;
-  return sql`(${author} is null ${isViewer} or (not ${isUserWithheld(author)} ${isNotBlocked}))`;
+  return sql`(${author} is null ${isViewer} or (not ${isUserSuspendedOrHidden(author)} ${isNotBlocked}))`;
 }
 
 /** The event opens by id: past and cancelled ones do, and a hidden one does for its host. */

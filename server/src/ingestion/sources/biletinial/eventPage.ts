@@ -1,27 +1,32 @@
 import { load } from 'cheerio';
 import { z } from 'zod';
-import { parseItems, tolerateFailure, type Crawl } from '../crawl.ts';
-import { findJsonLdNodes, makeJsonLdList, performerNamesSchema, placeSchema } from '../parsing/jsonLd.ts';
+import { parseItems, catchRequestFailure, type Crawl } from '../crawl.ts';
+import {
+  findJsonLdNodes,
+  createJsonLdListSchema,
+  performerNamesSchema,
+  placeSchema,
+} from '../parsing/jsonLd.ts';
 import { currencySchema, liraPriceSchema } from '../parsing/money.ts';
-import { makeLenient, optionalTextSchema, textSchema } from '../parsing/schemas.ts';
+import { createLenientSchema, optionalTextSchema, textSchema } from '../parsing/schemas.ts';
 import { convertHtmlToText } from '../parsing/text.ts';
 import { istanbulTimeSchema } from '../parsing/time.ts';
 import { parseSessionRows, type SessionRow } from './sessionRows.ts';
 
 const jsonLdEventSchema = z.object({
   description: optionalTextSchema,
-  image: makeJsonLdList(textSchema),
+  image: createJsonLdListSchema(textSchema),
   performer: performerNamesSchema,
   startDate: istanbulTimeSchema,
-  endDate: makeLenient(istanbulTimeSchema),
+  endDate: createLenientSchema(istanbulTimeSchema),
   eventStatus: optionalTextSchema,
   location: placeSchema,
-  offers: makeJsonLdList(
+  offers: createJsonLdListSchema(
     z.object({
       price: liraPriceSchema,
       priceCurrency: currencySchema,
       availability: optionalTextSchema,
-      validFrom: makeLenient(istanbulTimeSchema),
+      validFrom: createLenientSchema(istanbulTimeSchema),
     }),
   ),
 });
@@ -35,7 +40,7 @@ export interface EventPage {
 }
 
 export async function fetchEventPage(crawl: Crawl, url: string): Promise<EventPage | undefined> {
-  const html = await tolerateFailure(crawl, crawl.client.fetchText(url));
+  const html = await catchRequestFailure(crawl, crawl.client.fetchText(url));
   if (html === undefined) return undefined;
   const $ = load(html);
   const events = parseItems(crawl, jsonLdEventSchema, findJsonLdNodes($, /Event$|^Festival$/));

@@ -1,7 +1,7 @@
 import { load } from 'cheerio';
 import { z } from 'zod';
 import type { ListedCategory } from '../../../vocabulary.ts';
-import { fetchAllPages, parseItems, tolerateFailure, type Crawl } from '../crawl.ts';
+import { fetchAllPages, parseItems, catchRequestFailure, type Crawl } from '../crawl.ts';
 import { classifyLabel, type SiteCategory } from '../parsing/category.ts';
 import { findJsonLdNodes } from '../parsing/jsonLd.ts';
 import { liraPriceSchema } from '../parsing/money.ts';
@@ -86,12 +86,12 @@ async function fetchListedItems(crawl: Crawl, city: BiletinialCity, section: str
     });
     return crawl.client.fetchJson(`${SITE_ORIGIN}/List/GetMoreItems?${query.toString()}`, pageSchema);
   });
-  return parseItems(crawl, itemSchema, (await tolerateFailure(crawl, request)) ?? []);
+  return parseItems(crawl, itemSchema, (await catchRequestFailure(crawl, request)) ?? []);
 }
 
 async function fetchLinkedItems(crawl: Crawl, city: BiletinialCity, section: string): Promise<Item[]> {
   const url = `${SITE_ORIGIN}/tr-tr/${section}/${city.slug}`;
-  const html = await tolerateFailure(crawl, crawl.client.fetchText(url));
+  const html = await catchRequestFailure(crawl, crawl.client.fetchText(url));
   const lists = parseItems(crawl, itemListSchema, findJsonLdNodes(load(html ?? ''), /^ItemList$/));
   const links = lists.flatMap((list) => list.itemListElement);
   return parseItems(crawl, linkSchema, links);

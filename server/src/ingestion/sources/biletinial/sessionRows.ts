@@ -4,8 +4,8 @@ import { parseItems, type Crawl } from '../crawl.ts';
 import { parseSaleLabel } from '../listing/titleNotice.ts';
 import { liraPriceSchema } from '../parsing/money.ts';
 import {
-  makeLenient,
-  makeLenientArray,
+  createLenientSchema,
+  createLenientArraySchema,
   optionalTextSchema,
   parseJson,
   pathSegmentSchema,
@@ -20,13 +20,13 @@ const tierSchema = z
 const tooltipSchema = z.object({ prices: z.unknown() });
 
 const rowSchema = z.object({
-  sessionId: makeLenient(pathSegmentSchema),
+  sessionId: createLenientSchema(pathSegmentSchema),
   hasSessionPage: z.boolean(),
   startsAt: istanbulTimeSchema,
   venueName: textSchema,
   cityName: textSchema,
   startingPriceKurus: liraPriceSchema,
-  tiers: makeLenientArray(tierSchema),
+  tiers: createLenientArraySchema(tierSchema),
   saleState: z.custom<SaleState>(),
 });
 

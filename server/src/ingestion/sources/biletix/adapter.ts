@@ -4,7 +4,7 @@ import { skipIfDisallowed, type Crawl } from '../crawl.ts';
 import { refineCategory } from '../parsing/category.ts';
 import { findCityId } from '../parsing/city.ts';
 import { convertHtmlToText } from '../parsing/text.ts';
-import { hasEnded, isFestivalInProgress } from '../parsing/time.ts';
+import { isPerformancePast, isFestivalInProgress } from '../parsing/time.ts';
 import type { Performance, SaleState, SiteAdapter, SiteVenue } from '../siteAdapter.ts';
 import {
   fetchDetail,
@@ -85,7 +85,8 @@ async function fetchPerformances(
     const saleState = getSaleState(item.status);
     const schedule = { startsAt: item.performanceDate, saleState };
     const { now } = crawl.run;
-    if (!venue || (hasEnded(schedule, now) && !isFestivalInProgress(category, schedule, now))) continue;
+    if (!venue || (isPerformancePast(schedule, now) && !isFestivalInProgress(category, schedule, now)))
+      continue;
     const tiers = saleState === 'on_sale' ? await fetchTiers(crawl, id, item.performanceCode) : [];
     performances.push({
       performanceId: item.performanceCode,

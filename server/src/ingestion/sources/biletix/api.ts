@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { fetchAllPages, parseItems, tolerateFailure, type Crawl } from '../crawl.ts';
+import { fetchAllPages, parseItems, catchRequestFailure, type Crawl } from '../crawl.ts';
 import { kurusPriceSchema } from '../parsing/money.ts';
 import {
   coordinateSchema,
   itemsSchema,
-  makeLenient,
-  makeLenientArray,
+  createLenientSchema,
+  createLenientArraySchema,
   numberSchema,
   optionalTextSchema,
   pathSegmentSchema,
@@ -34,12 +34,12 @@ const documentSchema = z.object({
   svenue: textSchema,
   city: solrTextSchema,
   start: isoTimeSchema,
-  end: makeLenient(isoTimeSchema),
+  end: createLenientSchema(isoTimeSchema),
   status: optionalTextSchema,
   category: optionalTextSchema,
   subcategory: optionalTextSchema,
-  artist: makeLenientArray(z.string()),
-  description: makeLenient(solrTextSchema),
+  artist: createLenientArraySchema(z.string()),
+  description: createLenientSchema(solrTextSchema),
   image_url: optionalTextSchema,
 });
 
@@ -114,7 +114,7 @@ export async function fetchDocuments(crawl: Crawl): Promise<BiletixDocument[]> {
 /** Resolves to an empty list when the request fails. */
 export async function fetchPerformanceList(crawl: Crawl, eventCode: string): Promise<BiletixPerformance[]> {
   const url = `${API_URL}/getPerformanceList/${eventCode}/INTERNET/tr`;
-  const items = await tolerateFailure(crawl, crawl.client.fetchJson(url, performanceListResponseSchema));
+  const items = await catchRequestFailure(crawl, crawl.client.fetchJson(url, performanceListResponseSchema));
   return parseItems(crawl, performanceSchema, items ?? []);
 }
 
@@ -124,7 +124,7 @@ export function fetchDetail(
   language: 'tr' | 'en',
 ): Promise<BiletixDetail | undefined> {
   const url = `${API_URL}/getEventDetail/${eventCode}/INTERNET/${language}`;
-  return tolerateFailure(crawl, crawl.client.fetchJson(url, detailResponseSchema));
+  return catchRequestFailure(crawl, crawl.client.fetchJson(url, detailResponseSchema));
 }
 
 /** Resolves to `closed` when the performance is not sold online, and to undefined when the request fails. */
@@ -134,7 +134,7 @@ export async function fetchTiers(
   performanceCode: string,
 ): Promise<SiteTier[] | 'closed' | undefined> {
   const url = `${API_URL}/getPriceByProfiles/${eventCode}/${performanceCode}/INTERNET/tr`;
-  const profiles = await tolerateFailure(crawl, crawl.client.fetchJson(url, priceResponseSchema));
+  const profiles = await catchRequestFailure(crawl, crawl.client.fetchJson(url, priceResponseSchema));
   if (profiles === undefined || profiles === 'closed') return profiles;
   return parseItems(crawl, tierSchema, Object.values(profiles).flat());
 }

@@ -6,7 +6,7 @@ import type { Crawl } from '../crawl.ts';
 import type { SiteCategory } from '../parsing/category.ts';
 import { createSlug } from '../parsing/city.ts';
 import { convertHtmlToText } from '../parsing/text.ts';
-import { hasEnded } from '../parsing/time.ts';
+import { isPerformancePast } from '../parsing/time.ts';
 import type { Performance, SiteAdapter, SiteVenue } from '../siteAdapter.ts';
 import {
   API_ORIGIN,
@@ -117,7 +117,7 @@ async function fetchPerformances(
   const performances: Performance[] = [];
   for (const session of sessions) {
     const schedule = { startsAt: session.date, endsAt: session.eventEndDate };
-    if (hasEnded(schedule, crawl.run.now) || (session.cityId ?? cityId) !== cityId) continue;
+    if (isPerformancePast(schedule, crawl.run.now) || (session.cityId ?? cityId) !== cityId) continue;
     const saleState = getSaleState(session);
     const tiers =
       saleState === 'on_sale' && event.currency === 'TRY'

@@ -1,13 +1,13 @@
 import { load } from 'cheerio';
 import { z } from 'zod';
-import { parseItems, tolerateFailure, type Crawl } from '../crawl.ts';
+import { parseItems, catchRequestFailure, type Crawl } from '../crawl.ts';
 import { findJsonLdNodes, performerNamesSchema, placeSchema } from '../parsing/jsonLd.ts';
 import { currencySchema, liraPriceSchema } from '../parsing/money.ts';
 import {
   flagSchema,
   itemsSchema,
-  makeLenient,
-  makeLenientArray,
+  createLenientSchema,
+  createLenientArraySchema,
   numberSchema,
   optionalTextSchema,
   pathSegmentSchema,
@@ -28,7 +28,7 @@ const saleSchema = z.object({
   promoteOnly: flagSchema,
   isSoldOut: flagSchema,
   isMarkedSoldOut: flagSchema,
-  remainingTickets: makeLenient(numberSchema),
+  remainingTickets: createLenientSchema(numberSchema),
 });
 
 const eventSchema = saleSchema.extend({
@@ -37,18 +37,18 @@ const eventSchema = saleSchema.extend({
   slug: pathSegmentSchema,
   dates: z.array(isoTimeSchema),
   currency: currencySchema,
-  venues: makeLenientArray(z.object({ name: textSchema, cityId: makeLenient(numberSchema) })),
+  venues: createLenientArraySchema(z.object({ name: textSchema, cityId: createLenientSchema(numberSchema) })),
   performers: performerNamesSchema,
-  tags: makeLenientArray(z.object({ id: numberSchema })),
-  files: makeLenientArray(z.object({ url: textSchema, displayArea: optionalTextSchema })),
+  tags: createLenientArraySchema(z.object({ id: numberSchema })),
+  files: createLenientArraySchema(z.object({ url: textSchema, displayArea: optionalTextSchema })),
 });
 
 const sessionSchema = saleSchema.extend({
   sessionId: pathSegmentSchema,
   date: isoTimeSchema,
-  eventEndDate: makeLenient(isoTimeSchema),
+  eventEndDate: createLenientSchema(isoTimeSchema),
   venueName: textSchema,
-  cityId: makeLenient(numberSchema),
+  cityId: createLenientSchema(numberSchema),
 });
 
 const ticketSchema = saleSchema.extend({
@@ -60,8 +60,8 @@ const ticketSchema = saleSchema.extend({
 const eventPageSchema = z.object({
   description: optionalTextSchema,
   performer: performerNamesSchema,
-  location: makeLenient(placeSchema),
-  subEvent: makeLenientArray(z.object({ location: placeSchema })),
+  location: createLenientSchema(placeSchema),
+  subEvent: createLenientArraySchema(z.object({ location: placeSchema })),
 });
 
 const sessionsResponseSchema = z.object({ sessions: itemsSchema });
@@ -88,7 +88,7 @@ export async function fetchTaggedEvents(
   tagId: number,
 ): Promise<BubiletEvent[]> {
   const url = `${API_ORIGIN}/v3/event/city/${cityId}/tag/${tagId}`;
-  const items = await tolerateFailure(crawl, crawl.client.fetchJson(url, itemsSchema));
+  const items = await catchRequestFailure(crawl, crawl.client.fetchJson(url, itemsSchema));
   return parseItems(crawl, eventSchema, items ?? []).map((event) => ({
     ...event,
     tags: [...event.tags, { id: tagId }],
@@ -96,12 +96,12 @@ export async function fetchTaggedEvents(
 }
 
 export async function fetchCityPageEvents(crawl: Crawl, citySlug: string): Promise<BubiletEvent[]> {
-  const html = await tolerateFailure(crawl, crawl.client.fetchText(`${SITE_ORIGIN}/${citySlug}`));
+  const html = await catchRequestFailure(crawl, crawl.client.fetchText(`${SITE_ORIGIN}/${citySlug}`));
   return parseItems(crawl, eventSchema, extractCityEvents(html ?? '', citySlug));
 }
 
 export async function fetchEventPage(crawl: Crawl, url: string): Promise<BubiletEventPage | undefined> {
-  const html = await tolerateFailure(crawl, crawl.client.fetchText(url));
+  const html = await catchRequestFailure(crawl, crawl.client.fetchText(url));
   return parseItems(crawl, eventPageSchema, findJsonLdNodes(load(html ?? ''), /Event$/))[0];
 }
 
@@ -111,7 +111,7 @@ export async function fetchSessions(
   cityId: number,
 ): Promise<BubiletSession[] | undefined> {
   const url = `${API_ORIGIN}/v2/event/${eventId}/city/${cityId}/sessions`;
-  const response = await tolerateFailure(crawl, crawl.client.fetchJson(url, sessionsResponseSchema));
+  const response = await catchRequestFailure(crawl, crawl.client.fetchJson(url, sessionsResponseSchema));
   return response && parseItems(crawl, sessionSchema, response.sessions);
 }
 
@@ -121,7 +121,7 @@ export async function fetchTiers(
   cityId: number,
 ): Promise<SiteTier[] | undefined> {
   const url = `${API_ORIGIN}/v2/session/${sessionId}/city/${cityId}/tickets`;
-  const response = await tolerateFailure(crawl, crawl.client.fetchJson(url, ticketsResponseSchema));
+  const response = await catchRequestFailure(crawl, crawl.client.fetchJson(url, ticketsResponseSchema));
   if (!response) return undefined;
   return parseItems(crawl, ticketSchema, response.sessionTickets).map((ticket) => ({
     name: ticket.seatGroupName,

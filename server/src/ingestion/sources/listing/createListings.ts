@@ -5,7 +5,7 @@ import { deduplicateBy } from '../collections.ts';
 import { parseUrlOnOrigins, replaceOrigin, type OriginMap } from '../http/origins.ts';
 import { refineCategory } from '../parsing/category.ts';
 import { cleanLine, cleanParagraphs } from '../parsing/text.ts';
-import { hasEnded, isFestivalInProgress } from '../parsing/time.ts';
+import { isPerformancePast, isFestivalInProgress } from '../parsing/time.ts';
 import type { Show, SiteProfile, SiteVenue } from '../siteAdapter.ts';
 import { mergeDuplicates } from './mergeDuplicates.ts';
 import { createPricing } from './pricing.ts';
@@ -43,7 +43,10 @@ export function createListings(
   };
 
   const listings = show.performances.flatMap((performance): Listing[] => {
-    if (hasEnded(performance, run.now) && !isFestivalInProgress(showFields.category, performance, run.now))
+    if (
+      isPerformancePast(performance, run.now) &&
+      !isFestivalInProgress(showFields.category, performance, run.now)
+    )
       return [];
     const url = createPublicUrl(performance.url, site.origins);
     const venue = cleanVenue(performance.venue);

@@ -1,12 +1,12 @@
 import { load } from 'cheerio';
 import { z } from 'zod';
-import { fetchAllPages, parseItems, tolerateFailure, type Crawl } from '../crawl.ts';
+import { fetchAllPages, parseItems, catchRequestFailure, type Crawl } from '../crawl.ts';
 import { currencySchema, liraPriceSchema } from '../parsing/money.ts';
 import {
   coordinateSchema,
   itemsSchema,
-  makeLenient,
-  makeLenientArray,
+  createLenientSchema,
+  createLenientArraySchema,
   optionalTextSchema,
   parseJson,
   pathSegmentSchema,
@@ -22,7 +22,7 @@ const searchResponseSchema = z.object({
   data: z.object({ hits: itemsSchema, estimatedTotalHits: totalSchema }),
 });
 const containerSchema = z.object({ isParent: z.literal(true) });
-const eventDatesSchema = makeLenientArray(
+const eventDatesSchema = createLenientArraySchema(
   z.object({ eventStartDate: isoTimeSchema }).transform(({ eventStartDate }) => eventStartDate),
 );
 const imageSchema = z.object({ url: textSchema });
@@ -34,20 +34,20 @@ const hitSchema = z.object({
   eventStartDateTimestamp: epochSecondsSchema,
   eventDates: eventDatesSchema,
   eventLocation: z.object({ locationName: textSchema, city: z.object({ cityName: textSchema }) }),
-  eventType: makeLenient(z.object({ eventTypeName: textSchema })),
-  eventHorizontalImage: makeLenient(imageSchema),
+  eventType: createLenientSchema(z.object({ eventTypeName: textSchema })),
+  eventHorizontalImage: createLenientSchema(imageSchema),
 });
 
 /** The page's data comes from Strapi, which wraps every relation in `{ data: { attributes } }`. */
 function createRelationSchema<Output>(schema: z.ZodType<Output>): z.ZodType<Output | undefined> {
-  return makeLenient(
+  return createLenientSchema(
     z.object({ data: z.object({ attributes: schema }) }).transform(({ data }) => data.attributes),
   );
 }
 
 function createRelationListSchema<Output>(schema: z.ZodType<Output>): z.ZodType<Output[]> {
   return z
-    .object({ data: makeLenientArray(z.object({ attributes: schema })) })
+    .object({ data: createLenientArraySchema(z.object({ attributes: schema })) })
     .transform(({ data }) => data.map(({ attributes }) => attributes))
     .catch([]);
 }
@@ -56,7 +56,7 @@ const detailSchema = z.object({
   eventBody: optionalTextSchema,
   eventTag: optionalTextSchema,
   eventDates: eventDatesSchema,
-  eventTickets: makeLenientArray(
+  eventTickets: createLenientArraySchema(
     z.object({
       eventProductName: optionalTextSchema,
       eventProductPrice: liraPriceSchema,
@@ -108,7 +108,7 @@ export async function fetchHits(crawl: Crawl): Promise<MobiletHit[]> {
 }
 
 export async function fetchDetail(crawl: Crawl, pageUrl: string): Promise<MobiletDetail | undefined> {
-  const html = await tolerateFailure(crawl, crawl.client.fetchText(pageUrl));
+  const html = await catchRequestFailure(crawl, crawl.client.fetchText(pageUrl));
   if (html === undefined) return undefined;
   const nextData = nextDataSchema.safeParse(parseJson(load(html)('#__NEXT_DATA__').text())).data;
   const detail = nextData?.props.pageProps.defaultEventDetailData.data.events[0];

@@ -2,8 +2,8 @@ import type { CheerioAPI } from 'cheerio';
 import { z } from 'zod';
 import {
   coordinateSchema,
-  makeLenient,
-  makeLenientArray,
+  createLenientSchema,
+  createLenientArraySchema,
   optionalTextSchema,
   parseJson,
   textSchema,
@@ -16,35 +16,35 @@ export function findJsonLdNodes($: CheerioAPI, typePattern: RegExp): unknown[] {
   const nodes = $('script[type="application/ld+json"]')
     .toArray()
     .flatMap((script) => parseJson($(script).text()));
-  return makeLenientArray(typedNodeSchema)
+  return createLenientArraySchema(typedNodeSchema)
     .parse(nodes)
     .filter((node) => typePattern.test(node['@type']));
 }
 
 /** JSON-LD allows a single value wherever it allows an array. */
-export function makeJsonLdList<Output>(schema: z.ZodType<Output>): z.ZodType<Output[]> {
+export function createJsonLdListSchema<Output>(schema: z.ZodType<Output>): z.ZodType<Output[]> {
   return z
     .unknown()
     .optional()
     .transform((value): unknown => [value].flat())
-    .pipe(makeLenientArray(schema));
+    .pipe(createLenientArraySchema(schema));
 }
 
-export const performerNamesSchema = makeJsonLdList(
+export const performerNamesSchema = createJsonLdListSchema(
   z.object({ name: textSchema }).transform(({ name }) => name),
 );
 
 export const placeSchema = z
   .object({
     name: textSchema,
-    address: makeLenient(
+    address: createLenientSchema(
       z.object({
         streetAddress: optionalTextSchema,
         addressLocality: optionalTextSchema,
         addressRegion: optionalTextSchema,
       }),
     ),
-    geo: makeLenient(z.object({ latitude: coordinateSchema, longitude: coordinateSchema })),
+    geo: createLenientSchema(z.object({ latitude: coordinateSchema, longitude: coordinateSchema })),
   })
   .transform(({ name, address, geo }) => ({
     name,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { makeLenient, numberSchema } from './schemas.ts';
+import { createLenientSchema, numberSchema } from './schemas.ts';
 
 /** Outside these bounds lie the placeholders: 0, about 1 TRY on Biletinial, and 99,999 TRY on Bubilet. */
 const MIN_PRICE_KURUS = 500;
@@ -19,10 +19,10 @@ function parseLira(text: string): number {
 const validKurusSchema = z.int().min(MIN_PRICE_KURUS).max(MAX_PRICE_KURUS);
 
 /** An amount in kuruş; undefined when it is not a usable price. */
-export const kurusPriceSchema = makeLenient(numberSchema.pipe(validKurusSchema));
+export const kurusPriceSchema = createLenientSchema(numberSchema.pipe(validKurusSchema));
 
 /** Converts lira (`1450`, `"1450.00"`, `"₺1.450,00"`) to kuruş; undefined when it is not a usable price. */
-export const liraPriceSchema = makeLenient(
+export const liraPriceSchema = createLenientSchema(
   z
     .union([z.number(), z.string().transform(parseLira)])
     .transform((lira) => Math.round(lira * 100))

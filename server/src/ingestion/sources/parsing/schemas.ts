@@ -1,20 +1,22 @@
 import { z } from 'zod';
 
 /** For a field that a listing can do without: null, absent and invalid values all become undefined. */
-export function makeLenient<Output>(schema: z.ZodType<Output>): z.ZodOptional<z.ZodType<Output | undefined>> {
+export function createLenientSchema<Output>(
+  schema: z.ZodType<Output>,
+): z.ZodOptional<z.ZodType<Output | undefined>> {
   return schema.optional().catch(undefined).optional();
 }
 
 /** For a list that a listing can do without: invalid elements are dropped and a non-array is empty. */
-export function makeLenientArray<Output>(schema: z.ZodType<Output>): z.ZodType<Output[]> {
+export function createLenientArraySchema<Output>(schema: z.ZodType<Output>): z.ZodType<Output[]> {
   return z
-    .array(makeLenient(schema))
+    .array(createLenientSchema(schema))
     .catch([])
     .transform((items) => items.filter((item) => item !== undefined));
 }
 
 export const textSchema = z.string().trim().min(1);
-export const optionalTextSchema = makeLenient(textSchema);
+export const optionalTextSchema = createLenientSchema(textSchema);
 export const numberSchema = z.union([
   z.number(),
   z
@@ -34,7 +36,7 @@ export const pathSegmentSchema = z
   .union([z.string(), z.int().nonnegative().transform(String)])
   .pipe(z.string().regex(/^(?!\.+$)[^\s/\\?#\p{Control}\p{Surrogate}]{1,300}$/u));
 
-export const coordinateSchema = makeLenient(
+export const coordinateSchema = createLenientSchema(
   z.union([z.number(), textSchema.transform((text) => Number(text.replace(',', '.')))]).pipe(z.number()),
 );
 

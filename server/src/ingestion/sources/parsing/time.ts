@@ -60,7 +60,7 @@ export function convertTurkishDateToIso(dateText: string, timeText: string, now:
   return date && `${date}T${timeText.trim()}`;
 }
 
-export function hasEnded(performance: { startsAt: Date; endsAt?: Date | null }, now: Date): boolean {
+export function isPerformancePast(performance: { startsAt: Date; endsAt?: Date | null }, now: Date): boolean {
   return performance.startsAt < now && (performance.endsAt ?? performance.startsAt) < now;
 }
 

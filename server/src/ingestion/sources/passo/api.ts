@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { fetchAllPages, parseItems, tolerateFailure, type Crawl } from '../crawl.ts';
+import { fetchAllPages, parseItems, catchRequestFailure, type Crawl } from '../crawl.ts';
 import { liraPriceSchema } from '../parsing/money.ts';
 import {
   coordinateSchema,
   flagSchema,
   itemsSchema,
-  makeLenient,
-  makeLenientArray,
+  createLenientSchema,
+  createLenientArraySchema,
   numberSchema,
   optionalTextSchema,
   pathSegmentSchema,
@@ -33,18 +33,18 @@ const eventSchema = z.object({
   name: textSchema,
   seoUrl: pathSegmentSchema,
   date: isoTimeSchema,
-  endDate: makeLenient(isoTimeSchema),
+  endDate: createLenientSchema(isoTimeSchema),
   venueName: textSchema,
-  genreId: makeLenient(numberSchema),
+  genreId: createLenientSchema(numberSchema),
   homePageImagePath: optionalTextSchema,
   cancelled: flagSchema,
 });
 
 const detailResponseSchema = z.object({
   value: z.object({
-    categories: makeLenientArray(z.object({ name: z.string().catch(''), price: liraPriceSchema })),
+    categories: createLenientArraySchema(z.object({ name: z.string().catch(''), price: liraPriceSchema })),
     lowPrice: liraPriceSchema,
-    isAvailable: makeLenient(z.boolean()),
+    isAvailable: createLenientSchema(z.boolean()),
     subGenreName: optionalTextSchema,
     detailPageDescription: optionalTextSchema,
     venueCity: optionalTextSchema,
@@ -74,5 +74,5 @@ export async function fetchDetail(
   language: keyof typeof LANGUAGE_IDS,
 ): Promise<PassoDetail | undefined> {
   const url = `${API_URL}/geteventdetails/${event.seoUrl}/${event.id}/${LANGUAGE_IDS[language]}`;
-  return (await tolerateFailure(crawl, crawl.client.fetchJson(url, detailResponseSchema)))?.value;
+  return (await catchRequestFailure(crawl, crawl.client.fetchJson(url, detailResponseSchema)))?.value;
 }

@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { createPriceFormatter } from '../../text/priceFormatter.ts';
 import { LANGUAGES, type Language } from '../../vocabulary.ts';
 import { de } from './locales/de.ts';
 import { en } from './locales/en.ts';
@@ -7,14 +8,14 @@ import { fr } from './locales/fr.ts';
 import { ru } from './locales/ru.ts';
 import { tr } from './locales/tr.ts';
 
-export const WORDING_BY_LANGUAGE: Record<Language, Record<string, string>> = { tr, en, de, fr, es, ru };
+export const TRANSLATIONS: Record<Language, Record<string, string>> = { tr, en, de, fr, es, ru };
 
 type StripPluralSuffix<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
-type WordingKey = StripPluralSuffix<keyof typeof en>;
+type TranslationKey = StripPluralSuffix<keyof typeof en>;
 
-export interface Wording {
+export interface Localizer {
   language: Language;
-  translate: (key: WordingKey, values?: Record<string, string | number>) => string;
+  translate: (key: TranslationKey, values?: Record<string, string | number>) => string;
   formatDay(instant: Date): string;
   formatTime(instant: Date): string;
   formatDayAndTime(instant: Date): string;
@@ -24,13 +25,13 @@ export interface Wording {
 const i18n = createInstance();
 await i18n.init({
   resources: Object.fromEntries(
-    Object.entries(WORDING_BY_LANGUAGE).map(([language, translation]) => [language, { translation }]),
+    Object.entries(TRANSLATIONS).map(([language, translation]) => [language, { translation }]),
   ),
   // The output is plain text, never HTML.
   interpolation: { escapeValue: false },
 });
 
-function createWording(language: Language): Wording {
+function createLocalizer(language: Language): Localizer {
   const locale = language === 'en' ? 'en-GB' : language;
   const timeZone = 'Europe/Istanbul';
   const dayFormat = new Intl.DateTimeFormat(locale, {
@@ -40,24 +41,18 @@ function createWording(language: Language): Wording {
     month: 'short',
   });
   const timeFormat = new Intl.DateTimeFormat(locale, { timeZone, hour: '2-digit', minute: '2-digit' });
-  const priceFormat = new Intl.NumberFormat(locale, {
-    style: 'currency',
-    currency: 'TRY',
-    currencyDisplay: 'narrowSymbol',
-    trailingZeroDisplay: 'stripIfInteger',
-  });
   return {
     language,
     translate: (key, values) => i18n.t(key, { ...values, lng: language }),
     formatDay: (instant) => dayFormat.format(instant),
     formatTime: (instant) => timeFormat.format(instant),
     formatDayAndTime: (instant) => `${dayFormat.format(instant)}, ${timeFormat.format(instant)}`,
-    formatPrice: (priceKurus) => priceFormat.format(priceKurus / 100),
+    formatPrice: createPriceFormatter(locale),
   };
 }
 
-const wordings = Object.fromEntries(LANGUAGES.map((language) => [language, createWording(language)]));
+const localizers = Object.fromEntries(LANGUAGES.map((language) => [language, createLocalizer(language)]));
 
-export function getWording(language: Language): Wording {
-  return wordings[language]!;
+export function getLocalizer(language: Language): Localizer {
+  return localizers[language]!;
 }

@@ -4,19 +4,19 @@ import {
   notifyEventChanged,
   notifyPriceAlerts,
 } from '../../src/modules/notifications/notify.ts';
-import { getWording, WORDING_BY_LANGUAGE } from '../../src/modules/notifications/wording.ts';
+import { getLocalizer, TRANSLATIONS } from '../../src/modules/notifications/localizer.ts';
 import { LANGUAGES } from '../../src/vocabulary.ts';
 import { postMessage } from '../chat/support.ts';
 import { createListedEvent } from '../support/factories.ts';
 import { startTestServer, TEST_NOW as now } from '../support/testServer.ts';
 import { fetchLines, fetchNotifications, joinAsNewMember } from './actions.ts';
-import { createFollowedArtist, createRoom, createSaver } from './fixtures.ts';
+import { createFollowedArtist, createRoom, createMemberWithFavourite } from './fixtures.ts';
 
 const server = await startTestServer();
 const { database } = server;
 
-describe.each(LANGUAGES)('the %s wording', (language) => {
-  const { en, [language]: texts } = WORDING_BY_LANGUAGE;
+describe.each(LANGUAGES)('the %s translation', (language) => {
+  const { en, [language]: texts } = TRANSLATIONS;
   const PLURAL_SUFFIX = /_[a-z]+$/;
   const listVariables = (text = '') => (text.match(/{{(?!count)\w+}}/g) ?? []).sort();
 
@@ -42,7 +42,7 @@ describe('rendering', () => {
     [3, '3 новых сообщения'],
     [11, '11 новых сообщений'],
   ])('selects the Russian plural for %s', (count, expectedText) => {
-    expect(getWording('ru').translate('newMessages', { count })).toBe(expectedText);
+    expect(getLocalizer('ru').translate('newMessages', { count })).toBe(expectedText);
   });
 
   it('keeps markup and template syntax in a name as text', async () => {
@@ -85,7 +85,7 @@ describe('rendering', () => {
     [null, 'Back on sale | Gece Vapuru · from ₺400'],
   ])('describes a price alert with previousPriceKurus %s', async (previousPriceKurus, expectedLine) => {
     const { id: eventId } = await createListedEvent(server);
-    const saver = await createSaver(server, eventId);
+    const saver = await createMemberWithFavourite(server, eventId);
     await notifyPriceAlerts(database, { alerts: [{ eventId, previousPriceKurus, priceKurus: 40_000 }], now });
     expect(await fetchLines(saver)).toEqual([expectedLine]);
   });
@@ -97,7 +97,7 @@ describe('rendering', () => {
     [['time', 'cancelled'], 'Event cancelled | Gece Vapuru · Fri 15 Jan, 21:00'],
   ] as const)('describes the changes %j of a listed event', async (changes, expectedLine) => {
     const { id: eventId } = await createListedEvent(server);
-    const saver = await createSaver(server, eventId);
+    const saver = await createMemberWithFavourite(server, eventId);
     await notifyEventChanged(database, { eventId, changes: [...changes], actorId: null, now });
     expect(await fetchLines(saver)).toEqual([expectedLine]);
   });

@@ -12,15 +12,15 @@ const MAX_PRICE_KURUS = 2 ** 31 - 1;
 const MAX_YEAR = 2100;
 
 /** Removes NUL and lone surrogates, which PostgreSQL rejects. */
-export function toStorableText(text: string): string {
+export function removeUnstorableCharacters(text: string): string {
   return text.replace(/[\0\p{Surrogate}]/gu, '');
 }
 
-function toName(text: string): string {
-  return toStorableText(text.replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH)).trim();
+function sanitizeName(text: string): string {
+  return removeUnstorableCharacters(text.replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH)).trim();
 }
 
-function toPrice(kurus: number | null): number | null {
+function sanitizePrice(kurus: number | null): number | null {
   return kurus !== null && Number.isInteger(kurus) && kurus >= 0 && kurus <= MAX_PRICE_KURUS ? kurus : null;
 }
 
@@ -29,7 +29,7 @@ function isPlausibleDate(date: Date): boolean {
 }
 
 /** The reason that `row` cannot be stored, if there is one. */
-export function findListingDefect(row: ListingRow): string | undefined {
+export function findListingError(row: ListingRow): string | undefined {
   if (!row.title || !row.venueName) return 'title and venue name must not be empty';
   if (!CITY_IDS.has(row.cityId)) return `cityId (${row.cityId}) is not a licence plate code`;
   if (!isPlausibleDate(row.startsAt)) return `startsAt must be a date before ${MAX_YEAR}`;
@@ -37,30 +37,30 @@ export function findListingDefect(row: ListingRow): string | undefined {
 }
 
 /** Drops the optional values that would violate a column type or a constraint. */
-export function toListingRow(listing: Listing, fetchedAt: Date, runStartedAt: Date): ListingRow {
+export function createListingRow(listing: Listing, fetchedAt: Date, runStartedAt: Date): ListingRow {
   const { venue, startsAt, endsAt } = listing;
-  const priceMinKurus = toPrice(listing.priceMinKurus);
-  const priceMaxKurus = toPrice(listing.priceMaxKurus);
+  const priceMinKurus = sanitizePrice(listing.priceMinKurus);
+  const priceMaxKurus = sanitizePrice(listing.priceMaxKurus);
   return {
     id: randomUUID(),
     siteId: listing.siteId,
-    listingId: toName(listing.listingId),
-    performanceId: listing.performanceId && toName(listing.performanceId),
+    listingId: sanitizeName(listing.listingId),
+    performanceId: listing.performanceId && sanitizeName(listing.performanceId),
     eventId: null,
-    url: toStorableText(listing.url),
-    title: toName(listing.title),
+    url: removeUnstorableCharacters(listing.url),
+    title: sanitizeName(listing.title),
     description: Object.fromEntries(
       Object.entries(listing.description).flatMap(([language, text]) =>
-        text ? [[language, toStorableText(text)]] : [],
+        text ? [[language, removeUnstorableCharacters(text)]] : [],
       ),
     ),
     category: listing.category,
-    artistNames: listing.artistNames.map(toName),
-    imageUrls: listing.imageUrls.map(toStorableText),
+    artistNames: listing.artistNames.map(sanitizeName),
+    imageUrls: listing.imageUrls.map(removeUnstorableCharacters),
     cityId: venue.cityId,
-    venueName: toName(venue.name),
-    district: toName(venue.district ?? '') || null,
-    address: toName(venue.address ?? '') || null,
+    venueName: sanitizeName(venue.name),
+    district: sanitizeName(venue.district ?? '') || null,
+    address: sanitizeName(venue.address ?? '') || null,
     lat: venue.coordinates?.lat ?? null,
     lng: venue.coordinates?.lng ?? null,
     startsAt,
@@ -68,8 +68,8 @@ export function toListingRow(listing: Listing, fetchedAt: Date, runStartedAt: Da
     priceMinKurus,
     priceMaxKurus: priceMinKurus === null ? null : Math.max(priceMinKurus, priceMaxKurus ?? 0),
     tiers: listing.tiers
-      .filter((tier) => toPrice(tier.priceKurus) !== null)
-      .map((tier) => ({ ...tier, name: toName(tier.name) })),
+      .filter((tier) => sanitizePrice(tier.priceKurus) !== null)
+      .map((tier) => ({ ...tier, name: sanitizeName(tier.name) })),
     feeStatus: listing.feeStatus,
     availability: listing.availability,
     saleNotice: listing.saleNotice,
