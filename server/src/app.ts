@@ -8,7 +8,6 @@ import { routes } from './routes.ts';
 
 export function createApp(context: AppContext): Express {
   const app = express();
-  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
   app.disable('x-powered-by');
   app.use(createRequestLogger(context.logger));

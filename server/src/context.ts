@@ -23,7 +23,7 @@ export interface AppContext extends Dependencies {
   logger: Logger;
 }
 
-export function createContext(dependencies: Dependencies): AppContext {
+export function createContext(dependencies: Dependencies, queryTimeoutMs?: number): AppContext {
   const logger = pino({ level: dependencies.config.LOG_LEVEL });
-  return { ...dependencies, logger, database: createDatabase(dependencies.config, logger) };
+  return { ...dependencies, logger, database: createDatabase(dependencies.config, logger, queryTimeoutMs) };
 }

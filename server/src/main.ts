@@ -4,8 +4,10 @@ import { assertDatabaseReachable } from './db/client.ts';
 import { createProductionContext } from './productionContext.ts';
 import { serveUntilSignal } from './server.ts';
 
+const REQUEST_QUERY_TIMEOUT_MS = 10_000;
+
 await runCommand(async () => {
-  const context = createProductionContext();
+  const context = createProductionContext(REQUEST_QUERY_TIMEOUT_MS);
   await assertDatabaseReachable(context.config.DATABASE_URL);
   await serveUntilSignal(context, createApp(context));
 });

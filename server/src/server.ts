@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { AppContext } from './context.ts';
-import { startWorker } from './jobs/worker.ts';
+import { createDatabase } from './db/client.ts';
+import { runWorker } from './jobs/worker.ts';
 import { attachRealtime } from './realtime/realtimeServer.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -23,6 +24,10 @@ export async function startServer(context: AppContext, app: RequestListener): Pr
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
+      // Otherwise a busy keep-alive connection keeps sending requests until the timeout cuts one off.
+      httpServer.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
       const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await Promise.all([new Promise((resolve) => httpServer.close(resolve)), stopRealtime()]);
       clearTimeout(timeout);
@@ -32,12 +37,15 @@ export async function startServer(context: AppContext, app: RequestListener): Pr
 
 /** Runs the server and the job worker, and stops both gracefully on SIGINT or SIGTERM. */
 export async function serveUntilSignal(context: AppContext, app: RequestListener): Promise<void> {
-  const worker = await startWorker(context);
   const server = await startServer(context, app);
+  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  // Jobs have their own pool, which has no query timeout and takes no connection from requests.
+  const jobDatabase = createDatabase(context.config, context.logger);
+  const workerExit = runWorker({ ...context, database: jobDatabase }, stopSignal);
   context.logger.info({ port: server.port }, 'server listening');
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await stopSignal;
   context.logger.info('shutting down');
-  await Promise.all([server.stop(), worker.stop()]);
-  await context.database.$client.end();
+  await Promise.all([server.stop(), workerExit]);
+  await Promise.all([context.database.$client.end(), jobDatabase.$client.end()]);
 }

@@ -33,5 +33,6 @@ await runCommand(async () => {
   await context.database.$client.end();
   console.log('\nSummary');
   summaries.forEach(printSummary);
-  if (!summaries.some((summary) => summary.state === 'succeeded')) throw new Error('No site succeeded.');
+  if (summaries.length > 0 && !summaries.some((summary) => summary.state === 'succeeded'))
+    throw new Error('No site succeeded.');
 });

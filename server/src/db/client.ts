@@ -2,28 +2,57 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
+import { isConnectionError } from './errors.ts';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** Accepted by queries that run either alone or inside the caller's transaction. */
 export type Executor = Database | Transaction;
 
-export function createDatabase(config: Config, logger: Logger): Database {
+/** Without `queryTimeoutMs`, a query waits for an unresponsive database until TCP gives up. */
+export function createDatabase(config: Config, logger: Logger, queryTimeoutMs?: number): Database {
   const pool = new pg.Pool({
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     // The visibility subqueries inflate cost estimates past jit_above_cost, and compiling takes longer than the query.
     options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+    // Releases the row locks of a process that can no longer reach the database.
+    idle_in_transaction_session_timeout: queryTimeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // Without these listeners a dropped connection is an uncaught exception. The pool replaces it.
   const logConnectionError = (error: Error): void =>
     logger.warn({ reason: error.message }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return Object.assign(drizzle(pool, DRIZZLE_OPTIONS), { transaction: createTransactionRunner(pool) });
+}
+
+/**
+ * Drizzle's own pooled transaction never releases a connection that drops at BEGIN, and returns one that
+ * timed out to the pool with its transaction open. This runs the transaction on a client that it manages.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const clientDatabases = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (operation, options) => {
+    const client = await pool.connect();
+    if (!clientDatabases.has(client)) clientDatabases.set(client, drizzle(client, DRIZZLE_OPTIONS));
+    try {
+      const result = await clientDatabases.get(client)!.transaction(operation, options);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(isConnectionError(error));
+      throw error;
+    }
+  };
 }
 
 /** Runs `operation` on a dedicated connection and closes it afterwards. */

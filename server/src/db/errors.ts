@@ -1,10 +1,13 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
-/** Socket errors, SQLSTATE class 08 (connection), 57P (shutdown) and 53300 (too many connections). */
-const CONNECTION_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300)/;
+/**
+ * Socket and DNS errors, and SQLSTATE class 08 (connection), 57P (shutdown), 53300 (too many connections)
+ * and 25P03 (idle transaction timeout).
+ */
+const CONNECTION_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|08|57P|53300|25P03)/;
 /** pg reports these conditions without a code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^Connection terminated|^timeout exceeded when trying to connect|^Query read timeout|is not queryable$/;
 
 function unwrapQueryError(error: unknown): NodeJS.ErrnoException {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;

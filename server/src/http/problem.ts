@@ -54,13 +54,13 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
 /** Maps any thrown value to a problem whose message is safe to send. */
 export function convertToProblem(error: unknown): ProblemError {
   if (error instanceof ProblemError) return error;
-  if (isConnectionError(error))
-    return new ProblemError('service_unavailable', 'database is unavailable', { retryAfterSeconds: 1 });
 
   // Express and its body parsers set `status` on errors that the request caused.
   const { status, limit } = error as { status?: number; limit?: number };
   if (status === 413) return new ProblemError('payload_too_large', `request body must be <= ${limit} bytes`);
   if (status && status < 500) return new ProblemError('invalid_input', 'request URL or body is malformed');
+  if (isConnectionError(error))
+    return new ProblemError('service_unavailable', 'database is unavailable', { retryAfterSeconds: 1 });
   return new ProblemError('internal_error', 'unexpected server error');
 }
 

@@ -1,24 +1,30 @@
-import express, { type Express, type Request, type RequestHandler } from 'express';
+import type { Express, Request } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../context.ts';
 import { LANGUAGES, type Language } from '../vocabulary.ts';
 import { authorizeRequest } from './authorize.ts';
-import { parseInput } from './problem.ts';
+import { parseInput, ProblemError } from './problem.ts';
 import { createRateLimiter } from './rateLimit.ts';
+import { createBodyReader } from './readBody.ts';
 import type { Route } from './route.ts';
 
-const MAX_JSON_BODY_BYTES = 32 * 1024;
-
+/** A request is authorised and counted before its body is read. */
 export function registerRoutes(app: Express, routes: Route[], context: AppContext): void {
-  const consumeRateLimit = createRateLimiter(context);
+  const rateLimiter = createRateLimiter(context);
 
   for (const route of routes) {
     const paramsSchema = route.params ?? z.object({});
     const querySchema = route.query ?? z.strictObject({});
+    const readBody = createBodyReader(route);
 
-    app[route.method](route.path, ...createBodyParsers(route), async (request, response) => {
-      const viewer = await authorizeRequest(context, route.access, request.headers.authorization);
-      await consumeRateLimit(request, viewer);
+    app[route.method](route.path, async (request, response) => {
+      const viewer = await authorizeRequest(context, route.access, request.headers.authorization).catch(
+        async (error: unknown) => {
+          if (error instanceof ProblemError) await rateLimiter.limitRefusal(request);
+          throw error;
+        },
+      );
+      await rateLimiter.limitRequest(route, request, viewer);
       const result = await route.handle({
         context,
         viewer,
@@ -26,7 +32,7 @@ export function registerRoutes(app: Express, routes: Route[], context: AppContex
         language: negotiateLanguage(request),
         params: parseInput(paramsSchema, request.params),
         query: parseInput(querySchema, request.query),
-        body: route.body && parseInput(route.body, request.body),
+        body: route.body && parseInput(route.body, await readBody(request, response)),
       });
 
       if (!route.result) response.status(204).end();
@@ -34,11 +40,6 @@ export function registerRoutes(app: Express, routes: Route[], context: AppContex
       else response.status(route.status ?? 200).json(result);
     });
   }
-}
-
-function createBodyParsers({ upload, body }: Route): RequestHandler[] {
-  if (upload) return [express.raw({ type: upload.contentType, limit: upload.maxBytes })];
-  return body ? [express.json({ limit: MAX_JSON_BODY_BYTES })] : [];
 }
 
 function negotiateLanguage(request: Request): Language {

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import {
   Logger,
   parseCronItems,
@@ -7,10 +8,11 @@ import {
   type RunnerOptions,
 } from 'graphile-worker';
 import type { AppContext } from '../context.ts';
-import { describeError } from '../db/errors.ts';
+import { describeError, isConnectionError } from '../db/errors.ts';
 import { jobs } from './jobs.ts';
 
 const WORKER_CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
 /** A delayed job starts at most this long after it is due; other jobs start at once. */
 const POLL_INTERVAL_MS = 500;
 /** A recurring job whose time passed while no server was running starts late, within this period. */
@@ -36,7 +38,7 @@ export function createRunnerOptions(context: AppContext): RunnerOptions {
   };
 }
 
-export function startWorker(context: AppContext): Promise<Runner> {
+function startRunner(context: AppContext): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule
       ? [{ task: name, match: schedule, options: { jobKey: name, backfillPeriod: BACKFILL_PERIOD_MS } }]
@@ -47,5 +49,39 @@ export function startWorker(context: AppContext): Promise<Runner> {
     concurrency: WORKER_CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
     parsedCronItems: parseCronItems(cronItems),
+  });
+}
+
+/** Runs jobs until `stopSignal` resolves, and then waits for those in progress. */
+export async function runWorker(context: AppContext, stopSignal: Promise<unknown>): Promise<void> {
+  // graphile-worker does not await the statement that records a job's result, so an outage would end the process.
+  process.on('unhandledRejection', (error) => {
+    if (!isConnectionError(error)) throw error;
+    context.logger.warn({ error: describeError(error) }, 'job result not recorded');
+  });
+
+  const stopRequest = stopSignal.then(() => 'stop' as const);
+  do {
+    try {
+      const runner = await startRunner(context);
+      await Promise.race([stopRequest, runner.promise, waitForFailedStart(runner)]);
+      await runner.stop();
+    } catch (error) {
+      context.logger.error({ error: describeError(error) }, 'job runner failed');
+    }
+  } while ((await Promise.race([stopRequest, delay(RESTART_DELAY_MS)])) !== 'stop');
+}
+
+/**
+ * Resolves if the first poll fails. A runner survives later outages, but it caches the result of its
+ * first query even when that is an error, and then never runs a job.
+ */
+function waitForFailedStart({ events }: Runner): Promise<void> {
+  return new Promise((resolve) => {
+    const handleFailure = (): void => resolve();
+    const handleSuccess = (): void => void events.off('worker:getJob:error', handleFailure);
+    events.once('worker:getJob:error', handleFailure);
+    events.once('worker:getJob:empty', handleSuccess);
+    events.once('job:start', handleSuccess);
   });
 }

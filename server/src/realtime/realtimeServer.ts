@@ -4,7 +4,9 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { WebSocketServer } from 'ws';
 import type { AppContext } from '../context.ts';
 import { describeError } from '../db/errors.ts';
+import { WINDOW_SECONDS } from '../http/rateLimit.ts';
 import { closeRevokedSockets } from './closeRevokedSockets.ts';
+import { createUpgradeLimiter } from './limitUpgrades.ts';
 import { SignalDispatcher } from './signalDispatcher.ts';
 import { startSignalListener } from './signalListener.ts';
 import { SocketConnection } from './socketConnection.ts';
@@ -23,10 +25,18 @@ export async function attachRealtime(context: AppContext, httpServer: Server): P
     onReconnect: () => dispatcher.enqueueResync(),
   });
 
-  const frameLimiter = new RateLimiterMemory({ points: context.config.WRITES_PER_MINUTE, duration: 60 });
+  const frameLimiter = new RateLimiterMemory({
+    points: context.config.WRITES_PER_MINUTE,
+    duration: WINDOW_SECONDS,
+  });
   const dependencies = { context, registry, frameLimiter };
   const connections = new Set<SocketConnection>();
-  const socketServer = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: MAX_FRAME_BYTES });
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: '/ws',
+    maxPayload: MAX_FRAME_BYTES,
+    verifyClient: createUpgradeLimiter(context.config),
+  });
   httpServer.on('upgrade', (request, stream, head) =>
     socketServer.handleUpgrade(request, stream, head, (socket) => {
       const connection = new SocketConnection(socket, dependencies);

@@ -66,7 +66,9 @@ describe('POST /images', () => {
     const member = await createMember(server);
     const row = { ownerId: member.id, data: Buffer.alloc(1), createdAt: TEST_NOW };
     await server.database.insert(images).values(Array.from({ length: MAX_UPLOADS_PER_DAY }, () => row));
-    await postImage(member, await createImage().toBuffer()).expect(429);
+    await postImage(member, await createImage().toBuffer())
+      .expect(429)
+      .expect('Retry-After', '86400');
   });
 });
 

@@ -18,8 +18,14 @@ export async function isImageOwner(executor: Executor, imageId: string, ownerId:
   return (await executor.$count(images, and(eq(images.id, imageId), eq(images.ownerId, ownerId)))) > 0;
 }
 
-export function countImagesSince(executor: Executor, ownerId: string, since: Date): Promise<number> {
-  return executor.$count(images, and(eq(images.ownerId, ownerId), gt(images.createdAt, since)));
+/** Oldest first. */
+export async function selectUploadTimes(executor: Executor, ownerId: string, since: Date): Promise<Date[]> {
+  const rows = await executor
+    .select({ createdAt: images.createdAt })
+    .from(images)
+    .where(and(eq(images.ownerId, ownerId), gt(images.createdAt, since)))
+    .orderBy(images.createdAt);
+  return rows.map((row) => row.createdAt);
 }
 
 /** Deletes the images that are neither their owner's avatar nor the photo of a meetup that they host. */

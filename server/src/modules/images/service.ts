@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/client.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { addMilliseconds, DAY_MS } from '../../time/istanbulTime.ts';
-import { countImagesSince, insertImage, isImageOwner, selectImageData } from './repository.ts';
+import { insertImage, isImageOwner, selectImageData, selectUploadTimes } from './repository.ts';
 import { sanitizeImage } from './sanitizeImage.ts';
 
 export const MAX_UPLOADS_PER_DAY = 50;
@@ -14,8 +14,14 @@ export async function uploadImage(
   upload: Buffer,
 ): Promise<{ id: string; url: string }> {
   const createdAt = clock.getNow();
-  if ((await countImagesSince(database, ownerId, addMilliseconds(createdAt, -DAY_MS))) >= MAX_UPLOADS_PER_DAY)
-    throw new ProblemError('rate_limited', `limit of ${MAX_UPLOADS_PER_DAY} images per 24 h exceeded`);
+  const windowStart = addMilliseconds(createdAt, -DAY_MS);
+  const limitingUploadTime = (await selectUploadTimes(database, ownerId, windowStart)).at(
+    -MAX_UPLOADS_PER_DAY,
+  );
+  if (limitingUploadTime)
+    throw new ProblemError('rate_limited', `limit of ${MAX_UPLOADS_PER_DAY} images per 24 h exceeded`, {
+      retryAfterSeconds: Math.ceil((limitingUploadTime.getTime() - windowStart.getTime()) / 1000),
+    });
   const id = await insertImage(database, { ownerId, createdAt, data: await sanitizeImage(upload) });
   return { id, url: formatImageUrl(config, id) };
 }
