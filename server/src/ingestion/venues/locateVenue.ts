@@ -1,3 +1,4 @@
+import type { venues } from '../../db/schema/venues.ts';
 import { getCity } from '../../modules/places/cities.ts';
 import { getDistanceMeters, type Point } from '../../modules/places/geometry.ts';
 import { findDistrict, resolveLocation } from '../../modules/places/locations.ts';
@@ -6,7 +7,8 @@ import { findBest, groupBy } from '../collections.ts';
 import type { ListingRow } from '../listings/createListingRow.ts';
 import type { CityParser } from '../matching/cityParser.ts';
 import { compareVenueNames } from '../matching/venueNames.ts';
-import type { Venue } from './resolveVenues.ts';
+
+export type Venue = typeof venues.$inferSelect;
 
 /** What one site says about a venue. */
 export type VenueRecord = Pick<ListingRow, 'siteId' | 'venueName' | 'district' | 'address' | 'lat' | 'lng'>;

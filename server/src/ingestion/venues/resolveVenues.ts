@@ -10,9 +10,8 @@ import { getExpiryCutoff } from '../lifetimes.ts';
 import { createCityParser } from '../matching/cityParser.ts';
 import { upsertRows } from '../storage/bulkSql.ts';
 import { assignVenueIds } from './assignVenueIds.ts';
-import { locateVenue, removeImplausiblePoints, type VenueRecord } from './locateVenue.ts';
+import { locateVenue, removeImplausiblePoints, type Venue, type VenueRecord } from './locateVenue.ts';
 
-export type Venue = typeof venues.$inferSelect;
 /** Takes the `venueName` of one of the city's live listings. */
 export type VenueLookup = (venueName: string) => Venue;
 
