@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../context.ts';
 import type { Executor } from '../db/client.ts';
 
@@ -17,7 +17,7 @@ export async function enqueueJob<Payload>(
   executor: Executor,
   job: Job<Payload>,
   payload: Payload,
-  delayMs = 0,
+  delayMs: number | SQL<number> = 0,
 ): Promise<void> {
   await executor.execute(
     sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json,

@@ -1,6 +1,7 @@
 import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/client.ts';
+import { events } from '../../db/schema/events.ts';
 import { notifications } from '../../db/schema/notifications.ts';
 import { enqueueJob, type Job } from '../../jobs/job.ts';
 import { publishFrame, publishFrames } from '../../realtime/publish.ts';
@@ -18,7 +19,9 @@ import { MAX_MESSAGE_COUNT } from './roomItems.ts';
 import { getLocalizer } from './localizer.ts';
 
 /** Lets a burst of messages share one push, and lets readers of an open room mark it read first. */
-const ROOM_DISPATCH_DELAY_MS = 500;
+const MIN_ROOM_DISPATCH_DELAY_MS = 500;
+/** A dispatch covers every message so far, so this bounds a busy room's work to 200 recipients a second. */
+const DISPATCH_DELAY_PER_ATTENDEE_MS = 5;
 /** Between pushes to a recipient whose unread count is at its limit, and so no longer changes. */
 const BACKLOG_DISPATCH_INTERVAL_MS = MINUTE_MS;
 
@@ -36,13 +39,17 @@ export const dispatchJob: Job<Dispatch> = {
 };
 
 export async function enqueueDispatch(executor: Executor, dispatch: Dispatch): Promise<void> {
-  if (dispatch.groupKeys.length === 0) return;
-  await enqueueJob(
-    executor,
-    dispatchJob,
-    dispatch,
-    dispatch.sequence === undefined ? 0 : ROOM_DISPATCH_DELAY_MS,
-  );
+  if (dispatch.groupKeys.length > 0) await enqueueJob(executor, dispatchJob, dispatch);
+}
+
+export async function enqueueRoomDispatch(
+  executor: Executor,
+  eventId: string,
+  dispatch: Required<Dispatch>,
+): Promise<void> {
+  const delayMs = sql<number>`greatest(${MIN_ROOM_DISPATCH_DELAY_MS}::int,
+    (select ${events.attendeeCount} * ${DISPATCH_DELAY_PER_ATTENDEE_MS} from ${events} where ${events.id} = ${eventId}))`;
+  await enqueueJob(executor, dispatchJob, dispatch, delayMs);
 }
 
 /** The frames and the dispatched revisions commit together, so a retry repeats nothing. */

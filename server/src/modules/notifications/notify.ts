@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { EVENT_CHANGES, notifications, type EventChange } from '../../db/schema/notifications.ts';
-import { enqueueDispatch } from './dispatch.ts';
+import { enqueueDispatch, enqueueRoomDispatch } from './dispatch.ts';
 import {
   insertArtistNotifications,
   insertChangeNotifications,
@@ -28,7 +28,10 @@ export async function notifyMessage(
     type: 'message',
     actorId: senderId,
   });
-  await enqueueDispatch(transaction, { groupKeys: [groupKey], sequence: message.sequence });
+  await enqueueRoomDispatch(transaction, message.eventId, {
+    groupKeys: [groupKey],
+    sequence: message.sequence,
+  });
 }
 
 /** `sequence` is that of the room's `joined` system line. */
@@ -43,7 +46,7 @@ export async function notifyJoin(
       and(eq(notifications.userId, joinerId), eq(notifications.eventId, join.eventId), isRoomNotification),
     );
   const groupKey = await insertRoomNotifications(transaction, { ...join, type: 'join', actorId: joinerId });
-  await enqueueDispatch(transaction, { groupKeys: [groupKey], sequence: join.sequence });
+  await enqueueRoomDispatch(transaction, join.eventId, { groupKeys: [groupKey], sequence: join.sequence });
 }
 
 /** Reads the room's message and join notifications up to `sequence`, on all of the user's devices. */

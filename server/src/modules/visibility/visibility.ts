@@ -6,11 +6,13 @@ import { users } from '../../db/schema/users.ts';
 /** A user id, or a column or placeholder that holds one. */
 export type UserReference = string | SQLWrapper;
 
-/** A block in either direction. */
+function hasBlocked(blocker: UserReference, blocked: UserReference): SQL {
+  return sql`exists (select from ${blocks} where ${blocks.blockerId} = ${blocker} and ${blocks.blockedId} = ${blocked})`;
+}
+
+/** A block in either direction. PostgreSQL can hash these two subqueries; one with an OR inside runs per row. */
 export function isBlockedBetween(firstUser: UserReference, secondUser: UserReference): SQL {
-  return sql`exists (select from ${blocks}
-    where (${blocks.blockerId} = ${firstUser} and ${blocks.blockedId} = ${secondUser})
-       or (${blocks.blockerId} = ${secondUser} and ${blocks.blockedId} = ${firstUser}))`;
+  return sql`(${hasBlocked(firstUser, secondUser)} or ${hasBlocked(secondUser, firstUser)})`;
 }
 
 export function isUserSuspended(user: UserReference): SQL {
