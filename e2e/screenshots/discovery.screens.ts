@@ -2,6 +2,7 @@ import { EXAMPLE_TITLES } from '../../server/dev/catalogue/exampleTitles';
 import type { EventDetail } from '../../src/api/generated';
 import { createAccount, createSessionStorage } from '../support/accounts';
 import { requestApi } from '../support/api';
+import { getApiUrl } from '../support/api';
 import {
   blockApiAccess,
   findArtist,
@@ -12,8 +13,6 @@ import {
 import { findListedEvent } from '../support/events';
 import { cancelMeetup, createMeetup } from '../support/meetups';
 import { defineScreenshots, failRequests, scrollToTop, stallRequests } from '../support/screenshots';
-
-const LIST_REQUEST_URL = /127\.0\.0\.1:\d+\/(search\?|favourites\?|artists|venues)/;
 
 defineScreenshots('recommendations and event actions', async ({ openApp, capture, language, t }) => {
   const account = await createAccount('Ece', { language });
@@ -134,7 +133,7 @@ for (const [state, interceptRequests] of [
     const page = await openApp({
       path: '/search',
       storage,
-      preparePage: interceptRequests(LIST_REQUEST_URL),
+      preparePage: interceptRequests(new RegExp(`^${getApiUrl()}/(search|favourites|artists|venues)`)),
     });
     await page.getByRole('textbox').fill('lodos');
     await capture(page, `discovery-search-${state}`);

@@ -16,14 +16,15 @@ const pressButton = (page: Page, label: string) =>
     .click();
 
 async function createBusyMeetup(capacity = 12) {
-  const host = await createAccount('Deniz');
+  // A banner about the joins would cover the header.
+  const host = await createAccount('Deniz', { notifyJoins: false });
   const guests = await Promise.all(GUEST_NAMES.map((name) => createAccount(name)));
   return { host, guest: guests[0]!, meetup: await createMeetup(host, { capacity }, guests) };
 }
 
 async function captureDetail(page: Page, name: string, capture: (page: Page, name: string) => Promise<void>) {
   await page
-    .getByRole('button', { name: /\d+ \/ \d+/ })
+    .getByRole('button', { name: /\d+\s\/\s\d+/ })
     .first()
     .waitFor();
   await capture(page, `meetups-detail-${name}`);

@@ -24,7 +24,7 @@ export const STATUS_LABELS: Record<OfferStatus, string> = {
 
 export const TICKET_PAGE_STYLES = `
   body { margin: 0; font: 16px/1.5 system-ui, sans-serif; color: #1b1d27; background: #f3f4f8 }
-  header { padding: 14px 20px; font-size: 20px; font-weight: 700; color: #fff; background: var(--site) }
+  header { display: flow-root; padding: 14px 20px; font-size: 20px; font-weight: 700; color: #fff; background: var(--site) }
   header small { float: right; font-size: 13px; font-weight: 400; line-height: 30px }
   main { max-width: 520px; margin: auto; padding: 20px }
   img { display: block; width: 100%; aspect-ratio: 16 / 9; border-radius: 14px }

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { EventDetail, UserSummary } from '../../api/generated';
 import { useRequireMember } from '../../hooks/useRequireMember';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { useAttendees } from '../../services/meetups';
 import { useMember } from '../../store/session';
@@ -15,12 +16,11 @@ import { Touchable } from '../ui/Touchable';
 import { formatAttendance, formatFreeSeats } from './attendanceText';
 
 const AVATAR_SIZE = 38;
-const NARROW_WIDTH = 360;
 
 /** Overlapping avatars, followed by the number of attendees who are not drawn. */
 function AvatarStack({ people, totalCount }: { people: UserSummary[]; totalCount: number }): ReactElement {
   const { tw } = useTheme();
-  const slotCount = useWindowDimensions().width < NARROW_WIDTH ? 3 : 5;
+  const slotCount = useIsNarrowWindow() ? 3 : 5;
   const shownPeople = people.slice(0, totalCount > slotCount ? slotCount - 1 : slotCount);
   const remainingCount = totalCount - shownPeople.length;
   const slotStyle = tw`-ml-2.5 rounded-full border-2 border-surface`;

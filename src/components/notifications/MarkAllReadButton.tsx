@@ -1,20 +1,17 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { useMarkAllRead, useUnreadNotificationCount } from '../../services/notifications';
 import { useIsOffline } from '../../store/connectivity';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
-/** Below this width at the default text size, the label would wrap the screen's title. */
-const MIN_WIDTH_FOR_LABEL = 360;
-
 export function MarkAllReadButton(): ReactElement | null {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const unreadCount = useUnreadNotificationCount();
   const isOffline = useIsOffline();
   const markAllRead = useMarkAllRead();
@@ -25,7 +22,6 @@ export function MarkAllReadButton(): ReactElement | null {
     onPress: () => markAllRead.mutate(),
     isDisabled: isOffline,
   };
-  if (width / fontScale < MIN_WIDTH_FOR_LABEL)
-    return <IconButton {...buttonProps} icon={CheckCheck} color="accent" />;
+  if (isNarrow) return <IconButton {...buttonProps} icon={CheckCheck} color="accent" />;
   return <Button {...buttonProps} variant="text" size="small" style={tw.style(!isOffline && '-mr-3.5')} />;
 }

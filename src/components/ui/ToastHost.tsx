@@ -15,7 +15,7 @@ function ToastCard({ type, message }: { type: ToastType; message?: string }): Re
   return (
     <View
       role="alert"
-      style={tw`mx-5 flex-row items-center gap-2.5 rounded-button border border-border bg-surface-raised px-4 py-3 shadow-lg`}
+      style={tw`mx-5 flex-row items-center gap-2.5 self-stretch rounded-button border border-border bg-surface-raised px-4 py-3 shadow-lg`}
     >
       <Icon size={20} color={type === 'error' ? colors.danger : colors.accent} />
       <AppText variant="label" style={tw`shrink`}>
