@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { User } from '../src/api/generated';
+import { DAY_MS } from '../src/constants/durations';
 import {
   createAccount,
   createSessionStorage,
@@ -15,7 +16,7 @@ import { createMeetup } from './support/meetups';
 
 const SESSION_ENDED_TEXT = 'Your session has ended. Sign in again to continue.';
 /** Beyond the feed's first page, so that a visitor's cache does not hold the meetup. */
-const DISTANT_START = new Date(Date.now() + 300 * 24 * 60 * 60 * 1000).toISOString();
+const DISTANT_START = new Date(Date.now() + 300 * DAY_MS).toISOString();
 
 function findButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });

@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { EventCard } from '../src/api/generated';
+import { DAY_MS } from '../src/constants/durations';
 import { getIstanbulDate } from '../src/utils/istanbulTime';
 import { createAccount, createSessionStorage, signUpInApp, type Account } from './support/accounts';
 import { requestApi } from './support/api';
 import { findListedEvent } from './support/events';
 import { expect, test, type OpenApp, type OpenAppOptions } from './support/fixtures';
 import { createMeetup, fillNewMeetup, openEventDetail } from './support/meetups';
-
-const DAY_MS = 86_400_000;
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../src/constants/durations';
 import { createAccount, createSessionStorage } from './support/accounts';
 import { getApiUrl, requestApi } from './support/api';
 import { createRoom, createSocketSwitch, openRoom, postMessage } from './support/chat';
@@ -10,8 +11,6 @@ import {
   readFakeSystem,
   sendToBackground,
 } from './support/notifications';
-
-const HOUR_MS = 3_600_000;
 
 /** Ece's phone is in the background and shows the host's message. */
 async function receiveMessageInBackground(openApp: OpenApp) {

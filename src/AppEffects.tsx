@@ -1,7 +1,7 @@
 import { useChatSync } from './hooks/chat/useChatSync';
+import { useClearSearchesOnSignOut } from './hooks/useClearSearchesOnSignOut';
 import { useConnectivityMonitor } from './hooks/useConnectivityMonitor';
 import { useMeetupSync } from './hooks/useMeetupSync';
-import { useClearSearchesOnSignOut } from './hooks/useSearchText';
 import { useSessionMonitor } from './hooks/useSessionMonitor';
 import { useSocketConnection } from './hooks/useSocketConnection';
 import { useFavouritesSync } from './services/favourites';

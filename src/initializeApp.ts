@@ -24,7 +24,7 @@ async function restoreState(platform: AppPlatform): Promise<void> {
   configureApiClient(platform.apiUrl);
   await usePreferencesStore.persist.rehydrate();
   followAppearancePreference(platform);
-  await followLanguagePreference();
+  await syncLanguagePreference();
   await startSessionPersistence(platform);
   await startQueryPersistence();
 }
@@ -37,7 +37,7 @@ function followAppearancePreference(platform: AppPlatform): void {
 }
 
 /** Cached responses are in the previous language, so a change refetches them. */
-async function followLanguagePreference(): Promise<void> {
+async function syncLanguagePreference(): Promise<void> {
   await i18n.changeLanguage(usePreferencesStore.getState().language);
   usePreferencesStore.subscribe(({ language }, previous) => {
     if (language === previous.language) return;

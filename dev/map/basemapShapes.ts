@@ -16,7 +16,7 @@ const LABEL_GAP = { x: 24, y: 44 };
 type LabelRow = [name: string, lat: number, lng: number, minZoom: number, russianName?: string];
 type Line = Offset[];
 
-export interface PlacedLabel extends Offset {
+interface PlacedLabel extends Offset {
   key: string;
   text: string;
   isCity: boolean;

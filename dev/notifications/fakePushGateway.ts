@@ -2,7 +2,7 @@ import type { Push } from '../../src/api/generated';
 import type { BackgroundScheduler, PushGateway } from '../../src/platform/pushGateway';
 import { createSocketPushGateway } from '../../src/services/push/socketPushGateway';
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Hands a push to the app without the server. */
   firePush(push: Push): Promise<void>;
   /** Runs the background task as the system would, if it is enabled. */
@@ -10,7 +10,7 @@ export interface FakePushGateway extends PushGateway {
 }
 
 /** The real gateway on a scheduler that runs on demand, plus local events. */
-export function createFakePushGateway(): FakePushGateway {
+function createFakePushGateway(): FakePushGateway {
   const receiveHandlers: ((push: Push) => Promise<void>)[] = [];
   let backgroundTask: (() => Promise<void>) | undefined;
   let isTaskEnabled = false;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/constants/durations';
 import { setAppState, startProductionNotifications } from '../../src/test/productionNotifications';
 import { waitFor } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
@@ -45,7 +46,7 @@ async function createAccount(displayName: string) {
 /** Signs Ece in on this phone, in the background, as an attendee of Deniz's meetup. */
 async function signInAsAttendee() {
   const [host, guest] = [await createAccount('Deniz'), await createAccount('Ece')];
-  const startsAt = new Date(Date.now() + 7 * 86_400_000).toISOString();
+  const startsAt = new Date(Date.now() + 7 * DAY_MS).toISOString();
   const { data: meetup } = await createMeetup({
     auth: host.token,
     body: {

@@ -1,4 +1,5 @@
 import type { NotificationItem } from '../../src/api/generated';
+import { DAY_MS } from '../../src/constants/durations';
 import { createAccount, createSessionStorage } from '../support/accounts';
 import { requestApi } from '../support/api';
 import { postMessage } from '../support/chat';
@@ -12,7 +13,6 @@ import {
 import { defineScreenshots, failRequests, stallRequests, type Scenario } from '../support/screenshots';
 
 const LIST_URL = /\/notifications\?/;
-const DAY_MS = 86_400_000;
 
 /** Deniz hosts a walk with three joins, and attends a meetup that moved and one that was cancelled. */
 async function createActivity(language: Scenario['language']) {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { SignInResult, User, UserChanges } from '../../src/api/generated';
+import { DAY_MS } from '../../src/constants/durations';
 import { getApiUrl, requestApi } from './api';
 
 export type Account = SignInResult;
 
-const SESSION_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const SESSION_LIFETIME_MS = DAY_MS;
 
 /** Signs in through the fake issuer; `sub` may be a dev login such as `dev-moderator`. */
 export async function signInAccount(sub: string): Promise<Account> {

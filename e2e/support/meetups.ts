@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { EventDetail, NewMeetup } from '../../src/api/generated';
+import { DAY_MS, HOUR_MS } from '../../src/constants/durations';
 import { createSessionStorage, type Account } from './accounts';
 import { requestApi } from './api';
 import type { OpenApp } from './fixtures';
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 interface Member {
   token: string;

@@ -12,7 +12,7 @@ import { seedPriceHistory } from './seed/priceHistory.ts';
 import { seedReports } from './seed/reports.ts';
 import { startFakeSites } from './sites/fakeSites.ts';
 
-export interface DevEnvironment {
+interface DevEnvironment {
   context: AppContext;
   app: Express;
 }

@@ -11,3 +11,6 @@ export const PLACE_ZOOMS: Record<Place['kind'], number> = {
 };
 export const USER_LOCATION_ZOOM = 12;
 export const CAMERA_ANIMATION_MS = 450;
+
+/** A pin moved within this distance keeps its place's name and address. */
+export const SAME_PLACE_RADIUS_METERS = 200;

@@ -11,9 +11,6 @@ import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ModerationAction, ReportReason, ReportTargetType } from '../api/generated';
 
-export const MAX_REPORT_NOTE_LENGTH = 500;
-export const MAX_SUSPENSION_REASON_LENGTH = 300;
-
 export const REPORT_REASONS: ReportReason[] = ['spam', 'abuse', 'inappropriate', 'other'];
 
 export const REASON_ICONS: Record<ReportReason, LucideIcon> = {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { Category } from '../api/generated';
 import { MEETUP_CATEGORIES } from '../constants/categories';
+import { useCityLabel } from '../services/places';
 import { useFiltersStore, type Filters } from '../store/filters';
 import { getIstanbulNoon, type DateFilter } from '../utils/dateFilter';
-import { useCityLabel } from './useFilterQuery';
 import { useFormatters } from './useFormatters';
 
-export interface ActiveFilter {
+interface ActiveFilter {
   label: string;
   /** The change that removes this filter. */
   removal: Partial<Filters>;

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { EventDetail } from '../api/generated';
+import { DAY_MS, HOUR_MS } from '../constants/durations';
 import type { CalendarSchedule, StoredCalendarEntry } from '../platform/calendar';
 import { usePlatform } from '../platform/PlatformContext';
 import { confirmAction } from '../store/confirmation';
@@ -9,11 +10,10 @@ import { showToast } from '../utils/toast';
 import { useFormatters } from './useFormatters';
 import { useRequireMember } from './useRequireMember';
 
-const HOUR_MS = 3_600_000;
 /** For an event whose ticket sites give no end. */
 const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 /** An entry for an event that has since moved is found within this distance of the new start. */
-const LOOKUP_RANGE_MS = 90 * 24 * HOUR_MS;
+const LOOKUP_RANGE_MS = 90 * DAY_MS;
 
 function getCalendarSchedule(event: EventDetail): CalendarSchedule {
   const startsAt = new Date(event.startsAt);
@@ -33,7 +33,7 @@ export function useAddToCalendar(event: EventDetail): () => void {
   const schedule = getCalendarSchedule(event);
   const startTime = schedule.startsAt.getTime();
 
-  async function explainRefusal(): Promise<void> {
+  async function explainDeniedPermission(): Promise<void> {
     const shouldOpenSettings = await confirmAction({
       title: t('discovery.calendar.deniedTitle'),
       message: t('discovery.calendar.deniedMessage'),
@@ -59,7 +59,7 @@ export function useAddToCalendar(event: EventDetail): () => void {
   }
 
   async function addEntry(): Promise<void> {
-    if (!(await calendar.requestPermission())) return explainRefusal();
+    if (!(await calendar.requestPermission())) return explainDeniedPermission();
     const entries = await calendar.listEntries(
       new Date(startTime - LOOKUP_RANGE_MS),
       new Date(startTime + LOOKUP_RANGE_MS),

@@ -1,5 +1,4 @@
 import type { EventFilterQuery } from '../services/events';
-import { useCity } from '../services/places';
 import { useFiltersStore, type Filters, type FilterScope } from '../store/filters';
 import { usePreferencesStore } from '../store/preferences';
 import { resolveDateFilter } from '../utils/dateFilter';
@@ -9,11 +8,6 @@ export function useFilterCity(scope: FilterScope, chosenCity: Filters['city']): 
   const homeCity = usePreferencesStore((state) => state.homeCity);
   if (chosenCity !== undefined) return chosenCity;
   return scope === 'feed' ? homeCity : null;
-}
-
-/** Falls back to the Turkish name until the city list has loaded. */
-export function useCityLabel(cityName: string | null | undefined): string | null {
-  return useCity(cityName)?.label ?? cityName ?? null;
 }
 
 /** The query parameters for the shared filters, or for `draft` if it is given. */

@@ -1,6 +1,5 @@
-import { eventKeys } from '../services/events';
+import { refreshEvent } from '../services/events';
 import { refreshMeetupQueries } from '../services/meetups';
-import { queryClient } from '../services/queryClient';
 import { useServerFrames } from './useSocket';
 
 /** Keeps the user's meetups current: every change to one adds a system line to its chat room. */
@@ -12,6 +11,6 @@ export function useMeetupSync(): void {
     // Attendance changes are frequent in a large meetup, so they do not reload the lists.
     if (['time_changed', 'place_changed', 'cancelled'].includes(frame.message.systemCode))
       refreshMeetupQueries();
-    else void queryClient.invalidateQueries({ queryKey: eventKeys.detail(frame.message.eventId) });
+    else void refreshEvent(frame.message.eventId);
   });
 }

@@ -1,6 +1,4 @@
-import { useEffect, useState } from 'react';
-import { clearRecentSearches } from '../store/recentSearches';
-import { addSignOutListener } from '../store/session';
+import { useState } from 'react';
 import { useDebouncedValue } from './useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 200;
@@ -16,8 +14,4 @@ export function useSearchText(): SearchText {
   const [text, setText] = useState('');
   const debouncedText = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS);
   return { text, setText, query: text.trim() && debouncedText };
-}
-
-export function useClearSearchesOnSignOut(): void {
-  useEffect(() => addSignOutListener(clearRecentSearches), []);
 }

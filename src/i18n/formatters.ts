@@ -4,6 +4,7 @@ import 'dayjs/locale/fr';
 import 'dayjs/locale/ru';
 import 'dayjs/locale/tr';
 import type { Language } from '../api/generated';
+import { MINUTE_MS } from '../constants/durations';
 import { countDaysFromToday, getIstanbulWallClock, type Instant } from '../utils/istanbulTime';
 import { i18n } from './i18n';
 import type { en } from './locales/en';
@@ -23,7 +24,6 @@ export interface Formatters {
   formatDistance(meters: number): string;
 }
 
-const MINUTE_MS = 60_000;
 const RELATIVE_DAY_KEYS = { [-1]: 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' } as const;
 
 function createFormatters(language: Language): Formatters {

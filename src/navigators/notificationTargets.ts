@@ -18,8 +18,8 @@ export function isRoomOpen(target: NotificationTarget | null): boolean {
   return target !== null && isTargetOpen({ kind: 'room', id: target.id });
 }
 
-/** Whether the current screen already shows the news about `target`: its room, or the notification list. */
-export function isNewsOnScreen(target: NotificationTarget | null): boolean {
+/** Whether the current screen is the room of `target` or the notification list. */
+export function isNotificationRedundant(target: NotificationTarget | null): boolean {
   return (
     isRoomOpen(target) ||
     (navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Notifications')

@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { i18n } from '../i18n/i18n';
-
-const MIN_NAME_LENGTH = 2;
-const MAX_NAME_LENGTH = 30;
+import { isLengthBetween, MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH } from './textLimits';
 
 const displayNameSchema = z
   .string()
   .normalize('NFC')
   .overwrite((name) => name.replace(/\s+/g, ' ').trim())
-  .refine((name) => [...name].length >= MIN_NAME_LENGTH && [...name].length <= MAX_NAME_LENGTH, {
+  .refine((name) => isLengthBetween(name, MIN_DISPLAY_NAME_LENGTH, MAX_DISPLAY_NAME_LENGTH), {
     error: () => i18n.t('account.displayName.invalidLength'),
   })
   .regex(/[\p{L}\p{N}]/u, { error: () => i18n.t('account.displayName.missingLetter') });

@@ -5,7 +5,7 @@ const CURRENCY = /₺|try|tl/gi;
 /** Lira with or without thousands separators, then up to two decimals. A separator before three digits groups thousands. */
 const PRICE_PATTERN = /^(\d+|[1-9]\d{0,2}(?:[.,'\s]\d{3})+)(?:[.,](\d{0,2}))?$/;
 
-export type PriceError = 'invalidPrice' | 'priceTooHigh' | 'minAboveMax';
+type PriceError = 'invalidPrice' | 'priceTooHigh' | 'minAboveMax';
 
 /** The filter sheet's draft, with prices as typed. */
 export interface FilterForm extends Pick<Filters, 'categories' | 'date'> {
@@ -15,7 +15,7 @@ export interface FilterForm extends Pick<Filters, 'categories' | 'date'> {
   priceMax: string;
 }
 
-export interface FilterFormResult {
+interface FilterFormResult {
   /** Null while there is an error. */
   filters: Filters | null;
   errors: { priceMin?: PriceError; priceMax?: PriceError };

@@ -1,8 +1,8 @@
+import { DAY_MS } from '../constants/durations';
 import { createMeetupDetail } from '../test/meetupFactories';
 import { createMeetupSchema, type MeetupFormValues } from './meetup';
 import { createInitialValues } from './meetupDraft';
 
-const DAY_MS = 86_400_000;
 const addDaysToNow = (dayCount: number) => new Date(Date.now() + dayCount * DAY_MS);
 
 function listErrors(changes: Partial<MeetupFormValues>, schema = createMeetupSchema()) {

@@ -3,16 +3,16 @@ import { findScheduleViolation, MEETUP_LIMITS } from '../../server/src/modules/m
 import type { EventDetail } from '../api/generated';
 import { MEETUP_CATEGORIES } from '../constants/categories';
 import { i18n } from '../i18n/i18n';
+import { isLengthBetween } from './textLimits';
 
 export { findScheduleViolation, MEETUP_LIMITS };
 
-/** Counts code points after trimming, as the server does. */
 function createTextSchema(field: 'title' | 'description' | 'venueName'): z.ZodString {
   const { min, max } = MEETUP_LIMITS[field];
   return z
     .string()
     .trim()
-    .refine((text) => [...text].length >= min && [...text].length <= max, {
+    .refine((text) => isLengthBetween(text, min, max), {
       error: () => i18n.t(`meetups.rules.${field}`, { min, max }),
     });
 }

@@ -1,4 +1,5 @@
 import type { EventDetail, MeetupCategory } from '../api/generated';
+import { DAY_MS } from '../constants/durations';
 import { i18n } from '../i18n/i18n';
 import type { MeetupSubmission } from '../services/meetups';
 import { getInstantFromWallClock, getIstanbulWallClock } from '../utils/istanbulTime';
@@ -12,7 +13,7 @@ import {
 
 const DEFAULT_CAPACITY = 8;
 const DEFAULT_HOURS = { start: 10, end: 12 };
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** What the form starts from. */
 export type MeetupSource =

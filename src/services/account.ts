@@ -13,7 +13,7 @@ export const accountKeys = {
 };
 
 /** Stores the user that `sendRequest` returns, unless the session has changed in the meantime. */
-async function requestUser(
+async function fetchAndStoreUser(
   sendRequest: (auth: string | undefined) => Promise<{ data: User }>,
 ): Promise<User> {
   const credentials = getCredentials();
@@ -27,7 +27,7 @@ export function useAccountRefresh(): UseQueryResult<User> {
   const hasCredentials = useSessionStore((state) => getCredentials(state) !== null);
   return useQuery({
     queryKey: accountKeys.me,
-    queryFn: ({ signal }) => requestUser((auth) => getMe({ auth, signal })),
+    queryFn: ({ signal }) => fetchAndStoreUser((auth) => getMe({ auth, signal })),
     // The function form is read at refetch time, which can precede the render after a sign-out.
     enabled: () => hasCredentials && getCredentials() !== null,
   });
@@ -35,7 +35,7 @@ export function useAccountRefresh(): UseQueryResult<User> {
 
 /** Sends PATCH /me and updates the session's user. */
 export async function saveUserChanges(body: UserChanges): Promise<User> {
-  const user = await requestUser((auth) => updateMe({ auth, body }));
+  const user = await fetchAndStoreUser((auth) => updateMe({ auth, body }));
   // A refresh that is still in flight could answer with the previous values.
   await queryClient.cancelQueries({ queryKey: accountKeys.me });
   return user;

@@ -23,9 +23,9 @@ import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { usePendingVariables } from './pendingVariables';
 import { queryClient } from './queryClient';
 import { recommendationKeys } from './recommendations';
-import { SEARCH_GC_TIME_MS } from './search';
+import { SEARCH_GC_TIME_MS, searchKeys } from './search';
 
-export const artistKeys = {
+const artistKeys = {
   all: ['artists'] as const,
   followed: ['artists', 'followed'] as const,
   list: (q: string) => ['artists', 'list', q] as const,
@@ -34,11 +34,19 @@ export const artistKeys = {
 };
 
 /** Queries that hold follower counts or depend on the follows. */
-const FOLLOW_DEPENDENT_KEYS = [artistKeys.all, eventKeys.details, recommendationKeys.all, ['search']];
+const FOLLOW_DEPENDENT_KEYS = [artistKeys.all, eventKeys.details, recommendationKeys.all, searchKeys.all];
 
-export interface FollowChange {
+interface FollowChange {
   artist: Artist;
   isFollowed: boolean;
+}
+
+export function refreshArtists(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: artistKeys.all });
+}
+
+export function refreshArtist(artistId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: artistKeys.detail(artistId) });
 }
 
 /** The artists that match `q`, or popular ones when it is empty. */

@@ -32,7 +32,7 @@ export const chatKeys = {
   history: (eventId: string) => ['chats', 'history', eventId] as const,
 };
 
-export function getFrameEntry(frame: ServerFrame): HistoryEntry | undefined {
+function getFrameEntry(frame: ServerFrame): HistoryEntry | undefined {
   return frame.type === 'message' || frame.type === 'message_removed' || frame.type === 'ack'
     ? frame.message
     : undefined;

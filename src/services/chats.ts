@@ -23,7 +23,6 @@ import { useMember } from '../store/session';
 import { coalesceCalls } from '../utils/coalesceCalls';
 import { ChatCache, chatKeys } from './chatCache';
 import type { ChatHistory } from './chatHistory';
-import { eventKeys } from './events';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { queryClient } from './queryClient';
 
@@ -69,12 +68,6 @@ export function applyChatFrame(frame: ServerFrame, userId: string): void {
   void chatCache.applyFrame(frame, userId);
   if (frame.type === 'room_revoked') removeFromList(frame.eventId);
   if (isListAffected(frame, userId)) refreshList();
-
-  const isSystemLine = frame.type === 'message' && frame.message.kind === 'system';
-  if (isSystemLine || frame.type === 'room_revoked') {
-    const { eventId } = frame.type === 'message' ? frame.message : frame;
-    void queryClient.invalidateQueries({ queryKey: eventKeys.detail(eventId) });
-  }
 }
 
 export function useChats(): UseInfiniteQueryResult<ChatSummary[]> {

@@ -16,6 +16,7 @@ import {
 } from '../api/generated';
 import { getFavouriteDetail } from './favouriteDetails';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
+import { queryClient } from './queryClient';
 
 export type EventFilterQuery = NonNullable<CountEventsData['query']>;
 
@@ -27,6 +28,10 @@ export const eventKeys = {
   /** Queries about one event extend this key, so invalidating it refreshes them all. */
   detail: (eventId: string) => ['event', eventId] as const,
 };
+
+export function refreshEvent(eventId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: eventKeys.detail(eventId) });
+}
 
 export function useFeed(filters: EventFilterQuery): UseInfiniteQueryResult<EventCard[]> {
   return useInfiniteQuery({

@@ -32,7 +32,7 @@ export const favouriteKeys = {
   change: ['changeFavourite'] as const,
 };
 
-export interface FavouriteChange {
+interface FavouriteChange {
   eventId: string;
   action: 'save' | 'remove' | 'enableAlert' | 'disableAlert';
 }

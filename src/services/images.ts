@@ -9,7 +9,7 @@ import { showToast } from '../utils/toast';
 
 const UPLOAD_TIMEOUT_MS = 90_000;
 
-async function explainCameraRefusal(): Promise<void> {
+async function explainDeniedCameraPermission(): Promise<void> {
   const shouldOpenSettings = await confirmAction({
     title: i18n.t('account.photo.deniedTitle'),
     message: i18n.t('account.photo.deniedMessage'),
@@ -30,7 +30,7 @@ export function useUploadImage({ isAvatar = false } = {}): UseMutationResult<
       const result = await photoPicker
         .pickPhoto(source, { isAvatar })
         .catch(() => showToast('error', i18n.t('account.photo.failed')));
-      if (result?.status === 'denied') void explainCameraRefusal();
+      if (result?.status === 'denied') void explainDeniedCameraPermission();
       if (result?.status !== 'picked') return null;
       // React Native cannot build a Blob from bytes; axios sends an ArrayBuffer unchanged.
       const body = result.jpeg as unknown as Blob;

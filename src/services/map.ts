@@ -17,10 +17,10 @@ import { CURSOR_PAGINATION, flattenPages } from './pagination';
 
 const VIEWPORT_CACHE_TIME_MS = 60_000;
 
-export type NearbyQuery = NonNullable<ListNearbyEventsData['query']>;
+type NearbyQuery = NonNullable<ListNearbyEventsData['query']>;
 
 /** They extend the feed's key, so whatever refreshes the feed (a join, a block) refreshes the map. */
-export const mapKeys = {
+const mapKeys = {
   markers: (viewport: Viewport, filters: EventFilterQuery) =>
     [...eventKeys.feeds, 'markers', viewport, filters] as const,
   nearby: (query: NearbyQuery) => [...eventKeys.feeds, 'nearby', query] as const,

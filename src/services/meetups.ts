@@ -23,6 +23,8 @@ import { getProblem } from '../api/problem';
 import { recordNewAttendance } from '../store/notifications';
 import { chatKeys } from './chatCache';
 import { eventKeys } from './events';
+import { favouriteKeys } from './favourites';
+import { myEventKeys } from './myEvents';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { queryClient } from './queryClient';
 
@@ -30,9 +32,15 @@ const ATTENDEE_PAGE_SIZE = 50;
 const LINKED_MEETUP_PAGE_SIZE = 3;
 
 /** Every query that shows a meetup's fields or attendance. */
-const AFFECTED_QUERY_KEYS = [eventKeys.details, eventKeys.feeds, ['myEvents'], chatKeys.list, ['favourites']];
+const AFFECTED_QUERY_KEYS = [
+  eventKeys.details,
+  eventKeys.feeds,
+  myEventKeys.all,
+  chatKeys.list,
+  favouriteKeys.list,
+];
 
-export const meetupKeys = {
+const meetupKeys = {
   attendees: (eventId: string) => [...eventKeys.detail(eventId), 'attendees'] as const,
   linkedMeetups: (listedEventId: string) => [...eventKeys.detail(listedEventId), 'meetups'] as const,
 };

@@ -29,7 +29,7 @@ import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { queryClient } from './queryClient';
 
 /** These queries hold private messages, so they are never persisted. */
-export const moderationKeys = {
+const moderationKeys = {
   all: ['moderation'] as const,
   queue: ['moderation', 'queue'] as const,
   actions: ['moderation', 'actions'] as const,

@@ -4,7 +4,7 @@ import type { NotificationDisplay } from '../platform/notificationDisplay';
 import { refreshNotifications, refreshReminders } from './notifications';
 import { queryClient } from './queryClient';
 
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /** Android reports a permission that was never requested as denied, so the request is recorded. */
 const REQUESTED_KEY = 'fuaye.notifications.permissionRequested';

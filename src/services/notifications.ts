@@ -21,6 +21,7 @@ import {
   type RoomMute,
 } from '../api/generated';
 import { useMember } from '../store/session';
+import { myEventKeys } from './myEvents';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { queryClient } from './queryClient';
 
@@ -31,7 +32,7 @@ export const notificationKeys = {
   list: (tab: NotificationTab) => ['notifications', 'list', tab] as const,
   unreadCount: ['notifications', 'unreadCount'] as const,
   /** Its prefix is invalidated whenever the user joins, leaves, creates, edits or cancels a meetup. */
-  reminders: ['myEvents', 'reminders'] as const,
+  reminders: [...myEventKeys.all, 'reminders'] as const,
   roomMute: (eventId: string) => ['notificationMute', eventId] as const,
 };
 

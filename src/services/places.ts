@@ -1,10 +1,11 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { listCities, searchPlaces, type City, type Place } from '../api/generated';
+import { DAY_MS } from '../constants/durations';
 
-const CITY_STALE_TIME_MS = 24 * 60 * 60_000;
+const CITY_STALE_TIME_MS = DAY_MS;
 const SEARCH_CACHE_TIME_MS = 60_000;
 
-export const placeKeys = {
+const placeKeys = {
   cities: ['places', 'cities'] as const,
   search: (text: string, city?: string) => ['places', 'search', text, city] as const,
 };
@@ -21,6 +22,11 @@ export function useCities(): UseQueryResult<City[]> {
 
 export function useCity(name: string | null | undefined): City | undefined {
   return useCities().data?.find((city) => city.name === name);
+}
+
+/** Falls back to the Turkish name until the city list has loaded. */
+export function useCityLabel(cityName: string | null | undefined): string | null {
+  return useCity(cityName)?.label ?? cityName ?? null;
 }
 
 /** Places in `city` rank above their namesakes. */

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY_MS } from '../constants/durations';
 import { useSessionStore, type Session } from '../store/session';
 import { queryClient } from './queryClient';
 import { startQueryPersistence } from './queryPersistence';
 
 const THROTTLE_MS = 2000;
-const DAY_MS = 24 * 60 * 60 * 1000;
 let stopPersistence: () => void;
 
 function setAccount(id: string | null) {

@@ -6,6 +6,7 @@ import {
   persistQueryClientSave,
   type Persister,
 } from '@tanstack/react-query-persist-client';
+import { DAY_MS } from '../constants/durations';
 import { useSessionStore } from '../store/session';
 import { queryClient } from './queryClient';
 import { serializeWithinLimit } from './serializeCache';
@@ -13,7 +14,7 @@ import { serializeWithinLimit } from './serializeCache';
 const KEY_PREFIX = 'fuaye.cache.';
 /** Increment when a persisted response changes shape; caches of other versions are discarded. */
 const CACHE_VERSION = '1';
-const MAX_AGE_MS = 60 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 60 * DAY_MS;
 const VISITOR = 'visitor';
 
 /** Each partition has its own storage key and size limit, so a long feed or chat cannot evict favourites. */

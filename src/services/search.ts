@@ -5,11 +5,17 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { listVenueEvents, searchCatalogue, type EventCard, type SearchResults } from '../api/generated';
+import { MINUTE_MS } from '../constants/durations';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
 
-export const MAX_QUERY_LENGTH = 100;
 /** Every pause in typing creates a query, so they are not kept for long. */
-export const SEARCH_GC_TIME_MS = 5 * 60_000;
+export const SEARCH_GC_TIME_MS = 5 * MINUTE_MS;
+
+export const searchKeys = {
+  all: ['search'] as const,
+  results: (q: string) => ['search', q] as const,
+  venueEvents: (venueId: string) => ['search', 'venue', venueId] as const,
+};
 
 export type SearchMatches = Pick<SearchResults, 'artists' | 'venues'> & { events: EventCard[] };
 
@@ -25,7 +31,7 @@ function mergePages(data: InfiniteData<SearchResults>): SearchMatches {
 export function useSearch(q: string): UseInfiniteQueryResult<SearchMatches> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: ['search', q],
+    queryKey: searchKeys.results(q),
     queryFn: async ({ pageParam, signal }) =>
       (await searchCatalogue({ query: { q, cursor: pageParam }, signal })).data,
     select: mergePages,
@@ -37,7 +43,7 @@ export function useSearch(q: string): UseInfiniteQueryResult<SearchMatches> {
 export function useVenueEvents(venueId: string): UseInfiniteQueryResult<EventCard[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: ['search', 'venue', venueId],
+    queryKey: searchKeys.venueEvents(venueId),
     queryFn: async ({ pageParam, signal }) =>
       (await listVenueEvents({ path: { id: venueId }, query: { cursor: pageParam }, signal })).data,
     select: flattenPages<EventCard>,

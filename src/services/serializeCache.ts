@@ -2,7 +2,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 /** Android reads at most 2 MB per key and stores at most 6 MB in all, which six partitions share. */
-export const MAX_PARTITION_BYTES = 900_000;
+const MAX_PARTITION_BYTES = 900_000;
 const MAX_STORED_PAGES = 5;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];

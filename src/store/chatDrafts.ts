@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { addSignOutListener } from './session';
 
-export interface ChatDraft {
+interface ChatDraft {
   text: string;
   /** The last send that has not been acknowledged. Sending the same text again reuses its id. */
   attempt?: { text: string; clientMessageId: string };

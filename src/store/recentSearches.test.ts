@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
-import { useClearSearchesOnSignOut } from '../hooks/useSearchText';
+import { useClearSearchesOnSignOut } from '../hooks/useClearSearchesOnSignOut';
 import { signInTestMember } from '../test/accountFactories';
 import { addRecentSearch, clearRecentSearches, useRecentSearchesStore } from './recentSearches';
 import { endSession } from './session';

@@ -4,7 +4,7 @@ import type { Point } from './geometry';
 import { showToast } from './toast';
 
 /** An EventDetail or a bare point. */
-export interface Destination extends Point {
+interface Destination extends Point {
   isLocationApproximate?: boolean;
   venueName?: string;
   address?: string | null;

@@ -1,6 +1,5 @@
 import type { EventCard } from '../api/generated';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../constants/durations';
 
 type Schedule = Pick<EventCard, 'startsAt' | 'endsAt'>;
 

@@ -6,7 +6,7 @@ dayjs.extend(utc);
 export type Instant = string | number | Date;
 
 /** Türkiye has kept UTC+3 all year since September 2016. */
-export const ISTANBUL_OFFSET_MINUTES = 180;
+const ISTANBUL_OFFSET_MINUTES = 180;
 
 /** A UTC-mode Dayjs whose fields read as Istanbul's wall clock, whatever the phone's zone. */
 export function getIstanbulWallClock(instant: Instant): Dayjs {

@@ -1,6 +1,7 @@
 import type { Offer } from '../api/generated';
+import { HOUR_MS } from '../constants/durations';
 
-const STALE_AGE_MS = 26 * 60 * 60 * 1000;
+const STALE_AGE_MS = 26 * HOUR_MS;
 
 export interface ComparedOffer {
   offer: Offer;

@@ -30,7 +30,7 @@ export async function seedReports(context: AppContext): Promise<void> {
     const instant = (stepAt = addMilliseconds(stepAt, STEP_INTERVAL_MS));
     return { ...context, clock: { getNow: () => instant } };
   }
-  const fileReport = (reporter: PersonKey, report: NewReport): Promise<unknown> =>
+  const submitReport = (reporter: PersonKey, report: NewReport): Promise<unknown> =>
     createReport(createStepContext(), userIds[reporter], report);
 
   const place = { venueName: 'Moda Sahili', lat: 40.9798, lng: 29.0254, capacity: 20 };
@@ -64,22 +64,22 @@ export async function seedReports(context: AppContext): Promise<void> {
   );
 
   const message = { targetType: 'message', targetId: messageIds[2]! } as const;
-  await fileReport('gizem', {
+  await submitReport('gizem', {
     ...message,
     reason: 'spam',
     note: 'Buluşmaya gelmedi, sadece reklam yapıyor.',
   });
-  await fileReport('tolga', { ...message, reason: 'spam' });
-  await fileReport('umut', {
+  await submitReport('tolga', { ...message, reason: 'spam' });
+  await submitReport('umut', {
     targetType: 'user',
     targetId: userIds.seller,
     reason: 'abuse',
     note: 'Uyarınca tersledi.',
   });
   const advertisement = { targetType: 'event', targetId: advertisementId } as const;
-  await fileReport('selin', { ...advertisement, reason: 'spam', note: 'Buluşma değil, bilet satışı.' });
-  await fileReport('kerem', { ...advertisement, reason: 'other', note: 'Kaporayı alıp kayboluyor.' });
-  await fileReport('defne', { ...advertisement, reason: 'spam' });
+  await submitReport('selin', { ...advertisement, reason: 'spam', note: 'Buluşma değil, bilet satışı.' });
+  await submitReport('kerem', { ...advertisement, reason: 'other', note: 'Kaporayı alıp kayboluyor.' });
+  await submitReport('defne', { ...advertisement, reason: 'spam' });
 }
 
 async function seedSeller({ database, clock }: AppContext): Promise<string> {

@@ -1,6 +1,6 @@
 import { addMilliseconds, HOUR_MS } from '../time/istanbulTime.ts';
 
-export const OFFER_LIFETIME_MS = 48 * HOUR_MS;
+const OFFER_LIFETIME_MS = 48 * HOUR_MS;
 const DEFAULT_DURATION_MS = 4 * HOUR_MS;
 
 /** An offer fetched at or before this instant is dropped. */

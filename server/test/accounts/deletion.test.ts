@@ -4,8 +4,14 @@ import { favourites, follows } from '../../src/db/schema/interests.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { eq } from 'drizzle-orm';
 import { notifications } from '../../src/db/schema/notifications.ts';
-import { connectMember, createBlock, createRoom, fetchMessages, postMessage } from '../chat/support.ts';
-import { createListedEvent, createMeetup, createMember, type TestMember } from '../support/factories.ts';
+import { connectMember, createRoom, fetchMessages, postMessage } from '../chat/support.ts';
+import {
+  createBlock,
+  createListedEvent,
+  createMeetup,
+  createMember,
+  type TestMember,
+} from '../support/factories.ts';
 import { startTestServer, TEST_NOW } from '../support/testServer.ts';
 import { requestSignIn, uploadImage } from './support.ts';
 

@@ -1,17 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { notifications } from '../../src/db/schema/notifications.ts';
-import { createMeetup } from '../support/factories.ts';
+import { createBlock, createMeetup } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import {
-  connectMember,
-  createBlock,
-  createRoom,
-  fetchChanges,
-  fetchMessages,
-  fetchRoom,
-  postMessage,
-} from './support.ts';
+import { connectMember, createRoom, fetchChanges, fetchMessages, fetchRoom, postMessage } from './support.ts';
 
 const server = await startTestServer();
 

@@ -2,15 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { expect, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
-import { blocks } from '../../src/db/schema/blocks.ts';
 import type { ChatMessage, ChatRoom, MessageChanges } from '../../src/modules/chat/schemas.ts';
 import type { ServerFrame } from '../../src/realtime/frames.ts';
 import { publishFrame } from '../../src/realtime/publish.ts';
 import { createMeetup, createMember, type TestMember } from '../support/factories.ts';
-import { TEST_NOW, type TestServer } from '../support/testServer.ts';
+import type { TestServer } from '../support/testServer.ts';
 
 type FrameOf<Type> = Extract<ServerFrame, { type: Type }>;
-export type TestSocket = Awaited<ReturnType<typeof openSocket>>;
+type TestSocket = Awaited<ReturnType<typeof openSocket>>;
 
 const WAIT_OPTIONS = { timeout: 15_000, interval: 5 };
 
@@ -46,12 +45,6 @@ export async function fetchChanges(
 
 export async function fetchRoom(reader: TestMember, eventId: string): Promise<ChatRoom> {
   return (await reader.api.get(`/chats/${eventId}`).expect(200)).body;
-}
-
-export async function createBlock(server: TestServer, blocker: TestMember, blocked: TestMember) {
-  await server.database
-    .insert(blocks)
-    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: TEST_NOW });
 }
 
 /** An unauthenticated socket that records every frame and closes when the test ends. */

@@ -5,11 +5,10 @@ import { users } from '../../src/db/schema/users.ts';
 import { anonymizeUserMessages } from '../../src/modules/chat/anonymizeMessages.ts';
 import { changeMessage } from '../../src/modules/chat/messageWrites.ts';
 import type { ChatMessage } from '../../src/modules/chat/schemas.ts';
-import type { TestMember } from '../support/factories.ts';
+import { createBlock, type TestMember } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
   connectMember,
-  createBlock,
   createRoom,
   fetchChanges,
   fetchMessages,

@@ -1,8 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { blocks } from '../../src/db/schema/blocks.ts';
-import { createListedEvent, createMeetup, createMember, createOffer } from '../support/factories.ts';
-import { startTestServer, TEST_NOW } from '../support/testServer.ts';
-import { createArtist, fetchIds, fetchPagedIds, getIds, getStartAfterDays } from './support.ts';
+import {
+  createBlock,
+  createListedEvent,
+  createMeetup,
+  createMember,
+  createOffer,
+} from '../support/factories.ts';
+import { fetchIds, fetchPagedIds, getIds } from '../support/lists.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { createArtist, getStartAfterDays } from './support.ts';
 
 const server = await startTestServer();
 
@@ -58,9 +65,7 @@ describe('favourites', () => {
   it('omits a saved meetup once its host blocks the member', async () => {
     const [member, host] = [await createMember(server), await createMember(server)];
     await member.api.put(`/favourites/${(await createMeetup(server, host)).id}`).expect(204);
-    await server.database
-      .insert(blocks)
-      .values({ blockerId: host.id, blockedId: member.id, createdAt: TEST_NOW });
+    await createBlock(server, host, member);
     expect(await fetchIds(member.api.get('/favourites'))).toEqual([]);
     expect((await member.api.get('/favourites/states')).body.items).toEqual([]);
   });

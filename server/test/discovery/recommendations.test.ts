@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { blocks } from '../../src/db/schema/blocks.ts';
 import { events } from '../../src/db/schema/events.ts';
-import { createListedEvent, createMeetup, createMember } from '../support/factories.ts';
-import { startTestServer, TEST_NOW } from '../support/testServer.ts';
-import { createArtist, fetchIds, getIds, getStartAfterDays } from './support.ts';
+import { createBlock, createListedEvent, createMeetup, createMember } from '../support/factories.ts';
+import { fetchIds, getIds } from '../support/lists.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { createArtist, getStartAfterDays } from './support.ts';
 
 const server = await startTestServer();
 
@@ -58,9 +58,7 @@ describe('GET /recommendations', () => {
 
   it('leaves out started, cancelled, hidden and unlisted events, and meetups of a blocked host', async () => {
     const [member, host] = [await createMember(server), await createMember(server)];
-    await server.database
-      .insert(blocks)
-      .values({ blockerId: member.id, blockedId: host.id, createdAt: TEST_NOW });
+    await createBlock(server, member, host);
     await createMeetup(server, host);
     await createEventAfterDays(-0.05);
     await createEventAfterDays(1, { status: 'cancelled' });

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { blocks } from '../../src/db/schema/blocks.ts';
-import { createListedEvent, createMeetup, createMember } from '../support/factories.ts';
-import { startTestServer, TEST_NOW } from '../support/testServer.ts';
+import { createBlock, createListedEvent, createMeetup, createMember } from '../support/factories.ts';
+import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 
@@ -72,9 +71,7 @@ describe('GET /events', () => {
   it('omits the meetups of a host who blocked the viewer', async () => {
     const [host, viewer] = [await createMember(server), await createMember(server)];
     await createMeetup(server, host);
-    await server.database
-      .insert(blocks)
-      .values({ blockerId: host.id, blockedId: viewer.id, createdAt: TEST_NOW });
+    await createBlock(server, host, viewer);
     expect((await viewer.api.get('/events')).body.items).toEqual([]);
   });
 

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { blocks } from '../../src/db/schema/blocks.ts';
 import { createGrid, projectLatitude } from '../../src/modules/map/grid.ts';
-import { createListedEvent, createMeetup, createMember } from '../support/factories.ts';
-import { startTestServer, TEST_NOW } from '../support/testServer.ts';
+import { createBlock, createListedEvent, createMeetup, createMember } from '../support/factories.ts';
+import { startTestServer } from '../support/testServer.ts';
 import { createEvents, fetchMarkers, ISTANBUL_VIEWPORT, sumEventCounts } from './mapFixtures.ts';
 
 const server = await startTestServer();
@@ -138,9 +137,7 @@ describe('GET /events/map', () => {
   it("omits a blocked host's meetup", async () => {
     const [viewer, host] = [await createMember(server), await createMember(server)];
     await createMeetup(server, host);
-    await server.database
-      .insert(blocks)
-      .values({ blockerId: viewer.id, blockedId: host.id, createdAt: TEST_NOW });
+    await createBlock(server, viewer, host);
     expect((await viewer.api.get('/events/map').query(ISTANBUL_VIEWPORT)).body.items).toEqual([]);
   });
 

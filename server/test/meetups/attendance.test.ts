@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createBlock } from '../chat/support.ts';
-import { createListedEvent, createMember } from '../support/factories.ts';
+import { createBlock, createListedEvent, createMember } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createMeetupFixture, readCounts } from './support.ts';
 

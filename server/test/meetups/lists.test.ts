@@ -1,24 +1,20 @@
 import { describe, expect, it } from 'vitest';
-import { createBlock } from '../chat/support.ts';
-import { createListedEvent, createMeetup, createMember, type TestMember } from '../support/factories.ts';
+import {
+  createBlock,
+  createListedEvent,
+  createMeetup,
+  createMember,
+  type TestMember,
+} from '../support/factories.ts';
+import { fetchPagedIds } from '../support/lists.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createMeetupFixture, createMembers } from './support.ts';
 
 const server = await startTestServer();
 
 /** Follows the cursor one item at a time. */
-async function fetchAllIds({ api }: TestMember, path: string, query: object = {}): Promise<string[]> {
-  const ids: string[] = [];
-  let cursor: string | undefined;
-  do {
-    const { body } = await api
-      .get(path)
-      .query({ ...query, limit: 1, cursor })
-      .expect(200);
-    ids.push(...body.items.map(({ id }: { id: string }) => id));
-    cursor = body.nextCursor ?? undefined;
-  } while (cursor);
-  return ids;
+function fetchAllIds({ api }: TestMember, path: string, query: object = {}): Promise<string[]> {
+  return fetchPagedIds(() => api.get(path).query(query));
 }
 
 describe('GET /events/:id/attendees', () => {

@@ -5,7 +5,8 @@ import { messages } from '../../src/db/schema/messages.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { notifyEventChanged } from '../../src/modules/notifications/notify.ts';
 import { addMilliseconds, MINUTE_MS } from '../../src/time/istanbulTime.ts';
-import { createBlock, postMessage } from '../chat/support.ts';
+import { postMessage } from '../chat/support.ts';
+import { createBlock } from '../support/factories.ts';
 import { startTestServer, TEST_NOW as now } from '../support/testServer.ts';
 import {
   createBacklog,

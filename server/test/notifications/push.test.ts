@@ -11,8 +11,8 @@ import {
   notifyPriceAlerts,
 } from '../../src/modules/notifications/notify.ts';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../src/time/istanbulTime.ts';
-import { createBlock, postMessage } from '../chat/support.ts';
-import { createListedEvent, type TestMember } from '../support/factories.ts';
+import { postMessage } from '../chat/support.ts';
+import { createBlock, createListedEvent, type TestMember } from '../support/factories.ts';
 import { startTestServer, TEST_NOW as now } from '../support/testServer.ts';
 import {
   connectDevice,

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { attendances } from '../../src/db/schema/attendances.ts';
-import { blocks } from '../../src/db/schema/blocks.ts';
 import { favourites } from '../../src/db/schema/interests.ts';
 import { notifications } from '../../src/db/schema/notifications.ts';
 import {
@@ -11,7 +10,7 @@ import {
   notifyMessage,
   notifyPriceAlerts,
 } from '../../src/modules/notifications/notify.ts';
-import { createListedEvent } from '../support/factories.ts';
+import { createBlock, createListedEvent } from '../support/factories.ts';
 import { startTestServer, TEST_NOW as now } from '../support/testServer.ts';
 import { createFollowedArtist, createRoom, createMemberWithFavourite } from './fixtures.ts';
 
@@ -42,7 +41,7 @@ describe('notifyMessage and notifyJoin', () => {
 
   it('skips an attendee whom the joiner blocked', async () => {
     const { host, ece, selin, eventId } = await createRoom(server);
-    await database.insert(blocks).values({ blockerId: ece.id, blockedId: selin.id, createdAt: now });
+    await createBlock(server, ece, selin);
     await notifyJoin(database, { eventId, joinerId: ece.id, sequence: 1, now });
     expect(await listRecipientIds()).toEqual([host.id]);
   });

@@ -38,11 +38,13 @@ describe('Mobilet', () => {
     expect(listings.map((listing) => listing.listingId)).toEqual(['1', '2', '3']);
   });
 
-  it('skips a container, and counts a hit without a location as malformed', async () => {
-    const { listings, malformedItems } = await crawlHits(
-      { eventId: 1, isParent: true },
-      createHit({ eventLocation: null }),
-    );
+  it('skips a container', async () => {
+    const { listings, malformedItems } = await crawlHits({ eventId: 1, isParent: true });
+    expect([listings.length, malformedItems.length]).toEqual([0, 0]);
+  });
+
+  it('counts a hit without a location as malformed', async () => {
+    const { listings, malformedItems } = await crawlHits(createHit({ eventLocation: null }));
     expect([listings.length, malformedItems.length]).toEqual([0, 1]);
   });
 

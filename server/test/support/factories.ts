@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { attendances } from '../../src/db/schema/attendances.ts';
+import { blocks } from '../../src/db/schema/blocks.ts';
 import { events } from '../../src/db/schema/events.ts';
 import { offers } from '../../src/db/schema/offers.ts';
 import { users } from '../../src/db/schema/users.ts';
@@ -72,16 +73,14 @@ export async function createMeetup(
     attendeeCount: attendees.length,
     ...values,
   });
-  await server.database
-    .insert(attendances)
-    .values(
-      attendees.map(({ id }) => ({
-        eventId: meetup.id,
-        userId: id,
-        state: 'going' as const,
-        joinedAt: TEST_NOW,
-      })),
-    );
+  await server.database.insert(attendances).values(
+    attendees.map(({ id }) => ({
+      eventId: meetup.id,
+      userId: id,
+      state: 'going' as const,
+      joinedAt: TEST_NOW,
+    })),
+  );
   return meetup;
 }
 
@@ -103,4 +102,10 @@ export async function createOffer(
     })
     .returning();
   return offer!;
+}
+
+export async function createBlock(server: TestServer, blocker: { id: string }, blocked: { id: string }) {
+  await server.database
+    .insert(blocks)
+    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: TEST_NOW });
 }

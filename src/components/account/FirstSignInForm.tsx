@@ -7,7 +7,7 @@ import { useCompleteProfile } from '../../services/signIn';
 import type { Credentials } from '../../store/session';
 import { CheckboxRow } from '../ui/CheckboxRow';
 import { DisplayNameField } from './DisplayNameField';
-import { FormLayout } from './FormLayout';
+import { FormLayout } from '../ui/FormLayout';
 import { LegalLinks } from './LegalLinks';
 import { MascotHeading } from './MascotHeading';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import { usePreferencesStore } from '../../store/preferences';
-import { OptionGrid, OptionTile } from './OptionTile';
+import { OptionGrid, OptionTile } from '../ui/OptionTile';
 
 /** Applies the chosen language at once. */
 export function LanguagePicker({ onSelect }: { onSelect?: () => void }): ReactElement {

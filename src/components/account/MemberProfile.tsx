@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBrowseEventsAction } from '../../hooks/useBrowseEventsAction';
 import { useTheme } from '../../hooks/useTheme';
 import { useMyEvents, type MyEventsRole } from '../../services/myEvents';
 import type { Member } from '../../store/session';
-import { EventListCard } from '../event/EventListCard';
 import { EventListSkeleton } from '../event/EventListSkeleton';
+import { PagedEventList } from '../event/PagedEventList';
 import { AccountReviewBanner } from '../safety/AccountReviewBanner';
 import { Chip, ChipRow } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { OfflineBanner } from '../ui/OfflineBanner';
-import { PagedList } from '../ui/PagedList';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ProfileLinks } from './ProfileLinks';
 import { ProfileSummary } from './ProfileSummary';
@@ -24,15 +24,13 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const navigation = useNavigation();
+  const browseAction = useBrowseEventsAction();
   const [selectedRole, setSelectedRole] = useState<MyEventsRole>('hosting');
   const myEvents = useMyEvents(selectedRole);
   const emptyAction =
     selectedRole === 'hosting'
       ? { label: t('account.myEvents.hosting.action'), onPress: () => navigation.navigate('MeetupForm') }
-      : {
-          label: t('account.myEvents.browse'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Feed' }),
-        };
+      : browseAction;
 
   const header = (
     <View style={tw`pb-2`}>
@@ -56,11 +54,10 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
   return (
     <>
       <OfflineBanner savedAt={myEvents.dataUpdatedAt} />
-      <PagedList
+      <PagedEventList
         query={myEvents}
         rows={myEvents.data}
-        keyExtractor={(event) => event.id}
-        renderItem={({ item }) => <EventListCard event={item} style={tw`mx-5 mb-3`} />}
+
         ListHeaderComponent={header}
         skeleton={<EventListSkeleton cardCount={2} />}
         empty={

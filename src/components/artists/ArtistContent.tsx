@@ -5,8 +5,7 @@ import type { Artist } from '../../api/generated';
 import { useFollowerCountText } from '../../hooks/useFollowerCountText';
 import { useFollowToggle } from '../../hooks/useFollowToggle';
 import { useTheme } from '../../hooks/useTheme';
-import { artistKeys, useArtistEvents } from '../../services/artists';
-import { queryClient } from '../../services/queryClient';
+import { refreshArtist, useArtistEvents } from '../../services/artists';
 import { useIsOffline } from '../../store/connectivity';
 import { PagedEventList } from '../event/PagedEventList';
 import { AppText } from '../ui/AppText';
@@ -43,7 +42,7 @@ export function ArtistContent({ artist }: { artist: Artist }): ReactElement {
       <PagedEventList
         query={events}
         rows={events.data}
-        onRefresh={() => queryClient.invalidateQueries({ queryKey: artistKeys.detail(artist.id) })}
+        onRefresh={() => refreshArtist(artist.id)}
         ListHeaderComponent={header}
         empty={
           <EmptyState

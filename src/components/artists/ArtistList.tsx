@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Artist } from '../../api/generated';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTheme } from '../../hooks/useTheme';
-import { artistKeys, useArtists, useFollowedArtists } from '../../services/artists';
-import { queryClient } from '../../services/queryClient';
+import { refreshArtists, useArtists, useFollowedArtists } from '../../services/artists';
 import { NoMatches } from '../search/NoMatches';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryContent } from '../ui/QueryContent';
@@ -28,7 +27,7 @@ export function ArtistList({ query, onClear }: { query: string; onClear: () => v
   const { bottom } = useSafeAreaInsets();
   const listed = useArtists(query);
   const { data: followedArtists = [], isLoading, isError } = useFollowedArtists();
-  const refreshControl = useRefreshControl(() => queryClient.invalidateQueries({ queryKey: artistKeys.all }));
+  const refreshControl = useRefreshControl(refreshArtists);
 
   const listedArtists = listed.data ?? [];
   const suggestedArtists = listedArtists.filter(({ id }) =>
@@ -37,7 +36,7 @@ export function ArtistList({ query, onClear }: { query: string; onClear: () => v
   const rows = query
     ? listedArtists
     : [...createSection('followed', followedArtists), ...createSection('suggested', suggestedArtists)];
-  const followsNobody = !query && listed.isSuccess && !isLoading && !isError && followedArtists.length === 0;
+  const hasNoFollows = !query && listed.isSuccess && !isLoading && !isError && followedArtists.length === 0;
 
   return (
     <FlashList<Row>
@@ -57,7 +56,7 @@ export function ArtistList({ query, onClear }: { query: string; onClear: () => v
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottom + 12 }}
       ListHeaderComponent={
-        followsNobody ? (
+        hasNoFollows ? (
           <EmptyState
             isCompact
             pose="loving"

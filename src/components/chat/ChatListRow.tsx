@@ -29,7 +29,7 @@ export const ChatListRow = memo(function ChatListRow({
     ? getMessagePreview(lastMessage, lastMessage.senderId === userId, t)
     : t('chat.room.empty.title');
   const schedule = isCancelled
-    ? t('chat.cancelled')
+    ? t('event.status.cancelled')
     : `${formatDay(event.startsAt, 'shortDate')} · ${formatDate(event.startsAt, 'time')}`;
   const scheduleColor = event.status === 'scheduled' ? 'meetup' : 'textMuted';
   const age = formatAge(lastActivityAt);

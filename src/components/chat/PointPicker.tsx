@@ -3,12 +3,11 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChatRoom } from '../../api/generated';
 import { getSendErrorMessage } from '../../i18n/chatText';
+import { MAX_POINT_NOTE_LENGTH } from '../../schemas/textLimits';
 import { useRoomRequest } from '../../services/chats';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { LocationPicker, type PickedLocation } from '../map/LocationPicker';
 import { TextField } from '../ui/TextField';
-
-const MAX_NOTE_LENGTH = 200;
 
 interface PointPickerProps {
   room: ChatRoom;
@@ -62,7 +61,7 @@ export function PointPicker({ room: { event, isHost }, isOpen, onClose }: PointP
         placeholder={t('chat.point.notePlaceholder')}
         value={note}
         onChangeText={setNote}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_POINT_NOTE_LENGTH}
         returnKeyType="done"
         error={request.error ? getSendErrorMessage(request.error) : undefined}
       />

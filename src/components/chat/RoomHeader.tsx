@@ -20,7 +20,7 @@ export function RoomHeader({ event }: { event: EventCard }): ReactElement {
   const dayOffset = countDaysFromToday(event.startsAt);
   const schedule =
     event.status === 'cancelled'
-      ? t('chat.cancelled')
+      ? t('event.status.cancelled')
       : formatDate(event.startsAt, dayOffset >= 0 && dayOffset < 7 ? 'weekdayTime' : 'dayMonthTime');
   const subtitle = `${t('chat.room.going', { count: event.attendeeCount })} · ${schedule}`;
 

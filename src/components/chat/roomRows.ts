@@ -1,7 +1,8 @@
 import type { ChatMessage } from '../../api/generated';
+import { MINUTE_MS } from '../../constants/durations';
 import { getIstanbulDate } from '../../utils/istanbulTime';
 
-const GROUP_INTERVAL_MS = 5 * 60_000;
+const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface MessageRowData {
   message: ChatMessage;

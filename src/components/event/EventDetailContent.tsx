@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { EventDetail } from '../../api/generated';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTheme } from '../../hooks/useTheme';
-import { eventKeys } from '../../services/events';
-import { queryClient } from '../../services/queryClient';
+import { refreshEvent } from '../../services/events';
 import { EventMeetingPoint } from '../chat/EventMeetingPoint';
 import { EventArtistsSection } from '../artists/EventArtistsSection';
 import { VenueMap } from '../map/VenueMap';
@@ -35,9 +34,7 @@ export function EventDetailContent({
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const refreshControl = useRefreshControl(() =>
-    queryClient.invalidateQueries({ queryKey: eventKeys.detail(event.id) }),
-  );
+  const refreshControl = useRefreshControl(() => refreshEvent(event.id));
   const isListed = event.source === 'listed';
 
   return (

@@ -5,7 +5,8 @@ import { PagedList } from '../ui/PagedList';
 import { EventListCard } from './EventListCard';
 import { EventListSkeleton } from './EventListSkeleton';
 
-type PagedEventListProps = Omit<ComponentProps<typeof PagedList<EventCard>>, 'renderItem' | 'skeleton'>;
+type ListProps = ComponentProps<typeof PagedList<EventCard>>;
+type PagedEventListProps = Omit<ListProps, 'renderItem' | 'skeleton'> & Partial<Pick<ListProps, 'skeleton'>>;
 
 /** A PagedList of event cards. */
 export function PagedEventList(props: PagedEventListProps): ReactElement {

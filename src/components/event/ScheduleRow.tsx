@@ -3,6 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventDetail } from '../../api/generated';
+import { MINUTE_MS } from '../../constants/durations';
 import { useAddToCalendar } from '../../hooks/useAddToCalendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isMultiDayEvent } from '../../utils/eventSchedule';
@@ -17,7 +18,7 @@ function describeCountdown(startsAt: string, t: TFunction): string {
 }
 
 function describeDuration(startsAt: string, endsAt: string, t: TFunction): string {
-  const minuteCount = Math.round((Date.parse(endsAt) - Date.parse(startsAt)) / 60_000);
+  const minuteCount = Math.round((Date.parse(endsAt) - Date.parse(startsAt)) / MINUTE_MS);
   const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60];
   return [hours > 0 && t('event.hoursShort', { hours }), minutes > 0 && t('common.minutesShort', { minutes })]
     .filter(Boolean)

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventCard } from '../../api/generated';
+import { useBrowseEventsAction } from '../../hooks/useBrowseEventsAction';
 import { useTheme } from '../../hooks/useTheme';
 import { refreshFavourites, useFavourites } from '../../services/favourites';
 import { EventListCard } from '../event/EventListCard';
@@ -27,7 +27,7 @@ function createFavouriteRows(events: EventCard[]): FavouriteRow[] {
 export function FavouriteList(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const navigation = useNavigation();
+  const browseAction = useBrowseEventsAction();
   const favourites = useFavourites();
   const rows = useMemo(() => favourites.data && createFavouriteRows(favourites.data), [favourites.data]);
 
@@ -53,10 +53,7 @@ export function FavouriteList(): ReactElement {
             pose="loving"
             title={t('discovery.favourites.emptyTitle')}
             message={t('discovery.favourites.emptyMessage')}
-            action={{
-              label: t('account.myEvents.browse'),
-              onPress: () => navigation.navigate('Tabs', { screen: 'Feed' }, { pop: true }),
-            }}
+            action={browseAction}
           />
         }
       />

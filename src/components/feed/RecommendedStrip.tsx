@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import { useCityLabel } from '../../hooks/useFilterQuery';
 import { useTheme } from '../../hooks/useTheme';
 import type { EventFilterQuery } from '../../services/events';
+import { useCityLabel } from '../../services/places';
 import { useRecommendations } from '../../services/recommendations';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';

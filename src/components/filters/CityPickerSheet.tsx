@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../hooks/useTheme';
@@ -8,9 +7,9 @@ import { foldText } from '../../utils/foldText';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryContent } from '../ui/QueryContent';
+import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { RowListSkeleton } from '../ui/Skeleton';
-import { TextField } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
 
 interface CityPickerSheetProps {
@@ -76,16 +75,7 @@ function CityList({
 
   return (
     <>
-      <TextField
-        label={t('filters.searchCity')}
-        isLabelHidden
-        placeholder={t('filters.searchCity')}
-        icon={Search}
-        value={text}
-        onChangeText={setText}
-        autoCorrect={false}
-        style={tw`pb-2`}
-      />
+      <SearchField label={t('filters.searchCity')} value={text} onChangeText={setText} style={tw`pb-2`} />
       {noCityLabel && query === '' ? renderRow(null, noCityLabel) : null}
       <QueryContent query={cities} skeleton={<RowListSkeleton />}>
         {(items) => {

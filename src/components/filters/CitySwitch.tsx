@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCityLabel, useFilterCity } from '../../hooks/useFilterQuery';
+import { useFilterCity } from '../../hooks/useFilterQuery';
 import { useTheme } from '../../hooks/useTheme';
+import { useCityLabel } from '../../services/places';
 import { updateFilters, useFiltersStore } from '../../store/filters';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveFilters } from '../../hooks/useActiveFilters';
-import { useCityLabel, useFilterCity } from '../../hooks/useFilterQuery';
+import { useFilterCity } from '../../hooks/useFilterQuery';
+import { useCityLabel } from '../../services/places';
 import { resetFilters, updateFilters, useFiltersStore, type FilterScope } from '../../store/filters';
 import { EmptyState } from '../ui/EmptyState';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { Place } from '../../api/generated';
-import { PLACE_ZOOMS } from '../../constants/map';
+import { PLACE_ZOOMS, SAME_PLACE_RADIUS_METERS } from '../../constants/map';
 import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { useDefaultCamera } from '../../hooks/useDefaultCamera';
 import { useFollowDefaultCamera } from '../../hooks/useFollowDefaultCamera';
@@ -25,7 +25,6 @@ import { LocationBanner } from './LocationBanner';
 import { PlaceSearch } from './PlaceSearch';
 import { PlaceSearchButton } from './PlaceSearchButton';
 
-const SAME_PLACE_RADIUS_METERS = 200;
 const ATTRIBUTION_CLEARANCE = 44;
 
 export interface PickedLocation extends Point {

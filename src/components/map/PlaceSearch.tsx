@@ -3,14 +3,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Building from 'lucide-react-native/icons/building';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { Place } from '../../api/generated';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchText } from '../../hooks/useSearchText';
 import { useTheme } from '../../hooks/useTheme';
 import { usePlaceSearch } from '../../services/places';
 import { usePreferencesStore } from '../../store/preferences';
@@ -20,11 +19,9 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { QueryContent } from '../ui/QueryContent';
 import { Screen } from '../ui/Screen';
+import { SearchField } from '../ui/SearchField';
 import { RowListSkeleton } from '../ui/Skeleton';
-import { TextField } from '../ui/TextField';
 
-const SEARCH_DELAY_MS = 200;
-const MAX_QUERY_LENGTH = 100;
 const PLACE_ICONS: Record<Place['kind'], LucideIcon> = {
   city: Building,
   district: MapIcon,
@@ -59,8 +56,7 @@ export function PlaceSearch({ onSelect, onClose }: PlaceSearchProps): ReactEleme
   const { t } = useTranslation();
   const { tw } = useTheme();
   const homeCity = usePreferencesStore((state) => state.homeCity);
-  const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
+  const { text, setText, query } = useSearchText();
   const places = usePlaceSearch(query, homeCity ?? undefined);
 
   function renderPlaces(items: Place[]): ReactElement {
@@ -91,17 +87,11 @@ export function PlaceSearch({ onSelect, onClose }: PlaceSearchProps): ReactEleme
       <Screen>
         <View style={tw`flex-row items-center gap-2 px-5 py-2`}>
           <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onClose} />
-          <TextField
+          <SearchField
+            autoFocus
             label={t('map.search.placeholder')}
-            isLabelHidden
-            placeholder={t('map.search.placeholder')}
-            icon={Search}
             value={text}
             onChangeText={setText}
-            maxLength={MAX_QUERY_LENGTH}
-            autoFocus
-            autoCorrect={false}
-            returnKeyType="search"
             style={tw`flex-1`}
           />
         </View>

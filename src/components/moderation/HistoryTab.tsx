@@ -31,7 +31,7 @@ function ActionCard({ action }: { action: ModerationAction }): ReactElement {
   const authorName = author?.displayName ?? t('common.deletedUser');
   const excerpt = { user: authorName, event: event?.title, message: text }[targetType];
   const hasAuthorLine = targetType !== 'user' && event?.source === 'user';
-  const formatStamp = (name: string | null, instant: string): string =>
+  const formatAuthorAndTime = (name: string | null, instant: string): string =>
     `${name ?? t('common.deletedUser')} · ${formatDate(instant, 'dayMonthTime')}`;
 
   return (
@@ -39,7 +39,7 @@ function ActionCard({ action }: { action: ModerationAction }): ReactElement {
       <CardHeading
         leading={<IconTile icon={ACTION_ICONS[type]} color={undoneAt ? 'textMuted' : ACTION_COLORS[type]} />}
         title={t(`safety.history.types.${type}`)}
-        subtitle={formatStamp(action.moderatorName, action.createdAt)}
+        subtitle={formatAuthorAndTime(action.moderatorName, action.createdAt)}
       />
       <View style={tw`gap-0.5 rounded-button bg-background px-3 py-2.5`}>
         <AppText variant="tag" color="meetup">
@@ -56,7 +56,7 @@ function ActionCard({ action }: { action: ModerationAction }): ReactElement {
         <View style={tw`flex-row flex-wrap items-center gap-2`}>
           <Tag tone="neutral" icon={Undo2} label={t('safety.history.undone')} />
           <AppText variant="caption" color="textMuted">
-            {formatStamp(action.undoneByName, undoneAt)}
+            {formatAuthorAndTime(action.undoneByName, undoneAt)}
           </AppText>
         </View>
       )}

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MAX_SUSPENSION_REASON_LENGTH } from '../../constants/moderation';
 import { useTheme } from '../../hooks/useTheme';
+import { getTextLength, MAX_SUSPENSION_REASON_LENGTH } from '../../schemas/textLimits';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -29,7 +29,7 @@ export function SuspensionSheet({ name, isOpen, onClose, onSubmit }: SuspensionS
   }
 
   function submitReason(): void {
-    const { length } = [...reason.trim()];
+    const length = getTextLength(reason);
     if (length === 0) return setError(t('safety.suspension.reasonMissing'));
     if (length > MAX_SUSPENSION_REASON_LENGTH)
       return setError(t('safety.tooLong', { max: MAX_SUSPENSION_REASON_LENGTH }));

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TONES } from '../../constants/tones';
 import { useTheme } from '../../hooks/useTheme';
 import { navigationRef } from '../../navigators/navigationRef';
-import { isNewsOnScreen } from '../../navigators/notificationTargets';
+import { isNotificationRedundant } from '../../navigators/notificationTargets';
 import { readNotification } from '../../services/notifications';
 import { dismissBanner, requestTargetScreen, useNotificationStore } from '../../store/notifications';
 import { AppText } from '../ui/AppText';
@@ -35,7 +35,7 @@ export function InAppBanner(): ReactElement | null {
   useEffect(() => {
     if (!push) return;
     const dismissIfRedundant = (): void => {
-      if (isNewsOnScreen(push.target)) dismissBanner();
+      if (isNotificationRedundant(push.target)) dismissBanner();
     };
     dismissIfRedundant();
     return navigationRef.addListener('state', dismissIfRedundant);

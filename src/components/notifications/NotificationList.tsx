@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NotificationTab } from '../../api/generated';
+import { useBrowseEventsAction } from '../../hooks/useBrowseEventsAction';
 import { useTheme } from '../../hooks/useTheme';
 import { refreshNotifications, useNotifications } from '../../services/notifications';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,7 +15,7 @@ import { createNotificationRows, type NotificationRow } from './notificationRows
 export function NotificationList({ tab }: { tab: NotificationTab }): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const navigation = useNavigation();
+  const browseAction = useBrowseEventsAction();
   const query = useNotifications(tab);
   const rows = useMemo(() => query.data && createNotificationRows(query.data), [query.data]);
 
@@ -40,10 +40,7 @@ export function NotificationList({ tab }: { tab: NotificationTab }): ReactElemen
             pose="sleeping"
             title={t('notifications.empty.title')}
             message={t(`notifications.empty.${tab}`)}
-            action={{
-              label: t('notifications.browseEvents'),
-              onPress: () => navigation.navigate('Tabs', { screen: 'Feed' }, { pop: true }),
-            }}
+            action={browseAction}
           />
         }
       />

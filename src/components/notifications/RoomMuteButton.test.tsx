@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { HOUR_MS } from '../../constants/durations';
 import { apiMock } from '../../test/apiMock';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { RoomMuteButton } from './RoomMuteButton';
@@ -7,7 +8,7 @@ const MUTE_URL = /\/events\/event-1\/mute/;
 const NOT_MUTED = { isMuted: false, endsAt: null };
 
 it('mutes for the chosen duration and shows when the mute ends', async () => {
-  const endsAt = new Date(Date.now() + 8 * 3_600_000).toISOString();
+  const endsAt = new Date(Date.now() + 8 * HOUR_MS).toISOString();
   apiMock.onGet(MUTE_URL).reply(200, NOT_MUTED);
   apiMock.onPut(MUTE_URL, { duration: 'eight_hours' }).reply(200, { isMuted: true, endsAt });
   await renderWithProviders(<RoomMuteButton eventId="event-1" />);

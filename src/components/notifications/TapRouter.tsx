@@ -39,7 +39,7 @@ export function TapRouter(): ReactElement {
         title={t('notifications.gone.title')}
         message={t('notifications.gone.message')}
       />
-      <Button label={t('notifications.browseEvents')} onPress={browseEvents} />
+      <Button label={t('common.browseEvents')} onPress={browseEvents} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCities } from '../../services/places';
 import { usePreferencesStore } from '../../store/preferences';
 import { MascotHeading } from '../account/MascotHeading';
-import { OptionGrid, OptionTile } from '../account/OptionTile';
+import { OptionGrid, OptionTile } from '../ui/OptionTile';
 import { CityPickerSheet } from '../filters/CityPickerSheet';
 import { SelectField } from '../ui/SelectField';
 import { LicencePlate } from './LicencePlate';

@@ -3,7 +3,7 @@ import type { Offer } from '../../api/generated';
 import type { Formatters } from '../../i18n/formatters';
 import type { ComparedOffer } from '../../utils/offerComparison';
 
-export interface OfferText {
+interface OfferText {
   price: string;
   /** Availability, then the difference from the cheapest offer. */
   status: string;

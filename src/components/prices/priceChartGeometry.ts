@@ -1,6 +1,6 @@
 import type { PriceHistory } from '../../api/generated';
 
-export interface PriceChartGeometry {
+interface PriceChartGeometry {
   linePath: string;
   areaPath: string;
   /** The highest and lowest price, and their midpoint when they differ. */

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ReportReason } from '../../api/generated';
-import { MAX_REPORT_NOTE_LENGTH } from '../../constants/moderation';
 import { useTheme } from '../../hooks/useTheme';
 import { getErrorMessage } from '../../i18n/errorMessage';
+import { getTextLength, MAX_REPORT_NOTE_LENGTH } from '../../schemas/textLimits';
 import { useCreateReport } from '../../services/moderation';
 import { useIsOffline } from '../../store/connectivity';
 import { closeReportSheet, type ReportTarget } from '../../store/reportRequest';
@@ -37,7 +37,7 @@ export function ReportForm({ target, draft, onChange }: ReportFormProps): ReactE
   // The input is uncontrolled, because a value that passes through the sheet's portal lags behind typing.
   const [initialNote] = useState(draft.note);
   const { reason, note } = draft;
-  const isNoteTooLong = [...note.trim()].length > MAX_REPORT_NOTE_LENGTH;
+  const isNoteTooLong = getTextLength(note) > MAX_REPORT_NOTE_LENGTH;
 
   function submitReport(): void {
     setIsSubmitted(true);

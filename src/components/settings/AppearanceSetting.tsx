@@ -4,7 +4,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreferencesStore } from '../../store/preferences';
-import { OptionGrid, OptionTile } from '../account/OptionTile';
+import { OptionGrid, OptionTile } from '../ui/OptionTile';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';

@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCityLabel } from '../../hooks/useFilterQuery';
 import { useIsAccountReadOnly, useSavePreferences } from '../../services/account';
+import { useCityLabel } from '../../services/places';
 import { usePreferencesStore } from '../../store/preferences';
 import { CityPickerSheet } from '../filters/CityPickerSheet';
 import { ListRow } from '../ui/ListRow';

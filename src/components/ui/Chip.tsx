@@ -5,7 +5,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;

@@ -34,7 +34,7 @@ function DraftEditor({
   const { tw } = useTheme();
   const [draft, setDraft] = useState(value);
 
-  function finishWith(runAction: () => void): void {
+  function runAndClose(runAction: () => void): void {
     runAction();
     onClose();
   }
@@ -52,13 +52,13 @@ function DraftEditor({
           <Button
             label={clearAction.label}
             variant="secondary"
-            onPress={() => finishWith(clearAction.onPress)}
+            onPress={() => runAndClose(clearAction.onPress)}
             style={tw`flex-1`}
           />
         )}
         <Button
           label={t('common.done')}
-          onPress={() => finishWith(() => onConfirm(draft))}
+          onPress={() => runAndClose(() => onConfirm(draft))}
           style={tw`flex-1`}
         />
       </View>

@@ -3,14 +3,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChatMessage } from '../../api/generated';
 import { getSendErrorMessage } from '../../i18n/chatText';
+import { getTextLength, MAX_MESSAGE_LENGTH } from '../../schemas/textLimits';
 import { useRoomRequest } from '../../services/chats';
 import { completeAttempt, updateDraft, useChatDraft } from '../../store/chatDrafts';
 
-export const MAX_MESSAGE_LENGTH = 1000;
-
-export interface ComposerState {
+interface ComposerState {
   text: string;
-  /** Counted as on the server: Unicode code points after trimming. */
   length: number;
   isValid: boolean;
   isSending: boolean;
@@ -24,7 +22,7 @@ export function useComposer(eventId: string, messages: ChatMessage[]): ComposerS
   const { t } = useTranslation();
   const { text, attempt } = useChatDraft(eventId);
   const request = useRoomRequest();
-  const length = [...text.trim()].length;
+  const length = getTextLength(text);
   const isTooLong = length > MAX_MESSAGE_LENGTH;
 
   // When the acknowledgement is lost, the catch-up shows that the message was committed.

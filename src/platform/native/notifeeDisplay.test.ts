@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../constants/durations';
 import {
   emitBackgroundEvent,
   emitForegroundEvent,
@@ -12,7 +13,6 @@ import { createPush } from '../../test/notificationFactories';
 import type { LocalNotification } from '../notificationDisplay';
 import { notifeeDisplay } from './notifeeDisplay';
 
-const HOUR_MS = 3_600_000;
 const payload = {
   displayId: 'display-1',
   accountId: 'user-1',

@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormLayout } from '../../components/account/FormLayout';
+import { FormLayout } from '../../components/ui/FormLayout';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';

@@ -5,7 +5,7 @@ import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AvatarField } from '../../components/account/AvatarField';
 import { DisplayNameField } from '../../components/account/DisplayNameField';
-import { FormLayout } from '../../components/account/FormLayout';
+import { FormLayout } from '../../components/ui/FormLayout';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArtistList } from '../../components/artists/ArtistList';
-import { SearchField } from '../../components/search/SearchField';
+import { SearchField } from '../../components/ui/SearchField';
 import { OfflineBanner } from '../../components/ui/OfflineBanner';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';

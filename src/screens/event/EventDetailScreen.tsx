@@ -7,11 +7,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useBrowseEventsAction } from '../../hooks/useBrowseEventsAction';
 import type { ScreenProps } from '../../navigators/types';
 import { useEventDetail } from '../../services/events';
 
-export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetail'>): ReactElement {
+export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
   const { t } = useTranslation();
+  const browseAction = useBrowseEventsAction();
   const query = useEventDetail(route.params.eventId);
   // A link with a malformed id is refused as invalid input.
   const isGone = ['not_found', 'invalid_input'].includes(getProblem(query.error)?.code ?? '');
@@ -25,10 +27,7 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
           pose="searching"
           title={t('event.gone.title')}
           message={t('event.gone.message')}
-          action={{
-            label: t('event.gone.action'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
-          }}
+          action={browseAction}
         />
       ) : (
         <QueryContent query={query} skeleton={<EventDetailSkeleton />}>

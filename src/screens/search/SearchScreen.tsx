@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SearchField } from '../../components/search/SearchField';
+import { SearchField } from '../../components/ui/SearchField';
 import { SearchResultList } from '../../components/search/SearchResultList';
 import { SearchSuggestions } from '../../components/search/SearchSuggestions';
 import { OfflineBanner } from '../../components/ui/OfflineBanner';

@@ -22,7 +22,7 @@ type NotificationPlatform = Pick<AppPlatform, 'pushGateway' | 'notificationDispl
 export function startNotifications(platform: NotificationPlatform, appInitialized: Promise<void>): void {
   const { pushGateway, notificationDisplay, crashReporter } = platform;
   const tray = new NotificationTray(notificationDisplay);
-  const started = appInitialized.then(() => followAppState(platform, tray));
+  const started = appInitialized.then(() => subscribeToAppChanges(platform, tray));
 
   const enqueueResponse = createTaskQueue();
   void enqueueResponse(() => started);
@@ -43,7 +43,10 @@ export function startNotifications(platform: NotificationPlatform, appInitialize
 }
 
 /** Follows the language, the session and the server's frames. */
-function followAppState({ pushGateway, crashReporter }: NotificationPlatform, tray: NotificationTray): void {
+function subscribeToAppChanges(
+  { pushGateway, crashReporter }: NotificationPlatform,
+  tray: NotificationTray,
+): void {
   const runInBackground = (task: Promise<unknown>): void =>
     void task.catch(ignoreRequestErrors(crashReporter.reportError));
   const syncRegistration = createRegistrationSync(pushGateway);

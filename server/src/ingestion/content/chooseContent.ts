@@ -10,7 +10,7 @@ const MAX_IMAGE_COUNT = 8;
 /** Sites file stand-up under theatre and festivals under music, so the narrower category wins. */
 const CATEGORY_PRECEDENCE = ['standup', 'festival', 'theatre', 'concert'] as const;
 
-export interface EventContent extends Pick<EventRow, 'category' | 'description' | 'imageUrls'> {
+interface EventContent extends Pick<EventRow, 'category' | 'description' | 'imageUrls'> {
   title: { tr: string };
 }
 

@@ -20,7 +20,7 @@ export function isNumber(word: string): boolean {
 }
 
 /** Equal, inflected (`macera`, `macerasi`) or, for a long word, one typo apart. */
-export function areWordsEquivalent(first: string, second: string): boolean {
+function areWordsEquivalent(first: string, second: string): boolean {
   if (first === second) return true;
   const [shorter, longer] = first.length <= second.length ? [first, second] : [second, first];
   if (shorter.length < MIN_STEM_LENGTH || /\d/.test(shorter)) return false;

@@ -12,7 +12,7 @@ export interface Crawl {
   client: SiteClient;
 }
 
-export interface ListingPage {
+interface ListingPage {
   items: unknown[];
   hasMore: boolean;
 }

@@ -21,7 +21,7 @@ import { mergeDuplicateEvents } from './mergeDuplicateEvents.ts';
 import type { EventPlan } from './planEvents.ts';
 import { resolveProductionIds } from './productions.ts';
 
-export interface CatalogueUpdate {
+interface CatalogueUpdate {
   now: Date;
   recoveringSiteIds: SiteId[];
   cityId: number;

@@ -3,7 +3,7 @@ import type { Executor, Transaction } from '../../db/client.ts';
 import { bannedIdentities, sessions, users } from '../../db/schema/users.ts';
 
 export type UserRow = typeof users.$inferSelect;
-export type UserValues = typeof users.$inferInsert;
+type UserValues = typeof users.$inferInsert;
 
 /** Returns the user with `values.googleSub`, inserting `values` if there is none. */
 export async function upsertUser(executor: Executor, values: UserValues): Promise<UserRow> {

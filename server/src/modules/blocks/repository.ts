@@ -11,7 +11,7 @@ export interface BlockKey {
   blockedId: string;
 }
 
-export type BlockedUserRow = Omit<BlockedUser, 'blockedAt'> & { blockedAt: Date };
+type BlockedUserRow = Omit<BlockedUser, 'blockedAt'> & { blockedAt: Date };
 
 /** Locks, in id order, the upcoming meetups that either user hosts. */
 export function lockHostedMeetups(

@@ -17,14 +17,14 @@ import type { RoomMember } from './roomAccess.ts';
 /** The columns of a left-joined message, which are all null when there is none. */
 export type JoinedMessageRow = MessageRow | { id: null } | null;
 
-export interface ChatSummaryRow {
+interface ChatSummaryRow {
   event: EventCardRow;
   lastMessage: JoinedMessageRow;
   lastActivityAt: Date;
   unreadCount: number;
 }
 
-export interface ChatRoomRow {
+interface ChatRoomRow {
   event: EventCardRow;
   hostId: string | null;
   meetingPoint: JoinedMessageRow;

@@ -84,7 +84,7 @@ export const messageChangesSchema = z
   })
   .meta({ id: 'MessageChanges' });
 
-export const chatSummarySchema = z
+const chatSummarySchema = z
   .object({
     eventId: z.uuid(),
     event: eventCardSchema,

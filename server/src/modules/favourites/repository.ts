@@ -8,7 +8,7 @@ import { isEventAccessible } from '../visibility/visibility.ts';
 type Favourite = typeof favourites.$inferSelect;
 export type FavouriteKey = Pick<Favourite, 'userId' | 'eventId'>;
 /** Whether the event has ended, its start in epoch milliseconds (negated if it has), and its id. */
-export type FavouriteSortKey = [boolean, number, string];
+type FavouriteSortKey = [boolean, number, string];
 
 function hasKey({ userId, eventId }: FavouriteKey): SQL | undefined {
   return and(eq(favourites.userId, userId), eq(favourites.eventId, eventId));

@@ -6,10 +6,10 @@ import { users } from '../../db/schema/users.ts';
 import { isAuthorVisible } from '../visibility/visibility.ts';
 import type { Attendee } from './schemas.ts';
 
-export type AttendanceState = typeof attendances.$inferSelect.state;
-export type AttendeeRow = Omit<Attendee, 'joinedAt'> & { joinedAt: Date };
+type AttendanceState = typeof attendances.$inferSelect.state;
+type AttendeeRow = Omit<Attendee, 'joinedAt'> & { joinedAt: Date };
 /** `[isGuest, joinedAt, userId]`, which puts the host first. */
-export type AttendeeSortKey = [boolean, string, string];
+type AttendeeSortKey = [boolean, string, string];
 
 export interface AttendanceKey {
   eventId: string;

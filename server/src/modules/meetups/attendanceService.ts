@@ -8,7 +8,7 @@ import { notifyEventChanged, notifyJoin } from '../notifications/notify.ts';
 import { saveAttendance, selectAttendanceState, type AttendanceKey } from './attendanceRepository.ts';
 import { assertUpcoming, lockHostedMeetup, lockMeetup } from './meetupAccess.ts';
 
-export interface AttendanceEnd extends AttendanceKey {
+interface AttendanceEnd extends AttendanceKey {
   /** A `removed` user cannot rejoin. */
   state: 'left' | 'removed';
   now: Date;

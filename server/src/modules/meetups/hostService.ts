@@ -18,7 +18,7 @@ import {
 } from './meetupValues.ts';
 import type { MeetupChanges, NewMeetup } from './schemas.ts';
 
-export interface Author {
+interface Author {
   hostId: string;
   /** The language under which the title and description are stored. */
   language: Language;

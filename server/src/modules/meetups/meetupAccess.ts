@@ -3,7 +3,7 @@ import { ProblemError } from '../../http/problem.ts';
 import { lockRoom } from '../chat/messageWrites.ts';
 import { selectAccessibleEvent, type EventRow } from './meetupRepository.ts';
 
-export type Meetup = EventRow & { capacity: number };
+type Meetup = EventRow & { capacity: number };
 
 /** Throws `not_found` for a listed event and for a meetup that `viewerId` may not see. */
 export async function getMeetup(executor: Executor, eventId: string, viewerId: string): Promise<Meetup> {

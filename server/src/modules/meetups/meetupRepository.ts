@@ -5,7 +5,7 @@ import { eventCardColumns, type EventCardRow } from '../events/eventCard.ts';
 import { isEventAccessible } from '../visibility/visibility.ts';
 
 export type EventRow = typeof events.$inferSelect;
-export type EventValues = typeof events.$inferInsert;
+type EventValues = typeof events.$inferInsert;
 
 export async function selectAccessibleEvent(
   executor: Executor,

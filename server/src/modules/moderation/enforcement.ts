@@ -10,7 +10,7 @@ import { selectActiveSuspension } from './actionRepository.ts';
 import { applyVisibilityChange, announceMessageChange } from './visibilityChanges.ts';
 import { selectCaseCounts, updateHiddenBy, type CaseCounts, type CaseRow } from './caseRepository.ts';
 
-export const AUTO_HIDE_REPORTER_COUNT = 3;
+const AUTO_HIDE_REPORTER_COUNT = 3;
 
 // Both exported functions derive the state from the stored reports and actions, so that actions can be
 // undone in any order. The transaction must hold `lockTarget`.

@@ -13,9 +13,9 @@ const NEIGHBOUR_COUNT = 2;
 const LATEST_MESSAGE_COUNT = 5;
 
 /** `[isVisible, firstReportedAt, caseId]`, which puts hidden targets first. */
-export type QueueSortKey = [boolean, string, string];
+type QueueSortKey = [boolean, string, string];
 
-export type QueueRow = CaseSummaryRow & { firstReportedAt: Date; reportCount: number; reports: OpenReport[] };
+type QueueRow = CaseSummaryRow & { firstReportedAt: Date; reportCount: number; reports: OpenReport[] };
 
 export function selectQueue(
   executor: Executor,

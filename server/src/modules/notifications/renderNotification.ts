@@ -7,7 +7,7 @@ import type { Localizer } from './localizer.ts';
 
 const MAX_PREVIEW_LENGTH = 140;
 
-export interface NotificationText {
+interface NotificationText {
   title: string;
   body: string;
 }

@@ -9,7 +9,7 @@ import { useMeetupForm } from '../../../hooks/useMeetupForm';
 import type { MeetupFormValues } from '../../../schemas/meetup';
 import type { MeetupSource } from '../../../schemas/meetupDraft';
 import { useUploadImage } from '../../../services/images';
-import { FormLayout } from '../../account/FormLayout';
+import { FormLayout } from '../../ui/FormLayout';
 import { Banner } from '../../ui/Banner';
 import { CapacityField } from './CapacityField';
 import { CategoryField } from './CategoryField';

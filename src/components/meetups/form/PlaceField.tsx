@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { SAME_PLACE_RADIUS_METERS } from '../../../constants/map';
 import { useTheme } from '../../../hooks/useTheme';
 import type { MeetupFormValues } from '../../../schemas/meetup';
 import { getDistanceMeters } from '../../../utils/geometry';
@@ -14,8 +15,6 @@ import { MeetupTextField } from './MeetupTextField';
 
 /** Below this the pin has not moved; saving the camera's rounding error would notify the attendees. */
 const SAME_POINT_METERS = 5;
-/** Within this a moved pin keeps the place's name and address. */
-const SAME_PLACE_METERS = 200;
 
 /** Opens the map until a point is chosen, and then edits the place's name. */
 export function PlaceField(): ReactElement {
@@ -35,7 +34,7 @@ export function PlaceField(): ReactElement {
     setIsPickerOpen(false);
     const movedMeters = field.value ? getDistanceMeters(field.value, { lat, lng }) : Infinity;
     if (!place && movedMeters < SAME_POINT_METERS) return;
-    if (!place && movedMeters < SAME_PLACE_METERS) return field.onChange({ ...field.value, lat, lng });
+    if (!place && movedMeters < SAME_PLACE_RADIUS_METERS) return field.onChange({ ...field.value, lat, lng });
     field.onChange({ lat, lng, address: place?.address ?? null });
     setValue('venueName', place?.name ?? '', { shouldDirty: true, shouldValidate: place !== null });
   }

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DAY_MS, HOUR_MS } from '../../../constants/durations';
 import { useTheme } from '../../../hooks/useTheme';
 import { MEETUP_LIMITS, type MeetupFormValues } from '../../../schemas/meetup';
 import { shiftSchedule } from '../../../schemas/meetupDraft';
@@ -11,11 +12,10 @@ import { isPhoneOnIstanbulTime } from '../../../utils/istanbulTime';
 import { AppText } from '../../ui/AppText';
 import { DateTimeField } from './DateTimeField';
 
-const HOUR_MS = 60 * 60 * 1000;
 const SUGGESTED_DURATION_MS = 2 * HOUR_MS;
 
 function addDays(instant: Date, dayCount: number): Date {
-  return new Date(instant.getTime() + dayCount * 24 * HOUR_MS);
+  return new Date(instant.getTime() + dayCount * DAY_MS);
 }
 
 export function ScheduleFields(): ReactElement {

@@ -69,7 +69,7 @@ const ticketsResponseSchema = z.object({ sessionTickets: itemsSchema });
 
 type Sale = z.infer<typeof saleSchema>;
 export type BubiletEvent = z.infer<typeof eventSchema>;
-export type BubiletSession = z.infer<typeof sessionSchema>;
+type BubiletSession = z.infer<typeof sessionSchema>;
 export type BubiletEventPage = z.infer<typeof eventPageSchema>;
 
 export function getSaleState(sale: Sale): SaleState {

@@ -5,7 +5,7 @@ const MAX_ATTEMPT_COUNT = 3;
 const MAX_DELAY_MS = 120_000;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 15;
 
-export interface Throttle {
+interface Throttle {
   /** Runs `send` after the site's delay and retries transient failures. Calls must not overlap. */
   scheduleRequest<Result>(send: () => Promise<Result>): Promise<Result>;
   raiseDelay(delayMs: number): void;

@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../hooks/useTheme';
-import { MAX_QUERY_LENGTH } from '../../services/search';
-import { IconButton } from '../ui/IconButton';
-import { TextField, type TextFieldProps } from '../ui/TextField';
+import { MAX_QUERY_LENGTH } from '../../schemas/textLimits';
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldProps } from './TextField';
 
 interface SearchFieldProps extends TextFieldProps {
   value: string;

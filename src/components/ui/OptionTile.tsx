@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface OptionTileProps {
   label: string;

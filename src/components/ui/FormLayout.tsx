@@ -8,8 +8,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import { useIsOffline } from '../../store/connectivity';
-import { BottomBar } from '../ui/BottomBar';
-import { Button, type ButtonProps } from '../ui/Button';
+import { BottomBar } from './BottomBar';
+import { Button, type ButtonProps } from './Button';
 
 /** Room for the bottom bar and a field's error between the focused field and the keyboard. */
 const KEYBOARD_CLEARANCE = 130;
