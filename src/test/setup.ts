@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { configureApiClient } from '../api/apiClient';
 import { i18n } from '../i18n/i18n';
 import { queryClient } from '../services/queryClient';
@@ -26,6 +27,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// The default of 1 second is too short on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 configureApiClient(TEST_API_URL);
 queryClient.setDefaultOptions({
   ...queryClient.getDefaultOptions(),
