@@ -9,7 +9,7 @@ import { createMeetup, createMember, type TestMember } from '../support/factorie
 import type { TestServer } from '../support/testServer.ts';
 
 type FrameOf<Type> = Extract<ServerFrame, { type: Type }>;
-type TestSocket = Awaited<ReturnType<typeof openSocket>>;
+export type TestSocket = Awaited<ReturnType<typeof openSocket>>;
 
 const WAIT_OPTIONS = { timeout: 15_000, interval: 5 };
 
