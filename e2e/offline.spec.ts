@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { EventDetail } from '../src/api/generated';
+import { DAY_MS } from '../src/constants/durations';
 import { createAccount, createSessionStorage, type Account } from './support/accounts';
 import { getApiUrl, requestApi } from './support/api';
 import { createRoom, openRoom, postMessage } from './support/chat';
@@ -7,8 +8,6 @@ import { blockApiAccess } from './support/discovery';
 import { findListedEvent } from './support/events';
 import { expect, test } from './support/fixtures';
 import { createMeetup, openEventDetail } from './support/meetups';
-
-const DAY_MS = 86_400_000;
 
 function getOfflineBanner(page: Page) {
   return page.getByRole('alert').filter({ hasText: 'Offline', visible: true });

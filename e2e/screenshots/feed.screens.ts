@@ -1,6 +1,6 @@
 import { defineScreenshots, failRequests, stallRequests } from '../support/screenshots';
 
-const FEED_URL = /\/events(\?|$)/;
+const FEED_URL = /\/(events|recommendations)(\?|$)/;
 
 defineScreenshots('feed', async ({ openApp, capture }) => {
   const page = await openApp();
@@ -10,12 +10,13 @@ defineScreenshots('feed', async ({ openApp, capture }) => {
   await page.mouse.wheel(0, 900);
   await capture(page, 'feed-scrolled');
   await page.context().setOffline(true);
+  await page.getByRole('alert').waitFor();
   await capture(page, 'feed-offline');
 });
 
 defineScreenshots('feed states', async ({ openApp, capture }) => {
-  await capture(await openApp({ preparePage: stallRequests(/\/(events|recommendations)/) }), 'feed-loading');
-  await capture(await openApp({ preparePage: failRequests(/\/(events|recommendations)/) }), 'feed-error');
+  await capture(await openApp({ preparePage: stallRequests(FEED_URL) }), 'feed-loading');
+  await capture(await openApp({ preparePage: failRequests(FEED_URL) }), 'feed-error');
   const json = { items: [], nextCursor: null };
   await capture(
     await openApp({

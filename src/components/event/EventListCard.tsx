@@ -32,7 +32,8 @@ function DetailLine({
 }: {
   icon: LucideIcon;
   text: string;
-  suffix: string;
+  /** Stays visible when `text` is truncated. */
+  suffix?: string;
 }): ReactElement {
   const { tw, colors } = useTheme();
   return (
@@ -41,12 +42,14 @@ function DetailLine({
       <AppText variant="caption" color="textMuted" numberOfLines={1} style={tw`shrink`}>
         {text}
       </AppText>
-      <AppText
-        variant="caption"
-        color="textMuted"
-        numberOfLines={1}
-        style={tw`max-w-1/2 shrink-0`}
-      >{`\u00A0· ${suffix}`}</AppText>
+      {suffix ? (
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          style={tw`max-w-1/2 shrink-0`}
+        >{`\u00A0· ${suffix}`}</AppText>
+      ) : null}
     </View>
   );
 }
@@ -110,7 +113,7 @@ export const EventListCard = memo(function EventListCard({
               {event.title}
             </AppText>
             <DetailLine icon={MapPin} text={event.venueName} suffix={area} />
-            <DetailLine icon={Clock} text={time} suffix={t(`common.categories.${event.category}`)} />
+            <DetailLine icon={Clock} text={`${time} · ${t(`common.categories.${event.category}`)}`} />
           </View>
         </View>
         <EventStrip content={strip} />

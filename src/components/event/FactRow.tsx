@@ -1,17 +1,38 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { Touchable } from '../ui/Touchable';
+
+interface FactAction {
+  label: string;
+  /** Shown in place of the label in a narrow window. */
+  icon: LucideIcon;
+  onPress: () => void;
+}
 
 interface FactRowProps {
   icon: LucideIcon;
   title: string;
   /** Joined with middle dots; empty values are left out. */
   details: (string | false | null | undefined)[];
-  action?: { label: string; onPress: () => void };
+  action?: FactAction;
+}
+
+function ActionButton({ label, icon, onPress }: FactAction): ReactElement {
+  const { tw } = useTheme();
+  if (useIsNarrowWindow()) return <IconButton label={label} icon={icon} color="accent" onPress={onPress} />;
+  return (
+    <Touchable label={label} onPress={onPress} style={tw`min-h-11 min-w-11 max-w-1/3 justify-center`}>
+      <AppText variant="caption" weight="semibold" color="accent" style={tw`text-right`}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
 }
 
 export function FactRow({ icon, title, details, action }: FactRowProps): ReactElement {
@@ -25,13 +46,7 @@ export function FactRow({ icon, title, details, action }: FactRowProps): ReactEl
           {details.filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      {action && (
-        <Touchable {...action} style={tw`min-h-11 min-w-11 max-w-1/3 justify-center`}>
-          <AppText variant="caption" weight="semibold" color="accent" style={tw`text-right`}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {action && <ActionButton {...action} />}
     </View>
   );
 }

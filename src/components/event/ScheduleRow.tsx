@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventDetail } from '../../api/generated';
@@ -45,7 +46,7 @@ export function ScheduleRow({ event }: { event: EventDetail }): ReactElement {
       ]}
       action={
         event.status === 'scheduled'
-          ? { label: t('discovery.calendar.add'), onPress: addToCalendar }
+          ? { label: t('discovery.calendar.add'), icon: CalendarPlus, onPress: addToCalendar }
           : undefined
       }
     />

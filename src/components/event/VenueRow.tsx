@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventDetail } from '../../api/generated';
@@ -19,7 +20,7 @@ export function VenueRow({ event }: { event: EventDetail }): ReactElement {
         [event.district, event.city].filter(Boolean).join(', '),
         distanceMeters !== null && formatDistance(distanceMeters),
       ]}
-      action={{ label: t('map.directions'), onPress: () => openDirections(event) }}
+      action={{ label: t('map.directions'), icon: Navigation, onPress: () => openDirections(event) }}
     />
   );
 }
