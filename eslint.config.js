@@ -78,5 +78,7 @@ module.exports = defineConfig(
       ],
     },
   },
+  // The rule concerns variables that Metro inlines; this file runs in Node.
+  { files: ['app.config.ts'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -52,9 +52,7 @@ async function runScenario({ steps, responseDelaysMs }: Scenario) {
     }) as const;
 
   const proposalIds = [(await requestFrame(host, createPointFrame('initial'))).id];
-  await Promise.all(
-    Array.from({ length: INITIAL_MESSAGE_COUNT }, () => postMessage(host, eventId, 'initial')),
-  );
+  for (let index = 0; index < INITIAL_MESSAGE_COUNT; index++) await postMessage(host, eventId, 'initial');
   const clients = accounts.map(
     (account, index) => new HeadlessChatClient(account, eventId, responseDelaysMs[index]!),
   );

@@ -1,8 +1,7 @@
 import { EXAMPLE_TITLES } from '../../server/dev/catalogue/exampleTitles';
 import type { EventDetail } from '../../src/api/generated';
 import { createAccount, createSessionStorage } from '../support/accounts';
-import { requestApi } from '../support/api';
-import { getApiUrl } from '../support/api';
+import { getApiUrl, requestApi } from '../support/api';
 import {
   blockApiAccess,
   findArtist,
