@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { blocks } from '../../src/db/schema/blocks.ts';
 import {
   createBlock,
   createListedEvent,

@@ -39,8 +39,8 @@ async function restoreDatabase() {
   await waitUntil(async () => (await fetchPath('/health')).ok);
 }
 
-function terminateBackends() {
-  return peer.database.$client.query(
+async function terminateBackends() {
+  await peer.database.$client.query(
     `select pg_terminate_backend(pid) from pg_stat_activity
      where datname = current_database() and application_name = $1`,
     [PROCESS_APPLICATION_NAME],
@@ -49,7 +49,7 @@ function terminateBackends() {
 
 describe('dropped connections under load', { timeout: FAULT_TEST_TIMEOUT_MS }, () => {
   it.each([
-    { cause: 'the network', dropConnections: proxy.dropConnections },
+    { cause: 'the network', dropConnections: () => Promise.resolve(proxy.dropConnections()) },
     { cause: 'PostgreSQL', dropConnections: terminateBackends },
   ])('by $cause lose and repeat no write, and fail only with 503', async ({ dropConnections }) => {
     const { eventId } = await createUpcomingMeetup(peer);
