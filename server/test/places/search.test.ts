@@ -16,16 +16,14 @@ async function fetchPlaces(query: Record<string, string>, language = 'tr'): Prom
 }
 
 async function createVenue(name: string) {
-  await server.database
-    .insert(venues)
-    .values({
-      name,
-      searchText: normalizeText(name),
-      district: 'Beşiktaş',
-      cityId: 34,
-      lat: 41.07,
-      lng: 29.02,
-    });
+  await server.database.insert(venues).values({
+    name,
+    searchText: normalizeText(name),
+    district: 'Beşiktaş',
+    cityId: 34,
+    lat: 41.07,
+    lng: 29.02,
+  });
 }
 
 describe('GET /places', () => {

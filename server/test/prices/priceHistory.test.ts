@@ -9,15 +9,13 @@ const server = await startTestServer();
 /** `pricesByAge` maps an age in days to the lowest price recorded then. */
 async function fetchHistory(pricesByAge: Record<number, number | null>, isHidden = false) {
   const { id } = await createListedEvent(server, { isHidden });
-  await server.database
-    .insert(priceHistory)
-    .values(
-      Object.entries(pricesByAge).map(([dayCount, minPriceKurus]) => ({
-        eventId: id,
-        minPriceKurus,
-        recordedAt: addMilliseconds(TEST_NOW, -Number(dayCount) * DAY_MS),
-      })),
-    );
+  await server.database.insert(priceHistory).values(
+    Object.entries(pricesByAge).map(([dayCount, minPriceKurus]) => ({
+      eventId: id,
+      minPriceKurus,
+      recordedAt: addMilliseconds(TEST_NOW, -Number(dayCount) * DAY_MS),
+    })),
+  );
   return (await server.visitor.get(`/events/${id}/price-history`).expect(200)).body;
 }
 
