@@ -10,7 +10,7 @@ const dialect = new PgDialect({ casing: 'snake_case' });
 let statementCount = 0;
 
 /**
- * A select for the busiest routes. Its SQL is built once and PostgreSQL plans it once per connection,
+ * A select for the busiest routes. Its SQL is built once and PostgreSQL parses it once per connection,
  * for each combination of values that are present; `buildClauses` gets null or undefined for an absent one.
  * Rows skip Drizzle's mapping, so every column must be of a type that pg decodes the same way.
  */
