@@ -35,7 +35,7 @@ export function findBest<Item>(
     }).item;
 }
 
-export function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
+export function memoizeFunction<Result>(compute: (text: string) => Result): (text: string) => Result {
   const results = new Map<string, Result>();
   return (text) => {
     if (!results.has(text)) results.set(text, compute(text));

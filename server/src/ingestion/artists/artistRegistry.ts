@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Executor } from '../../db/client.ts';
 import { artists } from '../../db/schema/artists.ts';
 import { normalizeText } from '../../text/normalizeText.ts';
-import { findBest, memoize } from '../collections.ts';
+import { findBest, memoizeFunction } from '../collections.ts';
 import { rankSpelling } from '../content/spelling.ts';
 import { splitWords } from '../matching/words.ts';
 import { upsertRows } from '../storage/bulkSql.ts';
@@ -29,7 +29,7 @@ export async function loadArtistRegistry(executor: Executor): Promise<ArtistRegi
   const { id, name, searchText, imageUrl } = artists;
   const storedArtists = await executor.select({ id, name, searchText, imageUrl }).from(artists);
   const artistsByKey = new Map(storedArtists.map((artist) => [createArtistKey(artist.name), artist]));
-  const getArtistKey = memoize(createArtistKey);
+  const getArtistKey = memoizeFunction(createArtistKey);
   const changedArtists = new Set<Artist>();
   /** Artists whose image is a line-up's poster from this run, which their own poster replaces. */
   const artistsWithSharedImage = new Set<Artist>();

@@ -1,7 +1,7 @@
 import { getCity } from '../../modules/places/cities.ts';
 import { DISTRICTS } from '../../modules/places/placeData.ts';
 import { normalizeText } from '../../text/normalizeText.ts';
-import { memoize } from '../collections.ts';
+import { memoizeFunction } from '../collections.ts';
 import type { ParsedPerformance } from './scoreMatch.ts';
 import { parseTitle, type ParsedTitle } from './titles.ts';
 import { parseVenueName, type ParsedVenueName } from './venueNames.ts';
@@ -28,8 +28,8 @@ export function createCityParser(cityId: number): CityParser {
   const districts = DISTRICTS.filter((district) => district.cityId === cityId);
   const districtNames = new Set(districts.map((district) => normalizeText(district.name)));
   const parser: CityParser = {
-    parseTitle: memoize((title) => parseTitle(title, cityName)),
-    parseVenueName: memoize((name) => parseVenueName(name, cityName, districtNames)),
+    parseTitle: memoizeFunction((title) => parseTitle(title, cityName)),
+    parseVenueName: memoizeFunction((name) => parseVenueName(name, cityName, districtNames)),
     parsePerformance: ({ title, venueName, startsAt, lat, lng }) => ({
       cityId,
       title: parser.parseTitle(title),
