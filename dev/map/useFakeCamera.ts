@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CAMERA_ANIMATION_MS } from '../../src/constants/map';
+import type { MapViewProps } from '../../src/platform/mapView';
 import type { MapCamera } from '../../src/utils/geometry';
 
 export type UpdateCamera = (getNextCamera: (camera: MapCamera) => MapCamera) => void;
@@ -20,17 +21,17 @@ function interpolateCamera(from: MapCamera, to: MapCamera, progress: number): Ma
 /** Eases to each new `target`; `updateCamera` interrupts the animation. */
 export function useFakeCamera(
   target: MapCamera,
-  onCameraChange: ((camera: MapCamera) => void) | undefined,
+  onCameraChange: MapViewProps['onCameraChange'],
 ): { camera: MapCamera; updateCamera: UpdateCamera } {
   const [camera, setCamera] = useState(target);
   const cameraRef = useRef(target);
   const frameRef = useRef(0);
   const isMotionReduced = useReducedMotion();
 
-  function applyCamera(nextCamera: MapCamera): void {
+  function applyCamera(nextCamera: MapCamera, isGesture: boolean): void {
     cameraRef.current = nextCamera;
     setCamera(nextCamera);
-    onCameraChange?.(nextCamera);
+    onCameraChange?.(nextCamera, isGesture);
   }
   const applyAnimatedCamera = useEffectEvent(applyCamera);
 
@@ -42,6 +43,7 @@ export function useFakeCamera(
       const progress = isMotionReduced ? 1 : (performance.now() - startTime) / CAMERA_ANIMATION_MS;
       applyAnimatedCamera(
         progress < 1 ? interpolateCamera(startCamera, target, 1 - (1 - progress) ** 3) : target,
+        false,
       );
       if (progress < 1) frameRef.current = requestAnimationFrame(drawFrame);
     }
@@ -53,7 +55,7 @@ export function useFakeCamera(
     camera,
     updateCamera(getNextCamera) {
       cancelAnimationFrame(frameRef.current);
-      applyCamera(getNextCamera(cameraRef.current));
+      applyCamera(getNextCamera(cameraRef.current), true);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
+import { CAMERA_ANIMATION_MS } from '../constants/map';
 import { roundCamera, type MapCamera } from '../utils/geometry';
 
 const SETTLE_DELAY_MS = 180;
@@ -9,11 +10,11 @@ export interface MapCameraControl {
   target: MapCamera;
   /** Where the camera last came to rest, or is heading. Unchanged during a gesture. */
   settledCamera: MapCamera;
-  /** The camera as of the last frame. */
+  /** The destination while `moveCamera` animates, otherwise the camera as of the last frame. */
   getCamera(): MapCamera;
   moveCamera(camera: MapCamera): void;
   /** For MapView's `onCameraChange`. */
-  handleCameraChange(camera: MapCamera): void;
+  handleCameraChange(camera: MapCamera, isGesture: boolean): void;
 }
 
 /** Keeps per-frame camera events out of React state, so a pan renders nothing until it ends. */
@@ -21,23 +22,29 @@ export function useMapCamera(initialCamera: MapCamera): MapCameraControl {
   const [target, setTarget] = useState(() => roundCamera(initialCamera));
   const [settledCamera, setSettledCamera] = useState(target);
   const cameraRef = useRef(target);
+  const destinationRef = useRef<MapCamera>(undefined);
   const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => () => clearTimeout(timeoutRef.current), []);
 
   const settleCamera = useCallback((): void => {
     const camera = cameraRef.current;
+    clearTimeout(timeoutRef.current);
+    destinationRef.current = undefined;
     setSettledCamera((previous) => (shallow(previous, camera) ? previous : camera));
   }, []);
 
   const handleCameraChange = useCallback(
-    (camera: MapCamera): void => {
+    (camera: MapCamera, isGesture: boolean): void => {
       const roundedCamera = roundCamera(camera);
       // Mapbox can repeat an event endlessly; a repeat must not postpone the timeout.
       if (shallow(roundedCamera, cameraRef.current)) return;
       cameraRef.current = roundedCamera;
+      if (isGesture) destinationRef.current = undefined;
+      // Dropped frames must not end an animation before its destination.
+      const delayMs = destinationRef.current ? CAMERA_ANIMATION_MS : SETTLE_DELAY_MS;
       clearTimeout(timeoutRef.current);
-      timeoutRef.current = setTimeout(settleCamera, SETTLE_DELAY_MS);
+      timeoutRef.current = setTimeout(settleCamera, delayMs);
     },
     [settleCamera],
   );
@@ -48,10 +55,11 @@ export function useMapCamera(initialCamera: MapCamera): MapCameraControl {
       cameraRef.current = roundCamera(camera);
       setTarget(cameraRef.current);
       settleCamera();
+      destinationRef.current = cameraRef.current;
     },
     [settleCamera],
   );
 
-  const getCamera = useCallback((): MapCamera => cameraRef.current, []);
+  const getCamera = useCallback((): MapCamera => destinationRef.current ?? cameraRef.current, []);
   return { target, settledCamera, getCamera, moveCamera, handleCameraChange };
 }

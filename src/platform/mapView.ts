@@ -11,8 +11,11 @@ export interface MapViewProps {
   userLocation?: Point | null;
   /** Height of the overlays that the map's logo and attribution must stay above. */
   bottomInset?: number;
-  /** Called on every frame of a movement, and possibly while the camera is still. */
-  onCameraChange?: (camera: MapCamera) => void;
+  /**
+   * Called on every frame of a movement, and possibly while the camera is still.
+   * `isGesture` is true during a drag; Android does not report every zoom gesture.
+   */
+  onCameraChange?: (camera: MapCamera, isGesture: boolean) => void;
   onPress?: (point: Point) => void;
   /** The map cannot be drawn at all. A missing tile does not count. */
   onLoadError?: () => void;

@@ -40,8 +40,8 @@ export function getMapTarget(): MapCamera {
   return screen.getByTestId('map', { includeHiddenElements: true }).props.target;
 }
 
-export async function emitCameraChange(camera: MapCamera): Promise<void> {
-  await fireEvent(screen.getByTestId('map'), 'cameraChange', camera);
+export async function emitCameraChange(camera: MapCamera, { isGesture = true } = {}): Promise<void> {
+  await fireEvent(screen.getByTestId('map'), 'cameraChange', camera, isGesture);
 }
 
 /** Requires fake timers. */

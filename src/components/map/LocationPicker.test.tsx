@@ -43,6 +43,12 @@ it('returns a search result with its place', async () => {
   expect(await confirmLocation()).toEqual({ lat: 40.982, lng: 29.026, place: MODA });
 });
 
+it('returns the search result while the map is still moving to it', async () => {
+  await searchForModa();
+  await emitCameraChange({ lat: 41, lng: 29.05, zoom: 14 }, { isGesture: false });
+  expect(await confirmLocation()).toEqual({ lat: 40.982, lng: 29.026, place: MODA });
+});
+
 it('returns the pin without the place once it has moved away', async () => {
   await searchForModa();
   await emitCameraChange({ lat: 41, lng: 29.05, zoom: 14 });

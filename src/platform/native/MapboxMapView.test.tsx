@@ -105,8 +105,10 @@ it('eases to a new target', async () => {
 it('reports camera changes', async () => {
   const onCameraChange = jest.fn();
   await renderMap({ onCameraChange });
-  await emitNativeEvent('onCameraChanged', { payload: { properties: { center: [29.1, 40.9], zoom: 12.5 } } });
-  expect(onCameraChange).toHaveBeenCalledWith({ lat: 40.9, lng: 29.1, zoom: 12.5 });
+  await emitNativeEvent('onCameraChanged', {
+    payload: { properties: { center: [29.1, 40.9], zoom: 12.5 }, gestures: { isGestureActive: true } },
+  });
+  expect(onCameraChange).toHaveBeenCalledWith({ lat: 40.9, lng: 29.1, zoom: 12.5 }, true);
 });
 
 it('reports the coordinate of a press', async () => {

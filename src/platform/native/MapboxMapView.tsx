@@ -86,8 +86,11 @@ export function MapboxMapView({
       tintColor={colors.textMuted}
       logoPosition={{ left: ORNAMENT_MARGIN, bottom: bottomInset + ORNAMENT_MARGIN }}
       attributionPosition={{ right: ORNAMENT_MARGIN, bottom: bottomInset + ORNAMENT_MARGIN }}
-      onCameraChanged={({ properties }) =>
-        onCameraChange?.({ ...convertToPoint(properties.center), zoom: properties.zoom })
+      onCameraChanged={({ properties, gestures }) =>
+        onCameraChange?.(
+          { ...convertToPoint(properties.center), zoom: properties.zoom },
+          gestures.isGestureActive,
+        )
       }
       onPress={({ geometry }) => onPress?.(convertToPoint(geometry.coordinates))}
       onDidFinishLoadingStyle={() => {
