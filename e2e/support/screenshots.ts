@@ -1,40 +1,35 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, ViewportSize } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 import { de } from '../../src/i18n/locales/de';
 import { en } from '../../src/i18n/locales/en';
 import { ru } from '../../src/i18n/locales/ru';
 import { test, type OpenApp } from './fixtures';
 
-const VARIANTS = [
+const TRANSLATIONS = { de, en, ru };
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const NARROW_VIEWPORT = { width: 320, height: 693 };
+
+interface Variant {
+  name: string;
+  language: keyof typeof TRANSLATIONS;
+  colorScheme: 'dark' | 'light';
+  viewport: ViewportSize;
+  textSizePercent?: number;
+}
+
+const VARIANTS: Variant[] = [
+  { name: 'dark', language: 'en', colorScheme: 'dark', viewport: REGULAR_VIEWPORT },
+  { name: 'light', language: 'en', colorScheme: 'light', viewport: REGULAR_VIEWPORT },
+  { name: 'narrow-de', language: 'de', colorScheme: 'dark', viewport: NARROW_VIEWPORT },
+  { name: 'narrow-ru', language: 'ru', colorScheme: 'light', viewport: NARROW_VIEWPORT },
   {
-    name: 'dark',
+    name: 'large-text',
     language: 'en',
-    translation: en,
     colorScheme: 'dark',
-    viewport: { width: 390, height: 844 },
+    viewport: REGULAR_VIEWPORT,
+    textSizePercent: 130,
   },
-  {
-    name: 'light',
-    language: 'en',
-    translation: en,
-    colorScheme: 'light',
-    viewport: { width: 390, height: 844 },
-  },
-  {
-    name: 'narrow-de',
-    language: 'de',
-    translation: de,
-    colorScheme: 'dark',
-    viewport: { width: 320, height: 693 },
-  },
-  {
-    name: 'narrow-ru',
-    language: 'ru',
-    translation: ru,
-    colorScheme: 'light',
-    viewport: { width: 320, height: 693 },
-  },
-] as const;
+];
 
 /** With reduced motion no image catches a transition, and skeletons use no CPU. */
 const DEVICE = { deviceScaleFactor: 2, reducedMotion: 'reduce' } as const;
@@ -45,21 +40,30 @@ export interface Scenario {
   openApp: OpenApp;
   /** Translates a key into the variant's language, to find controls. */
   t: TFunction;
-  language: (typeof VARIANTS)[number]['language'];
+  language: Variant['language'];
   /** Writes screenshots/<variant>/<name>.png. */
   capture: (page: Page, name: string) => Promise<void>;
 }
 
+/** Scales font sizes and line heights but no other length, as a phone's text size setting does. */
+function scaleText(page: Page, textSizePercent: number) {
+  return page.addInitScript((css) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(css);
+    document.adoptedStyleSheets.push(styleSheet);
+  }, `* { text-size-adjust: ${textSizePercent}% !important }`);
+}
+
 /** Runs `runScenario` once per variant. */
 export function defineScreenshots(title: string, runScenario: (scenario: Scenario) => Promise<void>) {
-  for (const { name: variantName, language, translation, colorScheme, viewport } of VARIANTS) {
+  for (const { name: variantName, language, colorScheme, viewport, textSizePercent } of VARIANTS) {
     test(`${title} (${variantName})`, async ({ openApp }) => {
       test.slow();
       await runScenario({
         language,
         t: await createInstance().init({
           lng: language,
-          resources: { [language]: { translation } },
+          resources: { [language]: { translation: TRANSLATIONS[language] } },
           interpolation: { escapeValue: false },
         }),
         openApp: (options = {}) =>
@@ -67,6 +71,10 @@ export function defineScreenshots(title: string, runScenario: (scenario: Scenari
             ...options,
             preferences: options.preferences === null ? null : { language, ...options.preferences },
             device: { ...DEVICE, colorScheme, viewport, locale: language, ...options.device },
+            async preparePage(page) {
+              if (textSizePercent) await scaleText(page, textSizePercent);
+              await options.preparePage?.(page);
+            },
           }),
         async capture(page, name) {
           await page.locator('#root > *').first().waitFor();
