@@ -1,6 +1,9 @@
-import { sql } from 'drizzle-orm';
 import { ingestListingsJob } from '../ingestion/jobs.ts';
+import { MINUTE_MS } from '../time/istanbulTime.ts';
 import type { Job } from './job.ts';
+import { unlockStaleWorkers } from './repository.ts';
+
+const MAX_LOCK_AGE_MS = 2 * MINUTE_MS;
 
 /**
  * A job stays locked for 4 hours when its process dies or loses the database. That suits ingestion, but
@@ -9,11 +12,5 @@ import type { Job } from './job.ts';
 export const unlockAbandonedJobsJob: Job = {
   name: 'unlock_abandoned_jobs',
   schedule: '* * * * *',
-  async run({ database }) {
-    // The worker writes `locked_at` with the database's clock.
-    await database.execute(sql`
-      select graphile_worker.force_unlock_workers(array(
-        select locked_by from graphile_worker.jobs
-        where locked_at < now() - interval '2 minutes' and task_identifier <> ${ingestListingsJob.name}))`);
-  },
+  run: ({ database }) => unlockStaleWorkers(database, MAX_LOCK_AGE_MS, ingestListingsJob),
 };

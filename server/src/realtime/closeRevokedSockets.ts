@@ -1,6 +1,5 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
 import type { AppContext } from '../context.ts';
-import { sessions, users } from '../db/schema/users.ts';
+import { selectValidSessionIds } from '../modules/accounts/repository.ts';
 import { CLOSE_CODES, type SocketRegistry } from './socketRegistry.ts';
 
 /** Covers idle sockets whose session expired, and `close` signals that this process missed. */
@@ -11,18 +10,7 @@ export async function closeRevokedSockets(
   const sockets = registry.listSockets();
   if (sockets.length === 0) return;
   const sessionIds = sockets.map(([, viewer]) => viewer.sessionId);
-  const validSessions = await database
-    .select({ id: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        sql`${sessions.id} = any(${sql.param(sessionIds)}::uuid[])`,
-        gt(sessions.expiresAt, clock.getNow()),
-        eq(users.status, 'active'),
-      ),
-    );
-  const validSessionIds = new Set(validSessions.map(({ id }) => id));
+  const validSessionIds = new Set(await selectValidSessionIds(database, sessionIds, clock.getNow()));
   for (const [socket, viewer] of sockets) {
     if (!validSessionIds.has(viewer.sessionId)) socket.close(CLOSE_CODES.unauthorized);
   }

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { attendances } from '../../src/db/schema/attendances.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { anonymizeUserMessages } from '../../src/modules/chat/anonymizeMessages.ts';
-import { changeMessage } from '../../src/modules/chat/messageWrites.ts';
+import { changeMessage } from '../../src/modules/chat/messageRepository.ts';
 import type { ChatMessage } from '../../src/modules/chat/schemas.ts';
 import { createBlock, type TestMember } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { ingestListingsJob } from '../../src/ingestion/jobs.ts';
-import { enqueueJob } from '../../src/jobs/job.ts';
+import { enqueueJob } from '../../src/jobs/repository.ts';
 import { unlockAbandonedJobsJob } from '../../src/jobs/unlockAbandonedJobs.ts';
 import { dispatchJob } from '../../src/modules/notifications/dispatch.ts';
 import { startTestServer } from '../support/testServer.ts';

@@ -1,5 +1,5 @@
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
-import { enqueueJob } from '../../src/jobs/job.ts';
+import { enqueueJob } from '../../src/jobs/repository.ts';
 import { pruneJob } from '../../src/modules/notifications/jobs.ts';
 import { connectMember, postMessage } from '../chat/support.ts';
 import { createMembers, readCounts } from '../meetups/support.ts';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { events } from '../../src/db/schema/events.ts';
-import { lockRoom } from '../../src/modules/chat/messageWrites.ts';
+import { lockRoom } from '../../src/modules/chat/accessRepository.ts';
 import { createBlock, createMember } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createMeetupFixture, createMembers, readCounts, VALID_MEETUP } from './support.ts';

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, ne, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.ts';
 import { bannedIdentities, sessions, users } from '../../db/schema/users.ts';
 
@@ -58,6 +58,26 @@ export async function assignPushToken(
       .where(and(eq(sessions.pushToken, pushToken), ne(sessions.id, sessionId)));
   }
   await transaction.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
+}
+
+/** Those of `sessionIds` that have not expired and whose user is not suspended. */
+export async function selectValidSessionIds(
+  executor: Executor,
+  sessionIds: string[],
+  now: Date,
+): Promise<string[]> {
+  const rows = await executor
+    .select({ id: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        sql`${sessions.id} = any(${sql.param(sessionIds)}::uuid[])`,
+        gt(sessions.expiresAt, now),
+        eq(users.status, 'active'),
+      ),
+    );
+  return rows.map(({ id }) => id);
 }
 
 /** Returns false when the session did not exist. */

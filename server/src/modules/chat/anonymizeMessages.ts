@@ -1,10 +1,6 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
-import { attendances } from '../../db/schema/attendances.ts';
-import { events } from '../../db/schema/events.ts';
-import { messages } from '../../db/schema/messages.ts';
 import { resetCachedRooms } from '../../realtime/publish.ts';
-import { selectLastSequence } from './messageWrites.ts';
+import { detachUserMessages } from './anonymizationRepository.ts';
 
 /**
  * Detaches a user's messages from the account and marks them changed, so that cached copies lose the name.
@@ -13,37 +9,7 @@ import { selectLastSequence } from './messageWrites.ts';
 export async function anonymizeUserMessages(
   transaction: Transaction,
   userId: string,
-  { shouldEraseText }: { shouldEraseText: boolean },
+  options: { shouldEraseText: boolean },
 ): Promise<void> {
-  const authoredRooms = transaction
-    .select({ eventId: messages.eventId })
-    .from(messages)
-    .where(eq(messages.senderId, userId));
-  const lockedRooms = await transaction
-    .select({ id: events.id })
-    .from(events)
-    .where(inArray(events.id, authoredRooms))
-    .orderBy(events.id)
-    .for('no key update');
-
-  await transaction.execute(sql`
-    update ${messages}
-    set sender_id = null, client_message_id = null, change_sequence = numbered.change_sequence
-      ${shouldEraseText ? sql`, text = null` : sql``}
-    from (
-      select authored.id, ${selectLastSequence(sql`authored.event_id`)}
-        + row_number() over (partition by authored.event_id order by authored.sequence) as change_sequence
-      from ${messages} authored where authored.sender_id = ${userId}
-    ) numbered
-    where ${messages.id} = numbered.id`);
-
-  const eventIds = lockedRooms.map(({ id }) => id);
-  const readers = await transaction
-    .selectDistinct({ id: attendances.userId })
-    .from(attendances)
-    .where(and(inArray(attendances.eventId, eventIds), eq(attendances.state, 'going')));
-  await resetCachedRooms(
-    transaction,
-    readers.map(({ id }) => id),
-  );
+  await resetCachedRooms(transaction, await detachUserMessages(transaction, userId, options));
 }

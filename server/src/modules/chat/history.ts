@@ -4,9 +4,10 @@ import {
   selectSyncState,
   selectVisibleMessages,
   type SyncState,
-} from './messageReads.ts';
+} from './historyRepository.ts';
 import { mapMessage, mapRemovedMessage } from './messageRow.ts';
-import { createAccessError, type RoomMember } from './roomAccess.ts';
+import type { RoomMember } from './accessRepository.ts';
+import { createAccessError } from './roomAccess.ts';
 import type { MessageChanges, MessagePage } from './schemas.ts';
 
 export const MAX_CHANGE_COUNT = 500;

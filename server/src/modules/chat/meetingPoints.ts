@@ -1,13 +1,10 @@
-import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Transaction } from '../../db/client.ts';
-import { messages } from '../../db/schema/messages.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { notifyEventChanged } from '../notifications/notify.ts';
-import { findMessage } from './messageReads.ts';
-import { isMessageVisible } from './messageVisibility.ts';
-import { changeMessage, lockRoom } from './messageWrites.ts';
-import { assertHost, assertRoomOpen, requireRoomAccess, type RoomMember } from './roomAccess.ts';
+import { lockRoom, type RoomMember } from './accessRepository.ts';
+import { changeMessage, findConfirmedPoint, findMeetingPoint } from './messageRepository.ts';
+import { assertHost, assertRoomOpen, requireRoomAccess } from './roomAccess.ts';
 import type { ChatMessage, PointInput } from './schemas.ts';
 import { announceMessage, sendMessage } from './sendMessage.ts';
 import { appendSystemMessage } from './systemMessages.ts';
@@ -36,14 +33,7 @@ export function confirmPoint(
     const access = await requireRoomAccess(transaction, member);
     assertHost(access);
     assertRoomOpen(access);
-    const point = await findMessage(
-      transaction,
-      eq(messages.id, messageId),
-      eq(messages.eventId, member.eventId),
-      eq(messages.kind, 'meeting_point'),
-      eq(messages.isHidden, false),
-      isMessageVisible(member.userId),
-    );
+    const point = await findMeetingPoint(transaction, member, messageId);
     if (!point) throw new ProblemError('not_found', `meeting point (${messageId}) does not exist`);
     return point.confirmed ? point : pinPoint(transaction, member, point, clock.getNow());
   });
@@ -55,11 +45,7 @@ async function pinPoint(
   point: ChatMessage,
   now: Date,
 ): Promise<ChatMessage> {
-  const previous = await findMessage(
-    transaction,
-    eq(messages.eventId, eventId),
-    eq(messages.isConfirmed, true),
-  );
+  const previous = await findConfirmedPoint(transaction, eventId);
   if (previous) await changeMessage(transaction, previous, { isConfirmed: false });
   const confirmedPoint = await changeMessage(transaction, point, { isConfirmed: true });
   await appendSystemMessage(transaction, { eventId, code: 'point_confirmed', actorId: userId, now });

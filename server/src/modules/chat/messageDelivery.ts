@@ -1,42 +1,12 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
-import { attendances } from '../../db/schema/attendances.ts';
-import { events } from '../../db/schema/events.ts';
-import { messages } from '../../db/schema/messages.ts';
 import type { FrameDelivery } from '../../realtime/signals.ts';
-import { isEventAccessible } from '../visibility/visibility.ts';
-import { mapMessage, mapRemovedMessage, messageColumns, type MessageRow } from './messageRow.ts';
-import { isMessageVisible } from './messageVisibility.ts';
+import { prepareDeliveryQuery, type DeliveryRow } from './deliveryRepository.ts';
+import { mapMessage, mapRemovedMessage } from './messageRow.ts';
 
-interface DeliveryRow extends MessageRow {
-  viewerIds: string[];
-  /** Attendees who may hold a copy of the message but may no longer see it. */
-  formerViewerIds: string[];
-}
-
-function selectAttendeeIds(condition: SQL): SQL<string[]> {
-  return sql`(select coalesce(json_agg(${attendances.userId}), '[]') from ${attendances}
-    where ${attendances.eventId} = ${events.id} and ${attendances.state} = 'going'
-      and ${condition} and ${isEventAccessible(attendances.userId)})`;
-}
-
-/** Returns a function that finds a message's frames and their current recipients in one query. */
+/** Returns a function that finds a message's frames and their current recipients. */
 export function prepareMessageDelivery(database: Database): (messageId: string) => Promise<FrameDelivery[]> {
-  const isVisible = isMessageVisible(attendances.userId);
-  const query = database
-    .select({
-      ...messageColumns,
-      viewerIds: selectAttendeeIds(isVisible),
-      formerViewerIds: selectAttendeeIds(
-        sql`${messages.changeSequence} > ${messages.sequence} and not ${isVisible}`,
-      ),
-    })
-    .from(messages)
-    .innerJoin(events, eq(events.id, messages.eventId))
-    .where(eq(messages.id, sql.placeholder('messageId')))
-    .prepare('select_message_delivery');
-
-  return async (messageId) => (await query.execute({ messageId })).flatMap(createDeliveries);
+  const selectDeliveryRows = prepareDeliveryQuery(database);
+  return async (messageId) => (await selectDeliveryRows(messageId)).flatMap(createDeliveries);
 }
 
 function createDeliveries(row: DeliveryRow): FrameDelivery[] {

@@ -4,8 +4,8 @@ import { events } from '../../db/schema/events.ts';
 import { messages, readPositions } from '../../db/schema/messages.ts';
 import { isAuthorVisible } from '../visibility/visibility.ts';
 import { canAccessRoom } from './messageVisibility.ts';
-import { selectLastSequence } from './messageWrites.ts';
-import type { RoomMember } from './roomAccess.ts';
+import { selectLastSequence } from './messageRepository.ts';
+import type { RoomMember } from './accessRepository.ts';
 
 export async function advanceReadPosition(
   transaction: Transaction,
@@ -30,6 +30,17 @@ export async function advanceReadPosition(
         where stored.event_id = ${eventId} and stored.user_id = ${userId}), 0)`,
     });
   return position!;
+}
+
+export async function saveJoinedSequence(
+  transaction: Transaction,
+  member: RoomMember,
+  joinedSequence: number,
+): Promise<void> {
+  await transaction
+    .insert(readPositions)
+    .values({ ...member, joinedSequence })
+    .onConflictDoUpdate({ target: [readPositions.eventId, readPositions.userId], set: { joinedSequence } });
 }
 
 /** Only the authors of the newly read messages have a read mark to update. */

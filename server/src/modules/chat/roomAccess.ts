@@ -1,13 +1,6 @@
-import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
-import { events } from '../../db/schema/events.ts';
 import { ProblemError } from '../../http/problem.ts';
-import { canAccessRoom } from './messageVisibility.ts';
-
-export interface RoomMember {
-  eventId: string;
-  userId: string;
-}
+import { selectAccessibleRoom, type RoomMember } from './accessRepository.ts';
 
 export interface RoomAccess {
   isHost: boolean;
@@ -20,12 +13,7 @@ export function createAccessError({ eventId }: RoomMember): ProblemError {
 }
 
 export async function requireRoomAccess(executor: Executor, member: RoomMember): Promise<RoomAccess> {
-  const [event] = await executor
-    .select({ hostId: events.hostId, status: events.status })
-    .from(events)
-    .where(and(eq(events.id, member.eventId), canAccessRoom(member.userId)))
-    .prepare('select_room_access')
-    .execute();
+  const event = await selectAccessibleRoom(executor, member);
   if (!event) throw createAccessError(member);
   return { isHost: event.hostId === member.userId, isCancelled: event.status === 'cancelled' };
 }

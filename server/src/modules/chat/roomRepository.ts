@@ -12,7 +12,7 @@ import {
   isMessageVisible,
   selectUnreadThreshold,
 } from './messageVisibility.ts';
-import type { RoomMember } from './roomAccess.ts';
+import type { RoomMember } from './accessRepository.ts';
 
 /** The columns of a left-joined message, which are all null when there is none. */
 export type JoinedMessageRow = MessageRow | { id: null } | null;

@@ -2,7 +2,8 @@ import type { Executor } from '../../db/client.ts';
 import { createPage, decodeCursor, instantCursorSchema, type PageQuery } from '../../http/pagination.ts';
 import { mapEventCard, type Reader } from '../events/eventCard.ts';
 import { mapMessage } from './messageRow.ts';
-import { createAccessError, type RoomMember } from './roomAccess.ts';
+import type { RoomMember } from './accessRepository.ts';
+import { createAccessError } from './roomAccess.ts';
 import {
   countUnreadMessages,
   selectChatRoom,

@@ -5,7 +5,7 @@ import { idParamsSchema } from '../../http/schemas.ts';
 import { createReader } from '../events/eventCard.ts';
 import { listMessageChanges, listMessages } from './history.ts';
 import { markRoomRead } from './markRoomRead.ts';
-import type { RoomMember } from './roomAccess.ts';
+import type { RoomMember } from './accessRepository.ts';
 import { getChatRoom, listChats } from './rooms.ts';
 import {
   chatPageSchema,

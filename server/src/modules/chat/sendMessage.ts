@@ -1,17 +1,10 @@
-import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Transaction } from '../../db/client.ts';
-import { messages } from '../../db/schema/messages.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { notifyMessage } from '../notifications/notify.ts';
-import { findMessage } from './messageReads.ts';
-import { appendMessage, lockRoom, type NewMessage } from './messageWrites.ts';
-import {
-  createCancellationError,
-  requireRoomAccess,
-  type RoomAccess,
-  type RoomMember,
-} from './roomAccess.ts';
+import { lockRoom, type RoomMember } from './accessRepository.ts';
+import { appendMessage, findSentMessage, type NewMessage } from './messageRepository.ts';
+import { createCancellationError, requireRoomAccess, type RoomAccess } from './roomAccess.ts';
 import type { ChatMessage, TextInput } from './schemas.ts';
 
 type MessageContent = Pick<NewMessage, 'kind' | 'text' | 'lat' | 'lng' | 'clientMessageId'>;
@@ -70,11 +63,7 @@ async function findOriginal(
   { clientMessageId, text }: MessageContent,
 ): Promise<ChatMessage | undefined> {
   if (!clientMessageId) return undefined;
-  const original = await findMessage(
-    transaction,
-    eq(messages.senderId, userId),
-    eq(messages.clientMessageId, clientMessageId),
-  );
+  const original = await findSentMessage(transaction, userId, clientMessageId);
   if (original && (original.eventId !== eventId.toLowerCase() || original.text !== text))
     throw new ProblemError('conflict', `clientMessageId (${clientMessageId}) belongs to a different message`);
   return original;

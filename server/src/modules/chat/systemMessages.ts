@@ -1,6 +1,8 @@
 import type { Transaction } from '../../db/client.ts';
-import { readPositions, type SystemCode } from '../../db/schema/messages.ts';
-import { appendMessage, lockRoom } from './messageWrites.ts';
+import type { SystemCode } from '../../db/schema/messages.ts';
+import { lockRoom } from './accessRepository.ts';
+import { appendMessage } from './messageRepository.ts';
+import { saveJoinedSequence } from './readPositionRepository.ts';
 
 interface SystemMessageInput {
   eventId: string;
@@ -25,13 +27,7 @@ export async function appendSystemMessage(
   });
   // Without a clientMessageId the insert cannot conflict.
   const { sequence } = line!;
-  if (code !== 'joined' || !actorId) return sequence;
-  await transaction
-    .insert(readPositions)
-    .values({ eventId, userId: actorId, joinedSequence: sequence })
-    .onConflictDoUpdate({
-      target: [readPositions.eventId, readPositions.userId],
-      set: { joinedSequence: sequence },
-    });
+  if (code === 'joined' && actorId)
+    await saveJoinedSequence(transaction, { eventId, userId: actorId }, sequence);
   return sequence;
 }

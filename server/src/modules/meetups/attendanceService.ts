@@ -2,7 +2,7 @@ import type { AppContext } from '../../context.ts';
 import type { Transaction } from '../../db/client.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { revokeRoomAccess } from '../../realtime/publish.ts';
-import { lockRoom } from '../chat/messageWrites.ts';
+import { lockRoom } from '../chat/accessRepository.ts';
 import { appendSystemMessage } from '../chat/systemMessages.ts';
 import { notifyEventChanged, notifyJoin } from '../notifications/notify.ts';
 import { saveAttendance, selectAttendanceState, type AttendanceKey } from './attendanceRepository.ts';

@@ -1,7 +1,6 @@
-import { and, eq, ne, not } from 'drizzle-orm';
+import { and, not } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../db/client.ts';
-import { events } from '../../db/schema/events.ts';
 import {
   createPage,
   decodeCursor,
@@ -14,7 +13,7 @@ import { listEventCards } from '../events/service.ts';
 import { isEventAccessible, isEventDiscoverable, isEventUpcoming } from '../visibility/visibility.ts';
 import { isAttendedBy, selectAttendees } from './attendanceRepository.ts';
 import { getMeetup } from './meetupAccess.ts';
-import { selectLatestEventCards } from './meetupRepository.ts';
+import { isHostedBy, isLinkedTo, selectLatestEventCards } from './meetupRepository.ts';
 import type { Attendee, MyEventsQuery } from './schemas.ts';
 
 const attendeeCursorSchema = z.tuple([z.boolean(), ...instantCursorSchema.def.items]);
@@ -40,10 +39,7 @@ export function listLinkedMeetups(
   query: PageQuery,
   reader: Reader,
 ): Promise<Page<EventCard>> {
-  const condition = and(
-    eq(events.listedEventId, listedEventId),
-    isEventDiscoverable(reader.viewerId, reader.now),
-  );
+  const condition = and(isLinkedTo(listedEventId), isEventDiscoverable(reader.viewerId, reader.now));
   return listEventCards(executor, condition, query, reader);
 }
 
@@ -55,7 +51,7 @@ export async function listMyEvents(
 ): Promise<Page<EventCard>> {
   const isOwn = and(isAttendedBy(userId), isEventAccessible(userId));
   if (query.role !== 'past') {
-    const hasRole = query.role === 'hosting' ? eq(events.hostId, userId) : ne(events.hostId, userId);
+    const hasRole = query.role === 'hosting' ? isHostedBy(userId) : not(isHostedBy(userId));
     return listEventCards(executor, and(isOwn, hasRole, isEventUpcoming(reader.now)), query, reader);
   }
 

@@ -1,6 +1,6 @@
 import type { Executor, Transaction } from '../../db/client.ts';
 import { ProblemError } from '../../http/problem.ts';
-import { lockRoom } from '../chat/messageWrites.ts';
+import { lockRoom } from '../chat/accessRepository.ts';
 import { selectAccessibleEvent, type EventRow } from './meetupRepository.ts';
 
 type Meetup = EventRow & { capacity: number };

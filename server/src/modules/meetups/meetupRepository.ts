@@ -7,6 +7,14 @@ import { isEventAccessible } from '../visibility/visibility.ts';
 export type EventRow = typeof events.$inferSelect;
 type EventValues = typeof events.$inferInsert;
 
+export function isHostedBy(userId: string): SQL {
+  return eq(events.hostId, userId);
+}
+
+export function isLinkedTo(listedEventId: string): SQL {
+  return eq(events.listedEventId, listedEventId);
+}
+
 export async function selectAccessibleEvent(
   executor: Executor,
   eventId: string,

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.ts';
 import { events } from '../../db/schema/events.ts';
 import { moderationActions, moderationCases } from '../../db/schema/moderation.ts';
@@ -58,8 +58,22 @@ export async function selectActiveSuspension(
   return action;
 }
 
-/** Newest first. */
+export async function selectAction(executor: Executor, actionId: number): Promise<ActionSummaryRow> {
+  const [row] = await selectActionSummaries(executor, eq(moderationActions.id, actionId), 1);
+  return row!;
+}
+
+/** Newest first, before the action with id `beforeId` if one is given. */
 export function selectActions(
+  executor: Executor,
+  beforeId: number | undefined,
+  rowCount: number,
+): Promise<ActionSummaryRow[]> {
+  const filter = beforeId === undefined ? undefined : lt(moderationActions.id, beforeId);
+  return selectActionSummaries(executor, filter, rowCount);
+}
+
+function selectActionSummaries(
   executor: Executor,
   filter: SQL | undefined,
   rowCount: number,

@@ -1,14 +1,18 @@
-import { eq, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
 import type { Executor, Transaction } from '../../db/client.ts';
-import { moderationActions, moderationCases } from '../../db/schema/moderation.ts';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { selectUser } from '../accounts/repository.ts';
 import type { Reader } from '../events/eventCard.ts';
-import { insertAction, markActionUndone, selectActions, type ActionSummaryRow } from './actionRepository.ts';
-import { lockCase, type CaseRow } from './caseRepository.ts';
+import {
+  insertAction,
+  markActionUndone,
+  selectAction,
+  selectActions,
+  type ActionSummaryRow,
+} from './actionRepository.ts';
+import { lockCase, lockCaseOfAction, type CaseRow } from './caseRepository.ts';
 import { mapCase } from './caseSummary.ts';
 import { refreshHiddenState, refreshSuspension } from './enforcement.ts';
 import { closeOpenReports, reopenReports } from './reportRepository.ts';
@@ -23,7 +27,7 @@ export function decideCase(
   decision: Decision,
 ): Promise<number> {
   return database.transaction(async (transaction) => {
-    const row = await lockCase(transaction, eq(moderationCases.id, caseId));
+    const row = await lockCase(transaction, caseId);
     if (!row) throw new ProblemError('not_found', `case (${caseId}) does not exist`);
     const suspendedId = decision.type === 'suspend' && (await getSuspendableAuthorId(transaction, row));
     const now = clock.getNow();
@@ -46,10 +50,7 @@ export function undoAction(
   moderatorId: string,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    const row = await lockCase(
-      transaction,
-      sql`${moderationCases.id} = (select case_id from ${moderationActions} where id = ${actionId})`,
-    );
+    const row = await lockCaseOfAction(transaction, actionId);
     if (!row) throw new ProblemError('not_found', `action (${actionId}) does not exist`);
     const now = clock.getNow();
     const action = await markActionUndone(transaction, actionId, { undoneById: moderatorId, undoneAt: now });
@@ -69,8 +70,7 @@ export async function getAction(
   actionId: number,
   reader: Reader,
 ): Promise<ModerationAction> {
-  const [row] = await selectActions(executor, eq(moderationActions.id, actionId), 1);
-  return mapAction(row!, reader);
+  return mapAction(await selectAction(executor, actionId), reader);
 }
 
 export async function listActions(
@@ -80,7 +80,7 @@ export async function listActions(
 ): Promise<Page<ModerationAction>> {
   const before = decodeCursor(cursor, actionCursorSchema);
   return createPage(
-    await selectActions(executor, before && lt(moderationActions.id, before[0]), limit + 1),
+    await selectActions(executor, before?.[0], limit + 1),
     limit,
     (row) => [row.action.id],
     (row) => mapAction(row, reader),

@@ -3,7 +3,7 @@ import type { Transaction } from '../../db/client.ts';
 import { moderationActions, moderationCases, reports } from '../../db/schema/moderation.ts';
 import { users } from '../../db/schema/users.ts';
 import { lockUserMeetups } from '../accounts/deletionRepository.ts';
-import { lockRoom } from '../chat/messageWrites.ts';
+import { lockRoom } from '../chat/accessRepository.ts';
 
 export type CaseRow = typeof moderationCases.$inferSelect;
 export type Target = Pick<CaseRow, 'targetType' | 'authorId' | 'eventId' | 'messageId'>;
@@ -27,8 +27,19 @@ export async function lockTarget(transaction: Transaction, { authorId, eventId }
     await transaction.select({ id: users.id }).from(users).where(eq(users.id, authorId)).for('no key update');
 }
 
+export function lockCase(transaction: Transaction, caseId: string): Promise<CaseRow | undefined> {
+  return lockMatchingCase(transaction, eq(moderationCases.id, caseId));
+}
+
+export function lockCaseOfAction(transaction: Transaction, actionId: number): Promise<CaseRow | undefined> {
+  return lockMatchingCase(
+    transaction,
+    sql`${moderationCases.id} = (select case_id from ${moderationActions} where id = ${actionId})`,
+  );
+}
+
 /** Reads the case again after `lockTarget`, so that it includes changes committed during the wait. */
-export async function lockCase(transaction: Transaction, filter: SQL): Promise<CaseRow | undefined> {
+async function lockMatchingCase(transaction: Transaction, filter: SQL): Promise<CaseRow | undefined> {
   const [unlockedCase] = await transaction.select().from(moderationCases).where(filter);
   if (!unlockedCase) return undefined;
   await lockTarget(transaction, unlockedCase);

@@ -1,10 +1,7 @@
-import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
-import { events } from '../../db/schema/events.ts';
 import { closeSockets } from '../../realtime/publish.ts';
 import { updateUserRow } from '../accounts/repository.ts';
-import { changeMessage } from '../chat/messageWrites.ts';
-import { isAttendedBy } from '../meetups/attendanceRepository.ts';
+import { changeMessage } from '../chat/messageRepository.ts';
 import { updateMeetup } from '../meetups/meetupRepository.ts';
 import { selectActiveSuspension } from './actionRepository.ts';
 import { applyVisibilityChange, announceMessageChange } from './visibilityChanges.ts';
@@ -25,7 +22,7 @@ export async function refreshHiddenState(transaction: Transaction, row: CaseRow,
 /** A user is suspended while any Suspend action against them stands, with the latest one's reason. */
 export async function refreshSuspension(transaction: Transaction, userId: string, now: Date): Promise<void> {
   const suspension = await selectActiveSuspension(transaction, userId);
-  await applyVisibilityChange(transaction, isAttendedBy(userId), now, () =>
+  await applyVisibilityChange(transaction, { attendeeId: userId }, now, () =>
     updateUserRow(transaction, userId, {
       status: suspension ? 'suspended' : 'active',
       suspensionReason: suspension?.reason ?? null,
@@ -51,11 +48,11 @@ async function setTargetHidden(
     await changeMessage(transaction, { id: messageId, eventId }, { isHidden });
     await announceMessageChange(transaction, eventId);
   } else if (eventId) {
-    await applyVisibilityChange(transaction, eq(events.id, eventId), now, () =>
+    await applyVisibilityChange(transaction, { eventId }, now, () =>
       updateMeetup(transaction, eventId, { isHidden, updatedAt: now }),
     );
   } else if (authorId) {
-    await applyVisibilityChange(transaction, isAttendedBy(authorId), now, () =>
+    await applyVisibilityChange(transaction, { attendeeId: authorId }, now, () =>
       updateUserRow(transaction, authorId, { isHidden }),
     );
   }

@@ -1,10 +1,11 @@
-import { eq, isNotNull, or, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
-import { users } from '../../db/schema/users.ts';
 import { normalizeText } from '../../text/normalizeText.ts';
-import type { UserRow } from '../accounts/repository.ts';
-
-type UserLine = Pick<UserRow, 'id' | 'displayName' | 'createdAt'>;
+import {
+  selectModerators,
+  selectNamedUsers,
+  updateModeratorFlag,
+  type UserLine,
+} from './moderatorRepository.ts';
 
 const USAGE = `Usage: npm run moderator -- <command>
   list            list the moderators
@@ -12,16 +13,13 @@ const USAGE = `Usage: npm run moderator -- <command>
   grant <id>      set the moderator flag; <id> is a user id or a Google account id
   revoke <id>     clear the moderator flag`;
 
-const userColumns = { id: users.id, displayName: users.displayName, createdAt: users.createdAt };
-
 /** Returns the text to print. Only ids change the flag, because anyone can take a display name. */
 export async function runModeratorCommand(
   executor: Executor,
   [command, ...words]: string[],
 ): Promise<string> {
   const argument = words.join(' ').trim();
-  if (command === 'list')
-    return formatUsers(await executor.select(userColumns).from(users).where(eq(users.isModerator, true)));
+  if (command === 'list') return formatUsers(await selectModerators(executor));
   if (command === 'find' && argument) return formatUsers(await findUsers(executor, argument));
   if ((command === 'grant' || command === 'revoke') && argument)
     return setModeratorFlag(executor, argument, command === 'grant');
@@ -30,16 +28,12 @@ export async function runModeratorCommand(
 
 /** Compares in memory, because display names have no normalised column. */
 async function findUsers(executor: Executor, name: string): Promise<UserLine[]> {
-  const rows = await executor.select(userColumns).from(users).where(isNotNull(users.displayName));
+  const rows = await selectNamedUsers(executor);
   return rows.filter(({ displayName }) => normalizeText(displayName ?? '').includes(normalizeText(name)));
 }
 
 async function setModeratorFlag(executor: Executor, id: string, isModerator: boolean): Promise<string> {
-  const [user] = await executor
-    .update(users)
-    .set({ isModerator })
-    .where(or(sql`${users.id}::text = ${id.toLowerCase()}`, eq(users.googleSub, id)))
-    .returning(userColumns);
+  const user = await updateModeratorFlag(executor, id, isModerator);
   if (!user) throw new Error(`No user has the id "${id}". Look it up with: npm run moderator -- find <name>`);
   return `${isModerator ? 'Granted' : 'Revoked'}: ${formatUsers([user])}`;
 }

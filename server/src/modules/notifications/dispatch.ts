@@ -1,29 +1,18 @@
-import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/client.ts';
-import { events } from '../../db/schema/events.ts';
-import { notifications } from '../../db/schema/notifications.ts';
-import { enqueueJob, type Job } from '../../jobs/job.ts';
+import type { Job } from '../../jobs/job.ts';
+import { enqueueJob } from '../../jobs/repository.ts';
 import { publishFrame, publishFrames } from '../../realtime/publish.ts';
 import type { FrameDelivery } from '../../realtime/signals.ts';
-import { addMilliseconds, MINUTE_MS } from '../../time/istanbulTime.ts';
-import { mapPush } from './mapNotification.ts';
 import {
-  findMessagePreviews,
-  findNotifications,
-  isRead,
-  revision,
-  type NotificationRow,
-} from './repository.ts';
-import { MAX_MESSAGE_COUNT } from './roomItems.ts';
+  lockGroup,
+  recordDispatch,
+  selectDueNotifications,
+  selectRoomDispatchDelay,
+} from './dispatchRepository.ts';
 import { getLocalizer } from './localizer.ts';
-
-/** Lets a burst of messages share one push, and lets readers of an open room mark it read first. */
-const MIN_ROOM_DISPATCH_DELAY_MS = 500;
-/** A dispatch covers every message so far, so this bounds a busy room's work to 200 recipients a second. */
-const DISPATCH_DELAY_PER_ATTENDEE_MS = 5;
-/** Between pushes to a recipient whose unread count is at its limit, and so no longer changes. */
-const BACKLOG_DISPATCH_INTERVAL_MS = MINUTE_MS;
+import { mapPush } from './mapNotification.ts';
+import { findMessagePreviews, type NotificationRow } from './repository.ts';
 
 interface Dispatch {
   groupKeys: string[];
@@ -47,9 +36,7 @@ export async function enqueueRoomDispatch(
   eventId: string,
   dispatch: Required<Dispatch>,
 ): Promise<void> {
-  const delayMs = sql<number>`greatest(${MIN_ROOM_DISPATCH_DELAY_MS}::int,
-    (select ${events.attendeeCount} * ${DISPATCH_DELAY_PER_ATTENDEE_MS} from ${events} where ${events.id} = ${eventId}))`;
-  await enqueueJob(executor, dispatchJob, dispatch, delayMs);
+  await enqueueJob(executor, dispatchJob, dispatch, selectRoomDispatchDelay(eventId));
 }
 
 /** The frames and the dispatched revisions commit together, so a retry repeats nothing. */
@@ -59,15 +46,9 @@ async function dispatchGroup(
   sequence?: number,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${groupKey}, 0))`);
+    await lockGroup(transaction, groupKey);
     const now = clock.getNow();
-    const filter = and(
-      eq(notifications.groupKey, groupKey),
-      sequence === undefined ? undefined : isRoomDispatchDue(sequence, now),
-      gt(revision, notifications.dispatchedRevision),
-      not(isRead),
-    );
-    const rows = await findNotifications(transaction, { filter, now });
+    const rows = await selectDueNotifications(transaction, { groupKey, sequence, now });
     if (!rows[0]) return;
 
     await recordDispatch(transaction, rows, now);
@@ -84,26 +65,6 @@ async function dispatchGroup(
       },
     );
   });
-}
-
-/** Reads only the row's own columns, so that a job with nothing to do aggregates no messages. */
-function isRoomDispatchDue(sequence: number, now: Date): SQL {
-  const { type, readSequence, dispatchedRevision, dispatchedAt } = notifications;
-  return sql`(${readSequence} < ${sequence} and ${dispatchedRevision} < ${sequence}
-    and (${type} = 'join' or ${dispatchedRevision} < ${readSequence} + ${MAX_MESSAGE_COUNT}
-      or ${dispatchedAt} <= ${addMilliseconds(now, -BACKLOG_DISPATCH_INTERVAL_MS)}))`;
-}
-
-async function recordDispatch(executor: Executor, rows: NotificationRow[], now: Date): Promise<void> {
-  const outcomes = rows.map((row) => ({
-    id: row.id,
-    revision: row.revision,
-    is_pushed: row.isPushAllowed,
-  }));
-  await executor.execute(sql`
-    update notifications set dispatched_revision = outcome.revision, is_pushed = outcome.is_pushed, dispatched_at = ${now}
-    from json_to_recordset(${JSON.stringify(outcomes)}::json) as outcome(id uuid, revision integer, is_pushed boolean)
-    where notifications.id = outcome.id`);
 }
 
 /** Sends one frame per distinct push, to all the sockets of its recipients. */

@@ -1,7 +1,7 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { roomMutes } from '../../db/schema/notifications.ts';
-import type { RoomMember } from '../chat/roomAccess.ts';
+import type { RoomMember } from '../chat/accessRepository.ts';
 
 export function isMuteActive(now: Date): SQL {
   return sql`(${roomMutes.endsAt} is null or ${roomMutes.endsAt} > ${now})`;
@@ -32,4 +32,8 @@ export async function upsertMute(executor: Executor, member: RoomMember, endsAt:
 
 export async function deleteMute(executor: Executor, member: RoomMember): Promise<void> {
   await executor.delete(roomMutes).where(isMuteOf(member));
+}
+
+export async function deleteExpiredMutes(executor: Executor, now: Date): Promise<void> {
+  await executor.delete(roomMutes).where(lt(roomMutes.endsAt, now));
 }

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import { addMilliseconds, HOUR_MS } from '../../time/istanbulTime.ts';
-import { requireRoomAccess, type RoomMember } from '../chat/roomAccess.ts';
+import type { RoomMember } from '../chat/accessRepository.ts';
+import { requireRoomAccess } from '../chat/roomAccess.ts';
 import { deleteMute, selectActiveMute, upsertMute } from './muteRepository.ts';
 import type { MuteDuration, RoomMute } from './schemas.ts';
 

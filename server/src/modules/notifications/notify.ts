@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
-import { EVENT_CHANGES, notifications, type EventChange } from '../../db/schema/notifications.ts';
+import { EVENT_CHANGES, type EventChange } from '../../db/schema/notifications.ts';
 import { enqueueDispatch, enqueueRoomDispatch } from './dispatch.ts';
 import {
+  deleteRoomNotifications,
   insertArtistNotifications,
   insertChangeNotifications,
   insertPriceNotifications,
   insertRoomNotifications,
   type PriceAlert,
-} from './insertNotifications.ts';
-import { markRead } from './readState.ts';
-import { isRoomNotification } from './roomItems.ts';
+} from './writeRepository.ts';
 
 export type { PriceAlert };
 
@@ -40,21 +38,9 @@ export async function notifyJoin(
   { joinerId, ...join }: { eventId: string; joinerId: string; sequence: number; now: Date },
 ): Promise<void> {
   // Cursors from an earlier attendance would count everything since the joiner left.
-  await transaction
-    .delete(notifications)
-    .where(
-      and(eq(notifications.userId, joinerId), eq(notifications.eventId, join.eventId), isRoomNotification),
-    );
+  await deleteRoomNotifications(transaction, join.eventId, joinerId);
   const groupKey = await insertRoomNotifications(transaction, { ...join, type: 'join', actorId: joinerId });
   await enqueueRoomDispatch(transaction, join.eventId, { groupKeys: [groupKey], sequence: join.sequence });
-}
-
-/** Reads the room's message and join notifications up to `sequence`, on all of the user's devices. */
-export async function markRoomNotificationsRead(
-  transaction: Executor,
-  { eventId, userId, sequence }: { eventId: string; userId: string; sequence: number },
-): Promise<void> {
-  await markRead(transaction, userId, and(eq(notifications.eventId, eventId), isRoomNotification), sequence);
 }
 
 /**

@@ -4,8 +4,8 @@ import type { Executor } from '../../db/client.ts';
 import { artists } from '../../db/schema/artists.ts';
 import { events } from '../../db/schema/events.ts';
 import { messages } from '../../db/schema/messages.ts';
-import { notifications } from '../../db/schema/notifications.ts';
-import { users } from '../../db/schema/users.ts';
+import { notifications, type NotificationType } from '../../db/schema/notifications.ts';
+import { sessions, users } from '../../db/schema/users.ts';
 import { canAccessRoom } from '../chat/messageVisibility.ts';
 import { isBlockedBetween, isEventAccessible } from '../visibility/visibility.ts';
 import { isPushAllowed } from './pushRules.ts';
@@ -20,7 +20,7 @@ const isVisible = sql`case
   else ${isAccessible} end`;
 
 export const isRead = sql<boolean>`(case when ${isRoomNotification} then activity.unread_item_count = 0 else ${notifications.isRead} end)`;
-export const occurredAt = sql`coalesce(activity.latest_at, ${notifications.createdAt})`;
+const occurredAt = sql`coalesce(activity.latest_at, ${notifications.createdAt})`;
 /** Grows whenever a cause collapses into the row. */
 export const revision = sql<number>`coalesce(activity.latest_sequence, cardinality(${notifications.tourEventIds}), 1)`;
 
@@ -78,6 +78,39 @@ export async function findNotifications(
     .where(and(filter, isVisible))
     .orderBy(desc(occurredAt), desc(notifications.id));
   return limit === undefined ? query : query.limit(limit);
+}
+
+/** Before the `[occurredAt, id]` sort key if one is given. */
+export function selectUserNotifications(
+  executor: Executor,
+  { userId, types, now }: { userId: string; types: readonly NotificationType[]; now: Date },
+  before: [string, string] | undefined,
+  rowCount: number,
+): Promise<NotificationRow[]> {
+  const filter = and(
+    eq(notifications.userId, userId),
+    inArray(notifications.type, types),
+    before && sql`(${occurredAt}, ${notifications.id}) < (${before[0]}, ${before[1]})`,
+  );
+  return findNotifications(executor, { filter, now, limit: rowCount });
+}
+
+/** The unread pushes dispatched since the session began; none without a push token. */
+export function selectOutstandingPushes(
+  executor: Executor,
+  { id: userId, sessionId }: { id: string; sessionId: string },
+  now: Date,
+  rowCount: number,
+): Promise<NotificationRow[]> {
+  const filter = and(
+    eq(notifications.userId, userId),
+    eq(notifications.isPushed, true),
+    sql`${notifications.dispatchedAt} >= (select ${sessions.createdAt} from ${sessions}
+      where ${sessions.id} = ${sessionId} and ${sessions.pushToken} is not null)`,
+    not(isRead),
+    isPushAllowed(now),
+  );
+  return findNotifications(executor, { filter, now, limit: rowCount });
 }
 
 export async function countUnreadNotifications(executor: Executor, userId: string): Promise<number> {

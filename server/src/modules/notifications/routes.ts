@@ -14,7 +14,7 @@ import {
   reminderSchema,
   roomMuteSchema,
 } from './schemas.ts';
-import { listNotifications, listOutstandingPushes, markNotificationsRead } from './service.ts';
+import { listNotifications, listOutstandingPushes, readNotifications } from './service.ts';
 
 export const notificationRoutes: Route[] = [
   defineRoute({
@@ -45,7 +45,7 @@ export const notificationRoutes: Route[] = [
     path: '/notifications/read',
     access: 'member',
     body: z.strictObject({ groupKey: groupKeySchema }),
-    handle: ({ context, viewer, body }) => markNotificationsRead(context, viewer, body.groupKey),
+    handle: ({ context, viewer, body }) => readNotifications(context, viewer, body.groupKey),
   }),
   defineRoute({
     operationId: 'markAllNotificationsRead',
@@ -53,7 +53,7 @@ export const notificationRoutes: Route[] = [
     method: 'post',
     path: '/notifications/read-all',
     access: 'member',
-    handle: ({ context, viewer }) => markNotificationsRead(context, viewer),
+    handle: ({ context, viewer }) => readNotifications(context, viewer),
   }),
   defineRoute({
     operationId: 'listPushes',

@@ -1,7 +1,5 @@
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
-import { NOTIFICATION_TYPES, notifications, type NotificationType } from '../../db/schema/notifications.ts';
-import { sessions } from '../../db/schema/users.ts';
+import { NOTIFICATION_TYPES, type NotificationType } from '../../db/schema/notifications.ts';
 import {
   createPage,
   decodeCursor,
@@ -12,9 +10,8 @@ import {
 import type { Language } from '../../vocabulary.ts';
 import type { Viewer } from '../accounts/sessions.ts';
 import { mapNotificationItem, mapPush } from './mapNotification.ts';
-import { isPushAllowed } from './pushRules.ts';
-import { markRead } from './readState.ts';
-import { findMessagePreviews, findNotifications, isRead, occurredAt } from './repository.ts';
+import { markNotificationsRead } from './markNotificationsRead.ts';
+import { findMessagePreviews, selectOutstandingPushes, selectUserNotifications } from './repository.ts';
 import type { NotificationItem, NotificationTab, Push } from './schemas.ts';
 import { getLocalizer } from './localizer.ts';
 
@@ -35,12 +32,12 @@ export async function listNotifications(
   language: Language,
 ): Promise<Page<NotificationItem>> {
   const after = decodeCursor(cursor, instantCursorSchema);
-  const filter = and(
-    eq(notifications.userId, viewer.id),
-    inArray(notifications.type, TYPES_BY_TAB[tab]),
-    after && sql`(${occurredAt}, ${notifications.id}) < (${after[0]}, ${after[1]})`,
+  const rows = await selectUserNotifications(
+    database,
+    { userId: viewer.id, types: TYPES_BY_TAB[tab], now: clock.getNow() },
+    after,
+    limit + 1,
   );
-  const rows = await findNotifications(database, { filter, now: clock.getNow(), limit: limit + 1 });
   const previews = await findMessagePreviews(database, rows);
   return createPage(
     rows,
@@ -55,26 +52,16 @@ export async function listOutstandingPushes(
   { database, clock }: AppContext,
   viewer: Viewer,
 ): Promise<Push[]> {
-  const now = clock.getNow();
-  const filter = and(
-    eq(notifications.userId, viewer.id),
-    eq(notifications.isPushed, true),
-    sql`${notifications.dispatchedAt} >= (select ${sessions.createdAt} from ${sessions}
-      where ${sessions.id} = ${viewer.sessionId} and ${sessions.pushToken} is not null)`,
-    not(isRead),
-    isPushAllowed(now),
-  );
-  const rows = await findNotifications(database, { filter, now, limit: MAX_OUTSTANDING_PUSH_COUNT });
+  const rows = await selectOutstandingPushes(database, viewer, clock.getNow(), MAX_OUTSTANDING_PUSH_COUNT);
   const previews = await findMessagePreviews(database, rows);
   return rows.reverse().map((row) => mapPush(row, previews, getLocalizer(row.recipientLanguage)));
 }
 
-/** Without `groupKey`, marks all of the user's notifications. */
-export async function markNotificationsRead(
+/** Without `groupKey`, reads all of the user's notifications. */
+export function readNotifications(
   { database }: AppContext,
   viewer: Viewer,
   groupKey?: string,
 ): Promise<void> {
-  const filter = groupKey === undefined ? undefined : eq(notifications.groupKey, groupKey);
-  await database.transaction((transaction) => markRead(transaction, viewer.id, filter));
+  return database.transaction((transaction) => markNotificationsRead(transaction, viewer.id, { groupKey }));
 }

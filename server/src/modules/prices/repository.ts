@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { events } from '../../db/schema/events.ts';
 import { priceHistory } from '../../db/schema/offers.ts';
@@ -7,6 +7,10 @@ import { isEventAccessible } from '../visibility/visibility.ts';
 export interface PricePoint {
   recordedAt: Date;
   minPriceKurus: number | null;
+}
+
+export function sharesProductionWith(eventId: string): SQL {
+  return sql`${events.productionId} = (select production_id from events opened where opened.id = ${eventId})`;
 }
 
 /** Newest first; empty when the viewer may not open the event. */

@@ -1,12 +1,20 @@
-import { and, eq, exists } from 'drizzle-orm';
+import { and, eq, exists, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { events } from '../../db/schema/events.ts';
 import { venues } from '../../db/schema/venues.ts';
 import type { Reader } from '../events/eventCard.ts';
 import { isEventDiscoverable } from '../visibility/visibility.ts';
-import { createMatchOrder, matchesSearchQuery } from './matchesSearchQuery.ts';
+import { createMatchOrder, createMatchTiers, matchesSearchQuery } from './matchesSearchQuery.ts';
 
 export type VenueRow = Pick<typeof venues.$inferSelect, 'id' | 'name' | 'district' | 'cityId'>;
+
+export function createEventMatchTiers(query: string): SQL[] {
+  return createMatchTiers(events.searchText, query);
+}
+
+export function isEventAtVenue(venueId: string): SQL {
+  return eq(events.venueId, venueId);
+}
 
 /** Only venues with an upcoming event, so that no result leads to an empty list. */
 export function selectMatchingVenues(

@@ -1,7 +1,6 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, not } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../db/client.ts';
-import { events } from '../../db/schema/events.ts';
 import {
   createPage,
   decodeCursor,
@@ -15,8 +14,7 @@ import { selectEventCards } from '../events/repository.ts';
 import { listEventCards } from '../events/service.ts';
 import { getCityName } from '../places/cities.ts';
 import { isEventDiscoverable } from '../visibility/visibility.ts';
-import { createMatchTiers } from './matchesSearchQuery.ts';
-import { selectMatchingVenues } from './repository.ts';
+import { createEventMatchTiers, isEventAtVenue, selectMatchingVenues } from './repository.ts';
 import type { SearchResults } from './schemas.ts';
 
 const MAX_ARTIST_COUNT = 3;
@@ -30,7 +28,7 @@ async function searchEvents(
   { q, cursor, limit }: PageQuery & { q: string },
   reader: Reader,
 ): Promise<Page<EventCard>> {
-  const tiers = createMatchTiers(events.searchText, q);
+  const tiers = createEventMatchTiers(q);
   const [firstTierIndex = 0, after] = decodeCursor(cursor, eventCursorSchema) ?? [];
   const rows: (EventCardRow & { tierIndex: number })[] = [];
   for (let tierIndex = firstTierIndex; tierIndex < tiers.length && rows.length <= limit; tierIndex++) {
@@ -77,6 +75,6 @@ export function listVenueEvents(
   query: PageQuery,
   reader: Reader,
 ): Promise<Page<EventCard>> {
-  const condition = and(eq(events.venueId, venueId), isEventDiscoverable(reader.viewerId, reader.now));
+  const condition = and(isEventAtVenue(venueId), isEventDiscoverable(reader.viewerId, reader.now));
   return listEventCards(executor, condition, query, reader);
 }

@@ -1,8 +1,10 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gte, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
-import type { EventChange } from '../../db/schema/notifications.ts';
+import { messages } from '../../db/schema/messages.ts';
+import { notifications, type EventChange } from '../../db/schema/notifications.ts';
 import { formatIstanbulDate } from '../../time/istanbulTime.ts';
 import { isBlockedBetween, isEventDiscoverable } from '../visibility/visibility.ts';
+import { isRoomNotification } from './roomItems.ts';
 
 export interface PriceAlert {
   eventId: string;
@@ -117,4 +119,27 @@ async function executeInsert(executor: Executor, insert: SQL): Promise<string[]>
     sql`with written as (${insert} returning group_key) select distinct group_key from written`,
   );
   return rows.map((row) => row.group_key);
+}
+
+export async function deleteRoomNotifications(
+  executor: Executor,
+  eventId: string,
+  userId: string,
+): Promise<void> {
+  await executor
+    .delete(notifications)
+    .where(and(eq(notifications.userId, userId), eq(notifications.eventId, eventId), isRoomNotification));
+}
+
+/** Deletes the notifications created before `cutoff`, except those of a room with a later message. */
+export async function deleteInactiveNotifications(executor: Executor, cutoff: Date): Promise<void> {
+  const hasRecentMessage = exists(
+    executor
+      .select({ id: messages.id })
+      .from(messages)
+      .where(and(eq(messages.eventId, notifications.eventId), gte(messages.createdAt, cutoff))),
+  );
+  await executor
+    .delete(notifications)
+    .where(and(lt(notifications.createdAt, cutoff), or(not(isRoomNotification), not(hasRecentMessage))));
 }

@@ -1,19 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
-import { events } from '../../db/schema/events.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { createSignalExpression } from '../../realtime/signals.ts';
+import { lockRoom, type RoomMember } from './accessRepository.ts';
 import { mapMessage, messageColumns } from './messageRow.ts';
+import { isMessageVisible } from './messageVisibility.ts';
 import type { ChatMessage } from './schemas.ts';
 
 export type NewMessage = Omit<typeof messages.$inferInsert, 'id' | 'sequence' | 'changeSequence'>;
 type MessageUpdate = Partial<Pick<NewMessage, 'isConfirmed' | 'isHidden'>>;
-
-/** Serialises the room's writes with each other and with joining, leaving and cancelling. */
-export async function lockRoom(transaction: Transaction, eventId: string): Promise<void> {
-  await transaction.select({ id: events.id }).from(events).where(eq(events.id, eventId)).for('no key update');
-}
 
 /** The current value of the room's counter. */
 export function selectLastSequence(event: string | SQLWrapper): SQL<number> {
@@ -57,4 +53,47 @@ export async function changeMessage(
     .returning(createPublishingColumns(id));
   if (!row) throw new Error(`message (${id}) does not exist`);
   return mapMessage(row);
+}
+
+async function findMessage(transaction: Transaction, ...conditions: SQL[]): Promise<ChatMessage | undefined> {
+  const [row] = await transaction
+    .select(messageColumns)
+    .from(messages)
+    .where(and(...conditions));
+  return row && mapMessage(row);
+}
+
+export function findSentMessage(
+  transaction: Transaction,
+  senderId: string,
+  clientMessageId: string,
+): Promise<ChatMessage | undefined> {
+  return findMessage(
+    transaction,
+    eq(messages.senderId, senderId),
+    eq(messages.clientMessageId, clientMessageId),
+  );
+}
+
+/** Undefined for a point that is hidden, even when `userId` is its author. */
+export function findMeetingPoint(
+  transaction: Transaction,
+  { eventId, userId }: RoomMember,
+  messageId: string,
+): Promise<ChatMessage | undefined> {
+  return findMessage(
+    transaction,
+    eq(messages.id, messageId),
+    eq(messages.eventId, eventId),
+    eq(messages.kind, 'meeting_point'),
+    eq(messages.isHidden, false),
+    isMessageVisible(userId),
+  );
+}
+
+export function findConfirmedPoint(
+  transaction: Transaction,
+  eventId: string,
+): Promise<ChatMessage | undefined> {
+  return findMessage(transaction, eq(messages.eventId, eventId), eq(messages.isConfirmed, true));
 }

@@ -1,29 +1,17 @@
-import { and, asc, desc, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { attendances } from '../../db/schema/attendances.ts';
 import { events } from '../../db/schema/events.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { isAuthorVisible } from '../visibility/visibility.ts';
-import { mapMessage, messageColumns, type MessageRow } from './messageRow.ts';
+import { messageColumns, type MessageRow } from './messageRow.ts';
 import { canAccessRoom, isMessageVisible } from './messageVisibility.ts';
-import { selectLastSequence } from './messageWrites.ts';
-import type { RoomMember } from './roomAccess.ts';
-import type { ChatMessage } from './schemas.ts';
+import { selectLastSequence } from './messageRepository.ts';
+import type { RoomMember } from './accessRepository.ts';
 
 export interface SyncState {
   changeSequence: number;
   visibilityKey: string;
-}
-
-export async function findMessage(
-  executor: Executor,
-  ...conditions: SQL[]
-): Promise<ChatMessage | undefined> {
-  const [row] = await executor
-    .select(messageColumns)
-    .from(messages)
-    .where(and(...conditions));
-  return row && mapMessage(row);
 }
 
 /** Undefined without room access. `visibilityKey` is a digest of the attendees hidden from the member. */

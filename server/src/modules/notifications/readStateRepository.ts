@@ -2,22 +2,28 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { notifications } from '../../db/schema/notifications.ts';
-import { publishFrame } from '../../realtime/publish.ts';
 import { isRoomItem, isRoomNotification } from './roomItems.ts';
 
 const latestRoomSequence = sql`(select max(${messages.sequence}) from ${messages} where ${messages.eventId} = ${notifications.eventId})`;
 
+/** Without `groupKey`, all of the user's notifications. */
+export type ReadScope = { groupKey?: string } | { eventId: string; sequence: number };
+
+function isInScope(scope: ReadScope): SQL | undefined {
+  if ('eventId' in scope) return and(eq(notifications.eventId, scope.eventId), isRoomNotification);
+  return scope.groupKey === undefined ? undefined : eq(notifications.groupKey, scope.groupKey);
+}
+
 /**
- * Marks the user's notifications that match `filter` as read and tells the user's devices.
- * Room notifications are read up to `sequence`, which defaults to the room's latest message.
+ * Room notifications are read up to `scope.sequence`, or to the room's latest message.
+ * Returns false when no notification changed.
  */
-export async function markRead(
+export async function updateReadState(
   executor: Executor,
   userId: string,
-  filter: SQL | undefined,
-  sequence?: number,
-): Promise<void> {
-  const readSequence = sql`least(${sequence ?? null}::int, ${latestRoomSequence})`;
+  scope: ReadScope,
+): Promise<boolean> {
+  const readSequence = sql`least(${'sequence' in scope ? scope.sequence : null}::int, ${latestRoomSequence})`;
   const hasNewlyReadItem = sql`exists (select from ${messages} where ${isRoomItem}
     and ${messages.sequence} between ${notifications.readSequence} + 1 and ${readSequence})`;
   const { rowCount } = await executor
@@ -31,9 +37,9 @@ export async function markRead(
     .where(
       and(
         eq(notifications.userId, userId),
-        filter,
+        isInScope(scope),
         sql`case when ${isRoomNotification} then ${notifications.readSequence} < ${readSequence} else not ${notifications.isRead} end`,
       ),
     );
-  if (rowCount) await publishFrame(executor, [userId], { type: 'notifications_changed', cause: 'read' });
+  return Boolean(rowCount);
 }
