@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { AppContext } from './context.ts';
-import { createDatabase } from './db/client.ts';
 import { runWorker } from './jobs/worker.ts';
 import { attachRealtime } from './realtime/realtimeServer.ts';
 
@@ -39,13 +38,11 @@ export async function startServer(context: AppContext, app: RequestListener): Pr
 export async function serveUntilSignal(context: AppContext, app: RequestListener): Promise<void> {
   const server = await startServer(context, app);
   const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  // Jobs have their own pool, which has no query timeout and takes no connection from requests.
-  const jobDatabase = createDatabase(context.config, context.logger);
-  const workerExit = runWorker({ ...context, database: jobDatabase }, stopSignal);
+  const workerExit = runWorker(context, stopSignal);
   context.logger.info({ port: server.port }, 'server listening');
 
   await stopSignal;
   context.logger.info('shutting down');
   await Promise.all([server.stop(), workerExit]);
-  await Promise.all([context.database.$client.end(), jobDatabase.$client.end()]);
+  await context.database.$client.end();
 }

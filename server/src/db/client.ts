@@ -14,7 +14,12 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Executor = Database | Transaction;
 
 /** Without `queryTimeoutMs`, a query waits for an unresponsive database until TCP gives up. */
-export function createDatabase(config: Config, logger: Logger, queryTimeoutMs?: number): Database {
+export function createDatabase(
+  config: Config,
+  logger: Logger,
+  queryTimeoutMs?: number,
+  poolOptions?: pg.PoolConfig,
+): Database {
   const pool = new pg.Pool({
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
@@ -26,6 +31,7 @@ export function createDatabase(config: Config, logger: Logger, queryTimeoutMs?: 
     idle_in_transaction_session_timeout: queryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    ...poolOptions,
   });
   // Without these listeners a dropped connection is an uncaught exception. The pool replaces it.
   const logConnectionError = (error: Error): void =>

@@ -15,9 +15,25 @@ export function createBodyReader({
   );
   return async (request, response) => {
     // The parser has the same limit, but receives the whole body before it reports the error.
-    if (Number(request.headers['content-length']) > limit)
-      throw new ProblemError('payload_too_large', `request body must be <= ${limit} bytes`);
-    await parseBody(request, response);
+    if (Number(request.headers['content-length']) > limit) throw createSizeError(limit);
+    await Promise.race([parseBody(request, response), rejectOversizedBody(request, limit)]);
     return request.body as unknown;
   };
+}
+
+/** Rejects at the first chunk beyond `maxBytes`, and otherwise never settles. */
+function rejectOversizedBody(request: Request, maxBytes: number): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    let byteCount = 0;
+    request.on('data', function countBytes(chunk: Buffer) {
+      byteCount += chunk.length;
+      if (byteCount <= maxBytes) return;
+      request.off('data', countBytes);
+      reject(createSizeError(maxBytes));
+    });
+  });
+}
+
+function createSizeError(maxBytes: number): ProblemError {
+  return new ProblemError('payload_too_large', `request body must be <= ${maxBytes} bytes`);
 }

@@ -8,6 +8,7 @@ export const ingestListingsJob: Job = {
   name: 'ingest_listings',
   // 04:00 in Istanbul, when the ticket sites have the least traffic.
   schedule: '0 1 * * *',
+  isLongRunning: true,
   async run(context, _payload, signal) {
     // graphile-worker offers a job again after 4 hours, which a run at polite request rates can exceed.
     if (await isRunActive(context.database)) return;
@@ -21,6 +22,7 @@ export const ingestListingsJob: Job = {
 export const expireCatalogueJob: Job = {
   name: 'expire_catalogue',
   schedule: '*/5 * * * *',
+  isLongRunning: true,
   run: expireCatalogue,
 };
 

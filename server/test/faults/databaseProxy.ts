@@ -7,11 +7,15 @@ export type DatabaseProxy = Awaited<ReturnType<typeof startDatabaseProxy>>;
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();
+  const silencedSockets = new WeakSet<Socket>();
   let mode: 'forward' | 'reset' | 'discard' = 'forward';
 
   function forwardData(source: Socket, destination: Socket) {
     sockets.add(source.setNoDelay());
-    source.on('data', (data) => mode === 'forward' && destination.write(data));
+    source.on(
+      'data',
+      (data) => mode === 'forward' && !silencedSockets.has(source) && destination.write(data),
+    );
     source.on('error', () => source.destroy());
     source.on('close', () => {
       sockets.delete(source);
@@ -41,6 +45,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
     /** Keeps connections open and discards their data, like a host that lost power. */
     startPacketLoss() {
       mode = 'discard';
+    },
+    /** Discards the data of the open connections and forwards new ones, like a failover to another host. */
+    silenceConnections() {
+      sockets.forEach((socket) => silencedSockets.add(socket));
     },
     restoreForwarding() {
       if (mode === 'discard') dropConnections();

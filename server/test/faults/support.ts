@@ -75,11 +75,15 @@ export async function selectTexts({ database }: TestServer): Promise<string[]> {
 }
 
 /** Blocks writes to `tableName`, which stops the server's transactions at a known statement. */
-export async function lockTable({ context, database }: TestServer, tableName: string) {
+export async function lockTable(
+  { context, database }: TestServer,
+  tableName: string,
+  lockMode = 'exclusive',
+) {
   const client = new pg.Client(context.config.DATABASE_URL);
   await client.connect();
   onTestFinished(() => client.end());
-  await client.query(`begin; lock table ${tableName} in exclusive mode`);
+  await client.query(`begin; lock table ${tableName} in ${lockMode} mode`);
 
   const waitForBlockedBackend = (condition: string) =>
     waitUntil(async () => {
@@ -89,7 +93,8 @@ export async function lockTable({ context, database }: TestServer, tableName: st
       return rowCount;
     });
   return {
-    waitForBlockedStatement: () => waitForBlockedBackend('true'),
+    waitForBlockedStatement: (durationMs = 0) =>
+      waitForBlockedBackend(`now() - query_start >= interval '${durationMs} milliseconds'`),
     /** Waits for a blocked transaction that has already written other rows. */
     waitForPartialTransaction: () => waitForBlockedBackend('backend_xid is not null'),
     releaseLock: () => client.query('rollback'),

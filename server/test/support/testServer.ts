@@ -55,7 +55,8 @@ export async function startTestServer(configOverrides: Partial<Record<keyof Conf
     googleIssuer,
     database: context.database,
     visitor: supertest(url),
-    runDueJobs: () => runOnce(createRunnerOptions(context)),
+    runDueJobs: () =>
+      runOnce(createRunnerOptions(context, { short: context.database, long: context.database })),
   };
 }
 

@@ -9,6 +9,7 @@ const GRACE_PERIOD_MS = DAY_MS;
 export const pruneAccountDataJob: Job = {
   name: 'prune_account_data',
   schedule: '30 1 * * *',
+  isLongRunning: true,
   async run({ database, clock }) {
     const now = clock.getNow();
     await deleteExpiredSessions(database, now);

@@ -9,6 +9,7 @@ const RETENTION_PERIOD_MS = 90 * DAY_MS;
 export const pruneJob: Job = {
   name: 'prune_notifications',
   schedule: '20 1 * * *',
+  isLongRunning: true,
   async run({ database, clock }) {
     const now = clock.getNow();
     await deleteInactiveNotifications(database, addMilliseconds(now, -RETENTION_PERIOD_MS));
