@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { Mascot, type MascotPose } from '../artwork/Mascot';
 import { AppText } from './AppText';
@@ -10,13 +10,13 @@ export interface EmptyStateProps {
   message?: string;
   pose?: MascotPose;
   action?: { label: string; onPress: () => void };
-  /** A smaller mascot, for a state inside a section or a sheet. */
+  /** A smaller mascot and no scrolling, for a state inside a section or a sheet. */
   isCompact?: boolean;
 }
 
 export function EmptyState({ title, message, pose, action, isCompact }: EmptyStateProps): ReactElement {
   const { tw } = useTheme();
-  return (
+  const content = (
     <View style={tw.style('grow items-center justify-center gap-2 px-8', isCompact ? 'py-6' : 'pb-14 pt-8')}>
       <Mascot pose={pose} size={isCompact ? 112 : 176} />
       <AppText role="heading" variant="section" style={tw`pt-3 text-center`}>
@@ -29,5 +29,16 @@ export function EmptyState({ title, message, pose, action, isCompact }: EmptySta
       ) : null}
       {action && <Button {...action} style={tw`mt-3 min-w-40`} />}
     </View>
+  );
+  if (isCompact) return content;
+  return (
+    <ScrollView
+      // Content that fits must not capture the drag of an enclosing list's pull to refresh.
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={tw`grow`}
+    >
+      {content}
+    </ScrollView>
   );
 }
