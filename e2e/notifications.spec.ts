@@ -11,6 +11,7 @@ import {
   readFakeSystem,
   sendToBackground,
 } from './support/notifications';
+import { blockUser } from './support/safety';
 
 /** Ece's phone is in the background and shows the host's message. */
 async function receiveMessageInBackground(openApp: OpenApp) {
@@ -185,4 +186,16 @@ test('an offline sign-out leaves nothing of the account on the phone', async ({ 
 
   await expect.poll(() => readFakeSystem(page)).toMatchObject({ shown: [], scheduled: [], badgeCount: 0 });
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(eventId);
+});
+
+test("a block takes the sender's lines out of a notification and keeps the others", async ({ openApp }) => {
+  const { page, eventId, guest } = await receiveMessageInBackground(openApp);
+  const spammer = await createAccount('Bora');
+  await joinMeetup(spammer, eventId);
+  await postMessage(spammer, eventId, 'Cheap tickets');
+  await expect(getSystemNotifications(page)).toContainText('Bora: Cheap tickets');
+
+  await blockUser(guest, spammer);
+  await expect(getSystemNotifications(page)).not.toContainText('Bora');
+  await expect(getSystemNotifications(page)).toContainText('Deniz: Bring water');
 });

@@ -26,7 +26,7 @@ export const fakeNotificationDisplay: NotificationDisplay = {
     removeShown([notification.id]);
     useFakeSystem.setState(({ shown }) => ({ shown: [notification, ...shown] }));
   },
-  listShownIds: async () => useFakeSystem.getState().shown.map(({ id }) => id),
+  listShownPayloads: async () => useFakeSystem.getState().shown.map(({ payload }) => payload),
   dismiss: async (ids) => removeShown(ids),
   replaceScheduled: async (scheduled) => void useFakeSystem.setState({ scheduled }),
   setBadgeCount: async (badgeCount) => void useFakeSystem.setState({ badgeCount }),

@@ -2,13 +2,18 @@ import type { NotificationTarget, NotificationType, Push } from '../api/generate
 
 export type NotificationChannel = NotificationType | 'reminder';
 
+export interface ShownPush extends Pick<Push, 'groupKey' | 'revision'> {
+  /** Changes with the text, which a block or a removal alters without a new revision. */
+  contentKey: string;
+}
+
 /** Travels with a system notification and comes back with the user's response. */
 export interface NotificationPayload {
   /** Differs for each notification shown; identifies a tap that the system reports twice. */
   displayId: string;
   accountId: string;
   target: NotificationTarget | null;
-  push?: Pick<Push, 'groupKey' | 'revision'>;
+  push?: ShownPush;
 }
 
 export interface LocalNotification {
@@ -20,6 +25,8 @@ export interface LocalNotification {
   /** When it happened or, for a scheduled notification, when it fires. */
   timestamp: number;
   conversation?: Push['conversation'];
+  /** Replaces the shown notification with this id without a sound or a banner. */
+  isSilent?: boolean;
   payload: NotificationPayload;
 }
 
@@ -35,7 +42,7 @@ export interface NotificationDisplay {
   requestPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
-  listShownIds(): Promise<string[]>;
+  listShownPayloads(): Promise<NotificationPayload[]>;
   dismiss(ids: string[]): Promise<void>;
   replaceScheduled(notifications: LocalNotification[]): Promise<void>;
   setBadgeCount(count: number): Promise<void>;

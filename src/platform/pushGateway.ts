@@ -9,8 +9,8 @@ export interface PushGateway {
   unregister(): Promise<void>;
   /** `handler` gets each revision of a push once, whichever way it arrived. */
   onReceive(handler: (push: Push) => Promise<void>): void;
-  /** `handler` gets the group keys of all unread pushes after each catch-up. */
-  onCatchUp(handler: (outstandingKeys: string[]) => Promise<void>): void;
+  /** `handler` gets the current content of all unread pushes after each catch-up. */
+  onCatchUp(handler: (outstandingPushes: Push[]) => Promise<void>): void;
   /** Fetches the pushes that were missed. */
   catchUp(): Promise<void>;
 }

@@ -141,7 +141,23 @@ it.each([
 it('dismisses only the given notifications', async () => {
   for (const id of ['first', 'second']) await notifeeDisplay.show({ ...MESSAGE, id });
   await notifeeDisplay.dismiss(['first']);
-  expect(await notifeeDisplay.listShownIds()).toEqual(['second']);
+  expect([...notifeeState.shown.keys()]).toEqual(['second']);
+});
+
+it('lists the payloads of the shown notifications', async () => {
+  await notifeeDisplay.show(MESSAGE);
+  expect(await notifeeDisplay.listShownPayloads()).toEqual([MESSAGE.payload]);
+});
+
+it('shows a silent update without a sound or a banner', async () => {
+  await notifeeDisplay.show({ ...MESSAGE, isSilent: true });
+  const notification = notifeeState.shown.get(MESSAGE.id);
+  expect(notification).not.toHaveProperty('ios.sound');
+  expect(notification).toMatchObject(
+    Platform.OS === 'ios'
+      ? { ios: { interruptionLevel: 'passive', foregroundPresentationOptions: { banner: false } } }
+      : { android: { onlyAlertOnce: true } },
+  );
 });
 
 it('moves, removes and skips scheduled notifications to match the list', async () => {

@@ -11,6 +11,7 @@ import notifee, {
   type EventDetail,
   type Notification,
   type NotificationAndroid,
+  type NotificationIOS,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 import { COLORS } from '../../constants/colors';
@@ -36,6 +37,11 @@ const CHANNEL_IMPORTANCE: Record<NotificationChannel, AndroidImportance> = {
 const CONVERSATION_CATEGORY = 'conversation';
 /** The only action id for which notifee launches the app on Android, and the id of a tap on iOS. */
 const OPEN_ACTION = 'default';
+
+const SILENT_IOS_OPTIONS: NotificationIOS = {
+  interruptionLevel: 'passive',
+  foregroundPresentationOptions: { banner: false, list: true, sound: false },
+};
 
 /** On Android notifee parses titles, bodies and messages as HTML. */
 function escapeText(text: string): string {
@@ -65,7 +71,7 @@ function createAndroidConversation({ title, messages, canReply }: Conversation):
 }
 
 function createNotification(notification: LocalNotification): Notification {
-  const { id, channel, title, body, timestamp, conversation, payload } = notification;
+  const { id, channel, title, body, timestamp, conversation, isSilent, payload } = notification;
   return {
     id,
     title: escapeText(title),
@@ -77,22 +83,29 @@ function createNotification(notification: LocalNotification): Notification {
       color: COLORS.light.accent,
       timestamp,
       showTimestamp: true,
+      onlyAlertOnce: Boolean(isSilent),
       pressAction: { id: OPEN_ACTION },
       style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
       ...(conversation && createAndroidConversation(conversation)),
     },
     ios: {
-      sound: 'default',
+      ...(isSilent ? SILENT_IOS_OPTIONS : { sound: 'default' }),
       threadId: payload.target?.id ?? channel,
       ...(conversation?.canReply && { categoryId: CONVERSATION_CATEGORY }),
     },
   };
 }
 
-function parseResponse({ notification, pressAction, input }: EventDetail): NotificationResponse | undefined {
+function parsePayload(notification: Notification | undefined): NotificationPayload | undefined {
   const serializedPayload = notification?.data?.payload;
-  if (typeof serializedPayload !== 'string') return undefined;
-  const payload = JSON.parse(serializedPayload) as NotificationPayload;
+  return typeof serializedPayload === 'string'
+    ? (JSON.parse(serializedPayload) as NotificationPayload)
+    : undefined;
+}
+
+function parseResponse({ notification, pressAction, input }: EventDetail): NotificationResponse | undefined {
+  const payload = parsePayload(notification);
+  if (!payload) return undefined;
   if (pressAction?.id === 'reply') return { action: 'reply', text: input ?? '', payload };
   return { action: pressAction?.id === 'markRead' ? 'markRead' : 'open', payload };
 }
@@ -135,8 +148,10 @@ export const notifeeDisplay: NotificationDisplay = {
     await notifee.displayNotification(createNotification(notification));
   },
 
-  async listShownIds() {
-    return (await notifee.getDisplayedNotifications()).flatMap(({ notification }) => notification.id ?? []);
+  async listShownPayloads() {
+    return (await notifee.getDisplayedNotifications()).flatMap(
+      ({ notification }) => parsePayload(notification) ?? [],
+    );
   },
 
   dismiss: (ids) => notifee.cancelDisplayedNotifications(ids),

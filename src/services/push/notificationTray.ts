@@ -4,6 +4,7 @@ import type {
   LocalNotification,
   NotificationDisplay,
   NotificationPayload,
+  ShownPush,
 } from '../../platform/notificationDisplay';
 import { useSessionStore } from '../../store/session';
 import { createTaskQueue } from '../../utils/taskQueue';
@@ -23,27 +24,24 @@ export class NotificationTray {
     return this.runIfPermitted(() => this.display.show(createLocalNotification(content)));
   }
 
-  showPush({ groupKey, revision, type, title, body, target, conversation, createdAt }: Push): Promise<void> {
-    return this.showNotification({
-      id: PUSH_ID_PREFIX + groupKey,
-      channel: type,
-      timestamp: Date.parse(createdAt),
-      push: { groupKey, revision },
-      title,
-      body,
-      target,
-      conversation,
-    });
+  showPush(push: Push): Promise<void> {
+    return this.showNotification(createPushContent(push));
   }
 
-  async listPushKeys(): Promise<string[]> {
-    const ids = await this.display.listShownIds();
-    return ids.filter((id) => id.startsWith(PUSH_ID_PREFIX)).map((id) => id.slice(PUSH_ID_PREFIX.length));
+  async listShownPushes(): Promise<ShownPush[]> {
+    return (await this.display.listShownPayloads()).flatMap(({ push }) => push ?? []);
   }
 
-  async retainPushes(groupKeys: string[]): Promise<void> {
-    const staleKeys = (await this.listPushKeys()).filter((key) => !groupKeys.includes(key));
-    if (staleKeys.length > 0) await this.display.dismiss(staleKeys.map((key) => PUSH_ID_PREFIX + key));
+  /** Dismisses the shown pushes that are not in `outstandingPushes`, and rewrites those whose text differs. */
+  async syncPushes(outstandingPushes: Push[]): Promise<void> {
+    const isSessionCurrent = captureSession();
+    for (const { groupKey, contentKey } of await this.listShownPushes()) {
+      if (!isSessionCurrent()) return;
+      const push = outstandingPushes.find((outstandingPush) => outstandingPush.groupKey === groupKey);
+      if (!push) await this.display.dismiss([PUSH_ID_PREFIX + groupKey]);
+      else if (createContentKey(push) !== contentKey)
+        await this.showNotification({ ...createPushContent(push), isSilent: true });
+    }
   }
 
   scheduleReminders(reminders: Reminder[]): Promise<void> {
@@ -84,6 +82,24 @@ export class NotificationTray {
       if ((await this.display.isPermissionGranted()) && isSessionCurrent()) await operation();
     });
   }
+}
+
+function createContentKey({ title, body, conversation }: Push): string {
+  return JSON.stringify([title, body, conversation]);
+}
+
+function createPushContent(push: Push): Content {
+  const { groupKey, revision, type, title, body, target, conversation, createdAt } = push;
+  return {
+    id: PUSH_ID_PREFIX + groupKey,
+    channel: type,
+    timestamp: Date.parse(createdAt),
+    push: { groupKey, revision, contentKey: createContentKey(push) },
+    title,
+    body,
+    target,
+    conversation,
+  };
 }
 
 function createLocalNotification({ target, push, ...content }: Content): LocalNotification {

@@ -32,7 +32,7 @@ export function createSocketPushGateway(
   reportError: (error: Error) => void,
 ): PushGateway {
   const receiveHandlers: ((push: Push) => Promise<void>)[] = [];
-  const catchUpHandlers: ((outstandingKeys: string[]) => Promise<void>)[] = [];
+  const catchUpHandlers: ((outstandingPushes: Push[]) => Promise<void>)[] = [];
   // One queue orders frames and fetches, so an older response cannot withdraw a newer push.
   const enqueue = createTaskQueue();
 
@@ -51,7 +51,7 @@ export function createSocketPushGateway(
     const pushes = (await listPushes()).data.items;
     await deliverPushes(pushes, isSessionCurrent);
     if (!isSessionCurrent()) return;
-    for (const handler of catchUpHandlers) await handler(pushes.map((push) => push.groupKey));
+    for (const handler of catchUpHandlers) await handler(pushes);
   }, enqueue);
 
   async function handleFrame(frame: ServerFrame): Promise<void> {

@@ -115,6 +115,23 @@ describe('delivery', () => {
     await waitFor(() => expect(notifeeState.shown.size).toBe(0));
   });
 
+  it("rewrites a notification without a blocked sender's lines", async () => {
+    await receivePush(createPush({ revision: 2, title: '2 new messages', body: 'Sunday walk · Bora: Spam' }));
+    outstandingPushes = [createPush()];
+    await receiveFrame({ type: 'rooms_reset' });
+    expect([...notifeeState.shown.values()]).toMatchObject([
+      { title: 'New message', body: 'Sunday walk · Ece: Hi' },
+    ]);
+  });
+
+  it('does not bring back a dismissed notification whose text has changed', async () => {
+    await receivePush(createPush({ revision: 2, title: '2 new messages' }));
+    notifeeState.shown.clear();
+    outstandingPushes = [createPush()];
+    await receiveFrame({ type: 'rooms_reset' });
+    expect(notifeeState.shown.size).toBe(0);
+  });
+
   it('shows nothing without the permission', async () => {
     notifeeState.authorizationStatus = 0;
     await receivePush();
@@ -142,6 +159,13 @@ describe('in the foreground', () => {
       params: { eventId: 'event-1' },
     });
     expect(notifeeState.shown.size).toBe(0);
+  });
+
+  it("removes a banner that shows a blocked sender's line", async () => {
+    await receivePush(createPush({ revision: 2, body: 'Sunday walk · Bora: Spam' }));
+    outstandingPushes = [createPush()];
+    await receiveFrame({ type: 'rooms_reset' });
+    expect(useNotificationStore.getState().bannerPush).toBeNull();
   });
 
   it('removes the banner when the user opens its room', async () => {

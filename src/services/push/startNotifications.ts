@@ -1,4 +1,4 @@
-import type { ServerFrame } from '../../api/generated';
+import type { Push, ServerFrame } from '../../api/generated';
 import { socketClient } from '../../api/socketClient';
 import { i18n } from '../../i18n/i18n';
 import type { AppPlatform } from '../../platform/AppPlatform';
@@ -33,13 +33,17 @@ export function startNotifications(platform: NotificationPlatform, appInitialize
   );
 
   pushGateway.onReceive((push) => presentPush(tray, push));
-  pushGateway.onCatchUp(async (outstandingKeys) => {
+  pushGateway.onCatchUp(async (pushes) => {
     const { bannerPush } = useNotificationStore.getState();
-    if (bannerPush && !outstandingKeys.includes(bannerPush.groupKey)) dismissBanner();
-    await Promise.all([tray.retainPushes(outstandingKeys), refreshNotifications(), refreshReminders()]);
+    if (bannerPush && !pushes.some((push) => isSameContent(push, bannerPush))) dismissBanner();
+    await Promise.all([tray.syncPushes(pushes), refreshNotifications(), refreshReminders()]);
     await tray.waitUntilIdle();
   });
   pushGateway.start(started);
+}
+
+function isSameContent(first: Push, second: Push): boolean {
+  return first.groupKey === second.groupKey && first.body === second.body;
 }
 
 /** Follows the language, the session and the server's frames. */
@@ -53,7 +57,8 @@ function subscribeToAppChanges(
   const refreshLists = coalesceTask(refreshNotifications);
 
   async function withdrawReadPushes(): Promise<void> {
-    const isAnyShown = useNotificationStore.getState().bannerPush || (await tray.listPushKeys()).length > 0;
+    const isAnyShown =
+      useNotificationStore.getState().bannerPush || (await tray.listShownPushes()).length > 0;
     if (isAnyShown) await pushGateway.catchUp();
   }
 
