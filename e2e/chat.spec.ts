@@ -131,3 +131,13 @@ test('a point that the host pins directly replaces the previous one', async ({ o
   }
   await expect(guestPage.getByText('Confirmed', { exact: true })).toHaveCount(1);
 });
+
+test("an open room shows a sender's new name on earlier messages", async ({ openApp }) => {
+  const { eventId, host, guest } = await createRoom();
+  await postMessage(guest, eventId, 'Which gate?');
+  const page = await openRoom(openApp, host, eventId);
+  await expect(findBubble(page, 'Ece: Which gate?')).toBeVisible();
+
+  await requestApi('PATCH', '/me', { token: guest.token, body: { displayName: 'Ece Nur' } });
+  await expect(findBubble(page, 'Ece Nur: Which gate?')).toBeVisible();
+});

@@ -40,7 +40,7 @@ test('a reported message reaches the queue, and hiding and undoing apply to the 
   await expect(card).toContainText('Asks for a deposit');
   await card.getByRole('button', { name: 'Hide content' }).click();
   await expect(bubble).toHaveCount(0);
-  await expect(authorPage.getByText(/Under review/)).toBeVisible();
+  await expect(authorPage.getByText(/Removed by a moderator/)).toBeVisible();
 
   await pressButton(moderatorPage, 'History');
   await card.getByRole('button', { name: 'Undo' }).click();

@@ -34,3 +34,6 @@ export interface PriceTier {
   priceKurus: number;
   isSoldOut: boolean;
 }
+
+export const HIDING_CAUSES = ['reports', 'moderator'] as const;
+export type HidingCause = (typeof HIDING_CAUSES)[number];

@@ -18,7 +18,7 @@ export function createMember(values: Partial<Member> = {}): Member {
     homeCity: 'İstanbul',
     interests: ['concert'],
     isModerator: false,
-    isUnderReview: false,
+    hiddenBy: null,
     notifyMessages: true,
     notifyJoins: true,
     notifyArtists: true,

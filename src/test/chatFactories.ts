@@ -19,6 +19,7 @@ export function createMessage(sequence: number, values: Partial<ChatMessage> = {
     lng: null,
     confirmed: false,
     hidden: false,
+    hiddenBy: null,
     createdAt: new Date(Date.UTC(2027, 0, 10, 9, 0, sequence)).toISOString(),
     ...values,
   };

@@ -55,6 +55,7 @@ export function createEventDetail(values: Partial<EventDetail> = {}): EventDetai
     offers: [createOffer({ isCheapest: true })],
     artists: [],
     host: null,
+    hiddenBy: null,
     attendanceState: null,
     ...values,
   };

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { isLengthBetween } from '../text/textLimits.ts';
-import { CATEGORIES, LANGUAGES } from '../vocabulary.ts';
+import { CATEGORIES, HIDING_CAUSES, LANGUAGES } from '../vocabulary.ts';
 
 export const categorySchema = z.enum(CATEGORIES).meta({ id: 'Category' });
 export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
+export const hidingCauseSchema = z.enum(HIDING_CAUSES);
 export const instantSchema = z.iso.datetime();
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

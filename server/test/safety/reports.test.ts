@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { fetchMessages, postMessage } from '../chat/support.ts';
+import { fetchChanges, fetchMessages, postMessage } from '../chat/support.ts';
 import { createMeetup, createMember } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
@@ -109,15 +109,38 @@ describe('POST /reports', () => {
 });
 
 describe('the author of auto-hidden content', () => {
-  it.each([
-    ['user', '/me', '"isUnderReview":true'],
-    ['event', '/events/:id', '"status":"hidden"'],
-    ['message', '/events/:id/messages', '"hidden":true'],
-  ] as const)('sees that the %s is under review', async (targetType, path, marker) => {
+  const AUTHOR_PATHS = [
+    ['user', '/me'],
+    ['event', '/events/:id'],
+    ['message', '/events/:id/messages'],
+  ] as const;
+
+  it.each(AUTHOR_PATHS)('sees that the %s is under review', async (targetType, path) => {
     const { author, eventId, reporters, targets, isContentVisible } = await createReportFixture(server);
     await fileReports(reporters, targets[targetType]);
-    expect((await author.api.get(path.replace(':id', eventId)).expect(200)).text).toContain(marker);
+    expect((await author.api.get(path.replace(':id', eventId)).expect(200)).text).toContain(
+      '"hiddenBy":"reports"',
+    );
     expect(await isContentVisible(author)).toBe(true);
+  });
+
+  it.each(AUTHOR_PATHS)('sees that a moderator has then hidden the %s', async (targetType, path) => {
+    const { author, eventId, reporters, moderator, targets } = await createReportFixture(server);
+    await fileReports(reporters, targets[targetType]);
+    await decideTarget(moderator, targets[targetType], 'hide');
+    expect((await author.api.get(path.replace(':id', eventId)).expect(200)).text).toContain(
+      '"hiddenBy":"moderator"',
+    );
+  });
+
+  it("receives the moderator's decision about a message in a catch-up", async () => {
+    const { author, eventId, reporters, moderator, targets } = await createReportFixture(server);
+    await fileReports(reporters, targets.message);
+    const { changeSequence } = await fetchChanges(author, eventId, 0);
+    await decideTarget(moderator, targets.message, 'hide');
+    expect((await fetchChanges(author, eventId, changeSequence)).items).toMatchObject([
+      { hiddenBy: 'moderator' },
+    ]);
   });
 
   it("is withheld from another host's attendee list and chat when reported as a user", async () => {

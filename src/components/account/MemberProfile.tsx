@@ -8,7 +8,7 @@ import { useMyEvents, type MyEventsRole } from '../../services/myEvents';
 import type { Member } from '../../store/session';
 import { EventListSkeleton } from '../event/EventListSkeleton';
 import { PagedEventList } from '../event/PagedEventList';
-import { AccountReviewBanner } from '../safety/AccountReviewBanner';
+import { HiddenAccountBanner } from '../safety/HiddenAccountBanner';
 import { Chip, ChipRow } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { OfflineBanner } from '../ui/OfflineBanner';
@@ -36,7 +36,7 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
     <View style={tw`pb-2`}>
       <ProfileSummary member={member} />
       <ProfileLinks />
-      <AccountReviewBanner />
+      <HiddenAccountBanner />
       <SectionHeader title={t('account.myEvents.title')} style={tw`px-5 pb-1.5`} />
       <ChipRow>
         {ROLES.map((role) => (

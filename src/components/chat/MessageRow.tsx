@@ -33,6 +33,7 @@ export const MessageRow = memo(function MessageRow({
   const point = getMessagePoint(message);
   const senderName = getSenderName(message, t);
   const summary = `${isOwn ? t('chat.you') : senderName}: ${getMessageText(message, isOwn, t)}, ${formatDate(message.createdAt, 'time')}`;
+  const hiddenColor = message.hiddenBy === 'moderator' ? 'danger' : 'warning';
   const bubbleProps = {
     ...row,
     label: isOwn ? `${summary}, ${t(isRead ? 'chat.message.read' : 'chat.message.sent')}` : summary,
@@ -63,11 +64,11 @@ export const MessageRow = memo(function MessageRow({
         ) : (
           <TextBubble {...bubbleProps} />
         )}
-        {message.hidden && (
+        {message.hiddenBy && (
           <View style={tw`max-w-full flex-row items-center gap-1.5 pb-1`}>
-            <EyeOff size={13} color={colors.warning} />
-            <AppText variant="tag" weight="medium" color="warning" style={tw`shrink`}>
-              {t('chat.message.underReview')}
+            <EyeOff size={13} color={colors[hiddenColor]} />
+            <AppText variant="tag" weight="medium" color={hiddenColor} style={tw`shrink`}>
+              {t(`chat.message.hiddenBy.${message.hiddenBy}`)}
             </AppText>
           </View>
         )}

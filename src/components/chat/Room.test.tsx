@@ -139,9 +139,12 @@ describe('messages', () => {
     expect(screen.getByLabelText(/^Deleted user: This message was deleted/)).toBeOnTheScreen();
   });
 
-  it('tells the author that a hidden message is under review', async () => {
-    await renderRoom([createMessage(1, { ...OWN_SENDER, hidden: true })]);
-    expect(screen.getByText(/Under review/)).toBeOnTheScreen();
+  it.each([
+    ['reports', /^Under review/],
+    ['moderator', /^Removed by a moderator/],
+  ] as const)('tells the author that a message was hidden by %s', async (hiddenBy, expectedText) => {
+    await renderRoom([createMessage(1, { ...OWN_SENDER, hidden: true, hiddenBy })]);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it.each([

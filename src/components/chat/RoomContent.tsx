@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import type { ChatRoom } from '../../api/generated';
 import { useTheme } from '../../hooks/useTheme';
 import { listHistoryMessages, type ChatHistory } from '../../services/chatHistory';
-import { AccountReviewBanner } from '../safety/AccountReviewBanner';
+import { HiddenAccountBanner } from '../safety/HiddenAccountBanner';
 import { EmptyState } from '../ui/EmptyState';
 import { Composer } from './Composer';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -40,7 +40,7 @@ export function RoomContent({
   return (
     <>
       <RoomHeader event={room.event} />
-      <AccountReviewBanner />
+      <HiddenAccountBanner />
       {room.meetingPoint && <MeetingPointCard message={room.meetingPoint} style={tw`mx-5 mb-2`} />}
       <ConnectionBanner savedAt={savedAt} />
       <View style={tw`flex-1`}>

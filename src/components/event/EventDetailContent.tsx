@@ -13,7 +13,7 @@ import { MeetupBar } from '../meetups/MeetupBar';
 import { MeetupSections } from '../meetups/MeetupSections';
 import { TicketBar } from '../prices/TicketBar';
 import { TicketSections } from '../prices/TicketSections';
-import { AccountReviewBanner } from '../safety/AccountReviewBanner';
+import { HiddenAccountBanner } from '../safety/HiddenAccountBanner';
 import { EventSafetyRows } from '../safety/EventSafetyRows';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { AboutSection } from './AboutSection';
@@ -51,7 +51,7 @@ export function EventDetailContent({
           style={[tw`-mt-7 rounded-t-sheet bg-background px-5 pt-5`, { paddingBottom: insets.bottom + 16 }]}
         >
           <OfflineBanner savedAt={savedAt} style={tw`mx-0 mb-3 mt-0`} />
-          {event.attendanceState === 'going' && <AccountReviewBanner style={tw`mx-0 mb-3 mt-0`} />}
+          {event.attendanceState === 'going' && <HiddenAccountBanner style={tw`mx-0 mb-3 mt-0`} />}
           <EventSummary event={event} />
           {isListed ? <TicketSections event={event} /> : <MeetupSections meetup={event} />}
           {isListed && event.status === 'scheduled' && <GoTogetherSection listedEventId={event.id} />}

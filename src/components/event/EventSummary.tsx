@@ -18,6 +18,7 @@ const STATUS_BANNERS = {
   cancelled: { icon: CalendarX, tone: 'danger' },
   past: { icon: Hourglass, tone: 'neutral' },
   hidden: { icon: EyeOff, tone: 'warning' },
+  removed: { icon: EyeOff, tone: 'danger' },
 } as const;
 
 /** The top of Event detail: category, title, status, date and venue. */
@@ -25,6 +26,7 @@ export function EventSummary({ event }: { event: EventDetail }): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { status, category } = event;
+  const statusKey = event.hiddenBy === 'moderator' ? 'removed' : status;
   const isMeetup = event.source === 'user';
   const costNote = isMeetup && t(event.listedEventId ? 'event.ticketNotIncluded' : 'common.free');
 
@@ -42,11 +44,11 @@ export function EventSummary({ event }: { event: EventDetail }): ReactElement {
       >
         {event.title}
       </AppText>
-      {status !== 'scheduled' && (
+      {statusKey !== 'scheduled' && (
         <Banner
-          {...STATUS_BANNERS[status]}
-          title={t(`event.status.${status}`)}
-          message={t(`event.statusMessages.${event.source}.${status}`)}
+          {...STATUS_BANNERS[statusKey]}
+          title={t(`event.status.${statusKey}`)}
+          message={t(`event.statusMessages.${event.source}.${statusKey}`)}
           style={tw`mb-2`}
         />
       )}

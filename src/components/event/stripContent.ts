@@ -25,7 +25,7 @@ export function getStripContent(event: EventCard, t: TFunction, { formatPrice }:
   if (event.status === 'cancelled')
     return { tone: 'danger', icon: CalendarX, label: t('event.status.cancelled') };
   if (event.status === 'past') return { tone: 'neutral', icon: Hourglass, label: t('event.status.past') };
-  if (event.status === 'hidden') return { tone: 'warning', icon: EyeOff, label: t('event.status.hidden') };
+  if (event.status === 'hidden') return { tone: 'warning', icon: EyeOff, label: t('event.hiddenFromOthers') };
 
   if (event.source === 'user') {
     const isFull = event.attendeeCount >= (event.capacity ?? 0);

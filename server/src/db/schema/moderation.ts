@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../columns.ts';
+import { HIDING_CAUSES } from '../../vocabulary.ts';
 import { events } from './events.ts';
 import { messages } from './messages.ts';
 import { users } from './users.ts';
@@ -9,7 +10,6 @@ export const TARGET_TYPES = ['user', 'event', 'message'] as const;
 export const REPORT_REASONS = ['spam', 'abuse', 'inappropriate', 'other'] as const;
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
 export const ACTION_TYPES = ['hide', 'suspend', 'dismiss'] as const;
-export const HIDING_CAUSES = ['reports', 'moderator'] as const;
 
 /** One row per reported target, for all its reports and actions. It holds no copy of the content. */
 export const moderationCases = pgTable(

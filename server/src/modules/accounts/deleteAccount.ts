@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.ts';
 import { closeSockets } from '../../realtime/publish.ts';
-import { anonymizeUserMessages } from '../chat/anonymizeMessages.ts';
+import { anonymizeUserMessages } from '../chat/senderChanges.ts';
 import { detachImagesFromEvents } from '../images/repository.ts';
 import { endAttendance } from '../meetups/attendanceService.ts';
 import { cancelMeetup } from '../meetups/hostService.ts';

@@ -1,9 +1,10 @@
 import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/client.ts';
 import { ProblemError } from '../../http/problem.ts';
+import { refreshUserMessages } from '../chat/senderChanges.ts';
 import { resolveImageUrl } from '../images/service.ts';
 import { getCity } from '../places/cities.ts';
-import { assignPushToken, selectUser, updateUserRow, type UserRow } from './repository.ts';
+import { assignPushToken, selectUser, updateUserRow, type ProfileRow } from './repository.ts';
 import type { User, UserChanges } from './schemas.ts';
 import { isProfileComplete, type Viewer } from './sessions.ts';
 
@@ -19,19 +20,27 @@ export function updateUser(
   { termsAccepted, avatarImageId, homeCity, interests, pushToken, ...columns }: UserChanges,
 ): Promise<User> {
   return database.transaction(async (transaction) => {
+    const avatarUrl = avatarImageId && (await resolveImageUrl(transaction, config, avatarImageId, viewer.id));
+    const user = await getUser(transaction, viewer.id);
+    if (isChanged(user.displayName, columns.displayName) || isChanged(user.avatarUrl, avatarUrl))
+      await refreshUserMessages(transaction, viewer.id);
     await updateUserRow(transaction, viewer.id, {
       ...columns,
       homeCityId: homeCity,
       interests: interests && [...new Set(interests)],
       termsAcceptedAt: termsAccepted && clock.getNow(),
-      avatarUrl: avatarImageId && (await resolveImageUrl(transaction, config, avatarImageId, viewer.id)),
+      avatarUrl,
     });
     if (pushToken !== undefined) await assignPushToken(transaction, viewer.sessionId, pushToken);
     return getUser(transaction, viewer.id);
   });
 }
 
-export function mapUser(row: UserRow): User {
+function isChanged(storedValue: string | null, newValue: string | null | undefined): boolean {
+  return newValue !== undefined && newValue !== storedValue;
+}
+
+export function mapUser(row: ProfileRow): User {
   return {
     id: row.id,
     displayName: row.displayName,
@@ -41,7 +50,7 @@ export function mapUser(row: UserRow): User {
     homeCity: row.homeCityId === null ? null : getCity(row.homeCityId).name,
     interests: row.interests,
     isModerator: row.isModerator,
-    isUnderReview: row.isHidden,
+    hiddenBy: row.hiddenBy,
     notifyMessages: row.notifyMessages,
     notifyJoins: row.notifyJoins,
     notifyArtists: row.notifyArtists,

@@ -1,23 +1,28 @@
-import { and, eq, gt, isNull, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, lte, ne, sql } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Executor, Transaction } from '../../db/client.ts';
 import { bannedIdentities, sessions, users } from '../../db/schema/users.ts';
+import { selectHidingCause } from '../visibility/visibility.ts';
+
+const profileColumns = { ...getTableColumns(users), hiddenBy: selectHidingCause('users') };
 
 export type UserRow = typeof users.$inferSelect;
+export type ProfileRow = SelectResultFields<typeof profileColumns>;
 type UserValues = typeof users.$inferInsert;
 
 /** Returns the user with `values.googleSub`, inserting `values` if there is none. */
-export async function upsertUser(executor: Executor, values: UserValues): Promise<UserRow> {
+export async function upsertUser(executor: Executor, values: UserValues): Promise<ProfileRow> {
   const [user] = await executor
     .insert(users)
     .values(values)
     // Unlike DO NOTHING, this returns the existing row. `createdAt` keeps its stored value.
     .onConflictDoUpdate({ target: users.googleSub, set: { createdAt: sql`${users.createdAt}` } })
-    .returning();
+    .returning(profileColumns);
   return user!;
 }
 
-export async function selectUser(executor: Executor, userId: string): Promise<UserRow | undefined> {
-  const [user] = await executor.select().from(users).where(eq(users.id, userId));
+export async function selectUser(executor: Executor, userId: string): Promise<ProfileRow | undefined> {
+  const [user] = await executor.select(profileColumns).from(users).where(eq(users.id, userId));
   return user;
 }
 

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { categorySchema, createTextSchema, instantSchema, languageSchema } from '../../http/schemas.ts';
+import {
+  categorySchema,
+  createTextSchema,
+  hidingCauseSchema,
+  instantSchema,
+  languageSchema,
+} from '../../http/schemas.ts';
 import { MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH } from '../../text/textLimits.ts';
 import { CATEGORIES } from '../../vocabulary.ts';
 import { cityNameSchema } from '../places/cities.ts';
@@ -21,7 +27,9 @@ export const userSchema = z
     homeCity: z.string().nullable().meta({ description: "The province's Turkish name." }),
     interests: z.array(categorySchema),
     isModerator: z.boolean(),
-    isUnderReview: z.boolean().meta({ description: 'Others see neither the user nor their content.' }),
+    hiddenBy: hidingCauseSchema
+      .nullable()
+      .meta({ description: 'When set, others see neither the user nor their content.' }),
     ...notificationSettingsShape,
     createdAt: instantSchema,
   })

@@ -1,6 +1,7 @@
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { messages } from '../../db/schema/messages.ts';
+import { selectHidingCause } from '../visibility/visibility.ts';
 import type { ChatMessage, RemovedMessage } from './schemas.ts';
 
 /** The selection that `mapMessage` reads. It also works in a RETURNING clause. */
@@ -8,6 +9,7 @@ export const messageColumns = {
   ...getTableColumns(messages),
   senderName: sql<string | null>`(select display_name from users where users.id = messages.sender_id)`,
   senderAvatarUrl: sql<string | null>`(select avatar_url from users where users.id = messages.sender_id)`,
+  hiddenBy: selectHidingCause('messages'),
 };
 
 export type MessageRow = SelectResultFields<typeof messageColumns>;
@@ -29,6 +31,7 @@ export function mapMessage(row: MessageRow): ChatMessage {
     lng: row.lng,
     confirmed: row.isConfirmed,
     hidden: row.isHidden,
+    hiddenBy: row.hiddenBy,
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { MESSAGE_KINDS, SYSTEM_CODES } from '../../db/schema/messages.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import { createTextSchema, instantSchema, latitudeSchema, longitudeSchema } from '../../http/schemas.ts';
+import {
+  createTextSchema,
+  hidingCauseSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../../http/schemas.ts';
 import { MAX_MESSAGE_LENGTH, MAX_POINT_NOTE_LENGTH } from '../../text/textLimits.ts';
 import { eventCardSchema } from '../events/eventCard.ts';
 
@@ -56,7 +62,8 @@ export const messageSchema = z
     lat: z.number().nullable(),
     lng: z.number().nullable(),
     confirmed: z.boolean(),
-    hidden: z.boolean().meta({ description: 'Under review. Only the author receives such a message.' }),
+    hidden: z.boolean().meta({ description: 'Only the author receives a hidden message.' }),
+    hiddenBy: hidingCauseSchema.nullable(),
     createdAt: instantSchema,
   })
   .meta({ id: 'ChatMessage' });

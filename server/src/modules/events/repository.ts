@@ -4,7 +4,7 @@ import type { Executor } from '../../db/client.ts';
 import { prepareQuery, type Bindable } from '../../db/prepareQuery.ts';
 import { events } from '../../db/schema/events.ts';
 import type { UserSummary } from '../../http/schemas.ts';
-import { isEventAccessible, type UserReference } from '../visibility/visibility.ts';
+import { isEventAccessible, selectHidingCause, type UserReference } from '../visibility/visibility.ts';
 import { eventCardColumns, type EventCardRow } from './eventCard.ts';
 import type { Artist, EventDetail, Offer } from './schemas.ts';
 
@@ -16,6 +16,7 @@ const eventDetailColumns = {
   address: events.address,
   district: events.district,
   isLocationApproximate: events.isLocationApproximate,
+  hiddenBy: selectHidingCause('events'),
   offers: sql<OfferRow[]>`(
     select coalesce(json_agg(json_build_object(
       'siteId', site_id, 'url', url, 'priceMinKurus', price_min_kurus, 'priceMaxKurus', price_max_kurus,

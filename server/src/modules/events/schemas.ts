@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ATTENDANCE_STATES } from '../../db/schema/attendances.ts';
-import { instantSchema, languageSchema, userSummarySchema } from '../../http/schemas.ts';
+import { hidingCauseSchema, instantSchema, languageSchema, userSummarySchema } from '../../http/schemas.ts';
 import { AVAILABILITIES, FEE_STATUSES, SALE_NOTICES, SITE_IDS } from '../../vocabulary.ts';
 import { eventCardSchema } from './eventCard.ts';
 
@@ -37,6 +37,7 @@ export const eventDetailSchema = z
     offers: z.array(offerSchema).meta({ description: 'Cheapest first, sold out last.' }),
     artists: z.array(artistSchema),
     host: userSummarySchema.nullable(),
+    hiddenBy: hidingCauseSchema.nullable(),
     attendanceState: z.enum(ATTENDANCE_STATES).nullable().meta({ description: "The caller's own state." }),
   })
   .meta({ id: 'EventDetail' });

@@ -95,6 +95,7 @@ export function mapEventDetail(
     offers: mapOffers(row.offers),
     artists: row.artists,
     host: row.host,
+    hiddenBy: row.hiddenBy,
     attendanceState: row.attendanceState,
   };
 }

@@ -16,7 +16,8 @@ export async function refreshHiddenState(transaction: Transaction, row: CaseRow,
   const hiddenBy = getHidingCause(row, await selectCaseCounts(transaction, row.id));
   if (hiddenBy === row.hiddenBy) return;
   await updateHiddenBy(transaction, { ...row, hiddenBy });
-  if (!hiddenBy || !row.hiddenBy) await setTargetHidden(transaction, row, hiddenBy !== null, now);
+  // Also when only the cause changes, because the author is shown it.
+  await setTargetHidden(transaction, row, hiddenBy !== null, now);
 }
 
 /** A user is suspended while any Suspend action against them stands, with the latest one's reason. */

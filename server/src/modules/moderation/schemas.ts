@@ -1,14 +1,8 @@
 import { z } from 'zod';
 import { RUN_STATES } from '../../db/schema/ingestion.ts';
-import {
-  ACTION_TYPES,
-  HIDING_CAUSES,
-  REPORT_REASONS,
-  REPORT_STATUSES,
-  TARGET_TYPES,
-} from '../../db/schema/moderation.ts';
+import { ACTION_TYPES, REPORT_REASONS, REPORT_STATUSES, TARGET_TYPES } from '../../db/schema/moderation.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import { createTextSchema, instantSchema, userSummarySchema } from '../../http/schemas.ts';
+import { createTextSchema, hidingCauseSchema, instantSchema, userSummarySchema } from '../../http/schemas.ts';
 import { MAX_REPORT_NOTE_LENGTH, MAX_SUSPENSION_REASON_LENGTH } from '../../text/textLimits.ts';
 import { SITE_IDS } from '../../vocabulary.ts';
 import { messageSchema } from '../chat/schemas.ts';
@@ -45,7 +39,7 @@ const caseSchema = z
     id: z.uuid(),
     targetType: targetTypeSchema,
     targetId: z.uuid().nullable().meta({ description: 'Null for a deleted user.' }),
-    hiddenBy: z.enum(HIDING_CAUSES).nullable(),
+    hiddenBy: hidingCauseSchema.nullable(),
     author: z
       .object({ ...userSummarySchema.shape, isSuspended: z.boolean(), canBeSuspended: z.boolean() })
       .nullable()

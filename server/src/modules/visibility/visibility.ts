@@ -1,7 +1,9 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { blocks } from '../../db/schema/blocks.ts';
 import { events } from '../../db/schema/events.ts';
+import { moderationCases } from '../../db/schema/moderation.ts';
 import { users } from '../../db/schema/users.ts';
+import type { HidingCause } from '../../vocabulary.ts';
 
 /** A user id, or a column or placeholder that holds one. */
 export type UserReference = string | SQLWrapper;
@@ -47,4 +49,10 @@ export function isEventDiscoverable(viewer: UserReference | null, now: Date | SQ
   return sql`(${isEventUpcoming(now)} and not ${events.isHidden}
     and (${events.offerCount} > 0 or ${events.source} = 'user')
     and ${isAuthorVisible(events.hostId, viewer)})`;
+}
+
+/** Why the current row of `table` is hidden; null when it is not. It also works in a RETURNING clause. */
+export function selectHidingCause(table: 'users' | 'events' | 'messages'): SQL<HidingCause | null> {
+  const target = sql.identifier(table);
+  return sql`(select hidden_by from ${moderationCases} where ${target}.is_hidden and target_id = ${target}.id)`;
 }

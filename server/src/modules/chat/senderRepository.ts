@@ -1,15 +1,15 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
 import { attendances } from '../../db/schema/attendances.ts';
 import { events } from '../../db/schema/events.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { selectLastSequence } from './messageRepository.ts';
 
-/** Returns the ids of the attendees of the rooms whose messages changed. */
-export async function detachUserMessages(
+/** Applies `assignments` to all of a user's messages and marks them changed. Returns their rooms' attendee ids. */
+export async function changeUserMessages(
   transaction: Transaction,
   userId: string,
-  { shouldEraseText }: { shouldEraseText: boolean },
+  assignments: SQL[] = [],
 ): Promise<string[]> {
   const authoredRooms = transaction
     .select({ eventId: messages.eventId })
@@ -21,22 +21,33 @@ export async function detachUserMessages(
     .where(inArray(events.id, authoredRooms))
     .orderBy(events.id)
     .for('no key update');
+  const eventIds = lockedRooms.map(({ id }) => id);
 
   await transaction.execute(sql`
     update ${messages}
-    set sender_id = null, client_message_id = null, change_sequence = numbered.change_sequence
-      ${shouldEraseText ? sql`, text = null` : sql``}
+    set ${sql.join([sql`change_sequence = numbered.change_sequence`, ...assignments], sql`, `)}
     from (
       select authored.id, ${selectLastSequence(sql`authored.event_id`)}
         + row_number() over (partition by authored.event_id order by authored.sequence) as change_sequence
-      from ${messages} authored where authored.sender_id = ${userId}
+      from ${messages} authored
+      where authored.sender_id = ${userId} and ${inArray(sql`authored.event_id`, eventIds)}
     ) numbered
     where ${messages.id} = numbered.id`);
 
-  const eventIds = lockedRooms.map(({ id }) => id);
   const readers = await transaction
     .selectDistinct({ id: attendances.userId })
     .from(attendances)
     .where(and(inArray(attendances.eventId, eventIds), eq(attendances.state, 'going')));
   return readers.map(({ id }) => id);
+}
+
+/** Removes the sender from all of a user's messages. Returns their rooms' attendee ids. */
+export function detachUserMessages(
+  transaction: Transaction,
+  userId: string,
+  { shouldEraseText }: { shouldEraseText: boolean },
+): Promise<string[]> {
+  const assignments = [sql`sender_id = null`, sql`client_message_id = null`];
+  if (shouldEraseText) assignments.push(sql`text = null`);
+  return changeUserMessages(transaction, userId, assignments);
 }

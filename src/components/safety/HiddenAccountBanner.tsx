@@ -7,15 +7,17 @@ import { useMember } from '../../store/session';
 import { Banner } from '../ui/Banner';
 
 /** Renders nothing unless the member's own account is hidden. Has the page margins by default. */
-export function AccountReviewBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function HiddenAccountBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  if (!useMember()?.isUnderReview) return null;
+  const hiddenBy = useMember()?.hiddenBy;
+  if (!hiddenBy) return null;
   return (
     <Banner
       icon={EyeOff}
-      title={t('event.status.hidden')}
-      message={t('safety.accountReview')}
+      tone={hiddenBy === 'moderator' ? 'danger' : 'warning'}
+      title={t(`safety.hiddenAccount.${hiddenBy}.title`)}
+      message={t(`safety.hiddenAccount.${hiddenBy}.message`)}
       style={[tw`mx-5 my-2`, style]}
     />
   );
