@@ -3,6 +3,7 @@ import { createAccount, createSessionStorage, type Account } from '../support/ac
 import { getApiUrl, requestApi } from '../support/api';
 import { createSocketSwitch, openRoom, postMessage, requestFrame } from '../support/chat';
 import { cancelMeetup, createMeetup } from '../support/meetups';
+import { openMessageMenu } from '../support/safety';
 import { defineScreenshots, failRequests, stallRequests } from '../support/screenshots';
 
 function proposePoint(account: Account, eventId: string, note: string, confirmed: boolean) {
@@ -61,7 +62,7 @@ defineScreenshots('chat room', async ({ openApp, capture, t, language }) => {
   const bubble = page.getByRole('listitem', { name: 'Route:' });
   await bubble.waitFor();
   await capture(page, 'chat-room');
-  await bubble.click({ delay: 900, position: { x: 20, y: 20 } });
+  await openMessageMenu(page, 'Route:', t('chat.menu.copy'));
   await capture(page, 'chat-menu');
   await page.getByRole('button', { name: t('chat.menu.copy') }).click();
 
@@ -89,6 +90,9 @@ defineScreenshots('chat connection', async ({ openApp, capture, t, language }) =
   await page.context().setOffline(true);
   await page.getByText(t('chat.composer.offline')).waitFor();
   await capture(page, 'chat-offline');
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.Chats') }).click();
+  await capture(page, 'chat-list-offline');
 });
 
 defineScreenshots('chat that is closed or empty', async ({ openApp, capture, t, language }) => {
@@ -114,6 +118,18 @@ defineScreenshots('chat without content', async ({ openApp, capture, t, language
   await page.getByText(t('chat.list.empty.title')).waitFor();
   await capture(page, 'chat-list-empty');
 
+  const listUrl = new RegExp(`^${getApiUrl()}/chats\\?`);
+  const listOptions = { path: '/chats', storage: createSessionStorage(account) };
+  const loadingListPage = await openApp({ ...listOptions, preparePage: stallRequests(listUrl) });
+  await loadingListPage.getByRole('progressbar').waitFor();
+  await capture(loadingListPage, 'chat-list-loading');
+  const errorListPage = await openApp({ ...listOptions, preparePage: failRequests(listUrl) });
+  await errorListPage.getByText(t('errors.loadFailedTitle')).waitFor();
+  await capture(errorListPage, 'chat-list-error');
+});
+
+defineScreenshots('chat room without content', async ({ openApp, capture, t, language }) => {
+  const account = await createAccount('Ece', { language });
   const roomUrl = new RegExp(`^${getApiUrl()}/(chats/|events/.+/messages)`);
   const loadingPage = await openRoom(openApp, account, randomUUID(), {
     preparePage: stallRequests(roomUrl),

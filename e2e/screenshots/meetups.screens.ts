@@ -4,7 +4,7 @@ import { createAccount, createSessionStorage } from '../support/accounts';
 import { requestApi } from '../support/api';
 import { findListedEvent } from '../support/events';
 import { cancelMeetup, createMeetup, openEventDetail } from '../support/meetups';
-import { defineScreenshots } from '../support/screenshots';
+import { answerRequests, defineScreenshots, failRequests, stallRequests } from '../support/screenshots';
 
 const GUEST_NAMES = ['Ece', 'Mert', 'Selin Aydın', 'Kerem', 'Şerife Nurgül Büyükçekmeceli', 'Umut'];
 
@@ -56,6 +56,10 @@ defineScreenshots('meetup for its host', async ({ openApp, t, capture }) => {
   await page.goto(`/e/${meetup.id}`);
   await pressButton(page, t('meetups.manage.action'));
   await capture(page, 'meetups-host-menu');
+  await pressButton(page, t('meetups.manage.cancel'));
+  await capture(page, 'meetups-cancel');
+  await pressButton(page, t('meetups.manage.keep'));
+  await pressButton(page, t('meetups.manage.action'));
   await pressButton(page, t('meetups.form.editTitle'));
   await capture(page, 'meetups-form-edit');
 });
@@ -75,28 +79,67 @@ defineScreenshots('meetup for a visitor', async ({ openApp, capture }) => {
   await captureDetail(await openEventDetail(openApp, (await createBusyMeetup(7)).meetup.id), 'full', capture);
 });
 
-defineScreenshots('meetup for a guest', async ({ openApp, capture }) => {
+defineScreenshots('meetup for a guest', async ({ openApp, t, capture }) => {
   const { host, guest, meetup } = await createBusyMeetup();
   const page = await openEventDetail(openApp, meetup.id, guest);
   await captureDetail(page, 'going', capture);
+  await pressButton(page, t('meetups.leave.action'));
+  await capture(page, 'meetups-leave');
+  await page.goto(`/e/${meetup.id}`);
+  await pressButton(page, t('meetups.attendees.title'));
+  await page.getByText('Umut').waitFor();
+  await page.context().setOffline(true);
+  await capture(page, 'meetups-attendees-offline');
   await requestApi('DELETE', `/events/${meetup.id}/attendees/${guest.user.id}`, host);
-  await page.reload();
-  await captureDetail(page, 'removed', capture);
+  await captureDetail(await openEventDetail(openApp, meetup.id, guest), 'removed', capture);
   await cancelMeetup(host, meetup.id);
   await captureDetail(await openEventDetail(openApp, meetup.id, host), 'cancelled', capture);
 });
 
-defineScreenshots('meetup that is past or under review', async ({ openApp, capture }) => {
+defineScreenshots('meetup that is past or hidden', async ({ openApp, capture }) => {
   const { host, meetup } = await createBusyMeetup();
-  const page = await openEventDetail(openApp, meetup.id, host);
-  for (const status of ['past', 'hidden'] satisfies EventDetail['status'][]) {
-    await page.route(`**/events/${meetup.id}`, async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({ response, json: { ...(await response.json()), status } });
+  for (const [name, changes] of Object.entries({
+    past: { status: 'past' },
+    hidden: { status: 'hidden', hiddenBy: 'reports' },
+    'hidden-by-moderator': { status: 'hidden', hiddenBy: 'moderator' },
+  } satisfies Record<string, Partial<EventDetail>>)) {
+    const page = await openApp({
+      path: `/e/${meetup.id}`,
+      storage: createSessionStorage(host),
+      preparePage: answerRequests(new RegExp(`/events/${meetup.id}$`), { ...meetup, ...changes }),
     });
-    await page.reload();
-    await captureDetail(page, status, capture);
+    await captureDetail(page, name, capture);
   }
+});
+
+defineScreenshots('attendees without content', async ({ openApp, t, capture }) => {
+  const { guest, meetup } = await createBusyMeetup();
+  for (const [state, prepareRequests] of Object.entries({ loading: stallRequests, error: failRequests })) {
+    const page = await openApp({
+      path: `/e/${meetup.id}`,
+      storage: createSessionStorage(guest),
+      preparePage: prepareRequests(/\/attendees/),
+    });
+    await pressButton(page, t('meetups.attendees.title'));
+    if (state === 'error') await page.getByText(t('errors.loadFailedTitle')).waitFor();
+    await capture(page, `meetups-attendees-${state}`);
+  }
+});
+
+defineScreenshots('meetup place', async ({ openApp, t, capture }) => {
+  const page = await openApp({ storage: createSessionStorage(await createAccount('Deniz')) });
+  await pressButton(page, t('common.tabs.Create'));
+  await pressButton(page, `${t('meetups.form.place')},`);
+  await capture(page, 'meetups-place-picker');
+  await pressButton(page, t('map.search.placeholder'));
+  await page.getByRole('textbox', { name: t('map.search.placeholder') }).fill('kadikoy');
+  const result = page.getByRole('button', { name: /^Kadıköy,/ }).first();
+  await result.waitFor();
+  await capture(page, 'meetups-place-search');
+  await result.click();
+  await pressButton(page, t('map.picker.confirm'));
+  await page.getByRole('textbox', { name: t('meetups.form.description') }).scrollIntoViewIfNeeded();
+  await capture(page, 'meetups-form-end');
 });
 
 defineScreenshots('go together', async ({ openApp, t, capture }) => {

@@ -1,8 +1,14 @@
+import { createInstance } from 'i18next';
+import { de } from '../../server/src/modules/notifications/locales/de';
+import { en } from '../../server/src/modules/notifications/locales/en';
+import { ru } from '../../server/src/modules/notifications/locales/ru';
 import type { NotificationItem } from '../../src/api/generated';
 import { DAY_MS } from '../../src/constants/durations';
+import { createNotificationItem } from '../../src/test/notificationFactories';
 import { createAccount, createSessionStorage } from '../support/accounts';
 import { requestApi } from '../support/api';
 import { postMessage } from '../support/chat';
+import { findListedEvent } from '../support/events';
 import { cancelMeetup, createMeetup, joinMeetup } from '../support/meetups';
 import {
   createFakeSystemStorage,
@@ -10,7 +16,13 @@ import {
   openAppWithPush,
   sendToBackground,
 } from '../support/notifications';
-import { defineScreenshots, failRequests, stallRequests, type Scenario } from '../support/screenshots';
+import {
+  answerRequests,
+  defineScreenshots,
+  failRequests,
+  stallRequests,
+  type Scenario,
+} from '../support/screenshots';
 
 const LIST_URL = /\/notifications\?/;
 
@@ -41,6 +53,73 @@ function ageOldestRows(items: NotificationItem[]): NotificationItem[] {
       : { ...item, read: true, createdAt: new Date(Date.now() - index * DAY_MS).toISOString(), target: null },
   );
 }
+
+/** Rows that only ingestion causes, in the server's words. A real run would change every scenario's catalogue. */
+async function createIngestionRows(language: Scenario['language']): Promise<NotificationItem[]> {
+  const t = await createInstance().init({
+    lng: language,
+    resources: { [language]: { translation: { de, en, ru }[language] } },
+  });
+  const translate = (key: string, values = {}) => t(key as never, values) as string;
+  const [concert, newDate] = await Promise.all([
+    findListedEvent('Gece Vapuru'),
+    findListedEvent('Lodos Quartet'),
+  ]);
+  const day = new Date(newDate.startsAt).toLocaleDateString(language === 'en' ? 'en-GB' : language, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+  });
+  const venue = `${newDate.venueName}, ${newDate.city}`;
+  const rows = [
+    [
+      'price_alert',
+      concert,
+      translate('priceDropped', { price: '₺400' }),
+      `${concert.title} · ${translate('previousPrice', { price: '₺450' })}`,
+    ],
+    [
+      'artist_event',
+      newDate,
+      translate('newDates', { count: 1, artist: newDate.title }),
+      `${day} · ${venue}`,
+    ],
+    [
+      'price_alert',
+      newDate,
+      translate('backOnSale'),
+      `${newDate.title} · ${translate('fromPrice', { price: '₺650' })}`,
+    ],
+    [
+      'artist_event',
+      concert,
+      translate('newDates', { count: 5, artist: 'İstanbul Devlet Senfoni Orkestrası' }),
+      `${translate('firstDate', { day })} · ${venue}`,
+    ],
+  ] as const;
+  return rows.map(([type, { category, imageUrl }, title, body], index) =>
+    createNotificationItem({
+      id: String(index),
+      groupKey: String(index),
+      type,
+      category,
+      imageUrl,
+      title,
+      body,
+    }),
+  );
+}
+
+defineScreenshots('Notifications of artists and prices', async ({ openApp, language, t, capture }) => {
+  const page = await openApp({
+    path: '/notifications',
+    storage: createSessionStorage(await createAccount('Ece', { language })),
+    preparePage: answerRequests(LIST_URL, { items: await createIngestionRows(language), nextCursor: null }),
+  });
+  await page.getByRole('button', { name: t('notifications.tabs.events'), exact: true }).click();
+  await page.getByText('₺400').waitFor();
+  await capture(page, 'notifications-artists-and-prices');
+});
 
 defineScreenshots('Notifications list', async ({ openApp, language, t, capture }) => {
   const { deniz, selin, eventId } = await createActivity(language);
@@ -81,6 +160,7 @@ defineScreenshots('Notifications states', async ({ openApp, language, t, capture
   })) {
     const page = await openApp({ ...options, ...overrides });
     await page.getByRole('heading', { name: t('notifications.title') }).waitFor();
+    if (state === 'error') await page.getByText(t('errors.loadFailedTitle')).waitFor();
     await capture(page, `notifications-${state}`);
   }
 });
@@ -120,4 +200,6 @@ defineScreenshots('Notification permission and settings', async ({ openApp, lang
   await page.getByRole('button', { name: t('notifications.title') }).click();
   await page.getByRole('switch', { name: t('notifications.channels.join') }).click();
   await capture(page, 'notifications-settings');
+  await page.context().setOffline(true);
+  await capture(page, 'notifications-settings-offline');
 });

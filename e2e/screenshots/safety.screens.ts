@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-import type { QueuePage, SourceRun, SourceStatus } from '../../src/api/generated';
+import type { ModerationDecision, QueuePage, SourceRun, SourceStatus } from '../../src/api/generated';
 import { createAccount, signInAccount } from '../support/accounts';
 import { requestApi } from '../support/api';
 import { createRoom, openRoom, postMessage } from '../support/chat';
@@ -7,18 +6,29 @@ import { createMeetup, openEventDetail } from '../support/meetups';
 import {
   autoHide,
   blockUser,
+  fileReport,
   openMessageMenu,
   openModeration,
   openSetting,
   pressButton,
 } from '../support/safety';
-import { defineScreenshots, failRequests, scrollToTop, stallRequests } from '../support/screenshots';
+import {
+  answerRequests,
+  defineScreenshots,
+  failRequests,
+  scrollToTop,
+  stallRequests,
+} from '../support/screenshots';
 
 const EMPTY_PAGE = { items: [], nextCursor: null, totalCount: 0 };
 const SPAM_TEXT = 'Half-price tickets for sold-out shows, deposit first';
 
-function answerRequests(url: RegExp, json: unknown) {
-  return (page: Page) => page.route(url, (route) => route.fulfill({ json }));
+/** Closes the target's case, which also keeps it out of the queue's screenshots. */
+async function decideTarget(targetId: string, body: ModerationDecision) {
+  const { token } = await signInAccount('dev-moderator');
+  const { items } = await requestApi<QueuePage>('GET', '/moderation/cases?limit=100', { token });
+  const { id } = items.find((item) => item.targetId === targetId)!;
+  await requestApi('POST', `/moderation/cases/${id}/actions`, { token, body });
 }
 
 function createSourceStatuses(): SourceStatus[] {
@@ -72,6 +82,9 @@ defineScreenshots('blocked users', async ({ openApp, t, capture }) => {
   await capture(page, 'safety-blocked');
   await page.context().setOffline(true);
   await capture(page, 'safety-blocked-offline');
+  await page.context().setOffline(false);
+  await pressButton(page, `${t('safety.blocked.unblock')}: Bora`);
+  await capture(page, 'safety-unblock');
 });
 
 defineScreenshots('account under review', async ({ openApp, t, capture }) => {
@@ -79,16 +92,30 @@ defineScreenshots('account under review', async ({ openApp, t, capture }) => {
   const meetup = await createMeetup(host, {}, [await createAccount('Şerife Nurgül Büyükçekmeceli')]);
   await autoHide({ targetType: 'user', targetId: host.user.id });
   const page = await openEventDetail(openApp, meetup.id, host);
-  await page.getByText(t('safety.accountReview')).waitFor();
+  await page.getByText(t('safety.hiddenAccount.reports.message')).waitFor();
   await capture(page, 'safety-under-review');
   await page.getByRole('button', { name: new RegExp(`^${t('meetups.attendees.title')}`) }).click();
   await capture(page, 'safety-attendee-row');
 
-  const { token } = await signInAccount('dev-moderator');
-  const { items } = await requestApi<QueuePage>('GET', '/moderation/cases?limit=100', { token });
-  const { id } = items.find(({ targetId }) => targetId === host.user.id)!;
-  const body = { type: 'suspend', reason: 'Selling fake tickets' };
-  await requestApi('POST', `/moderation/cases/${id}/actions`, { token, body });
+  await decideTarget(host.user.id, { type: 'hide' });
+  await page.goto('/profile');
+  await page.getByText(t('safety.hiddenAccount.moderator.message')).waitFor();
+  await capture(page, 'safety-account-hidden');
+});
+
+defineScreenshots('hidden messages', async ({ openApp, t, capture }) => {
+  const host = await createAccount('Bora', { notifyJoins: false });
+  const guests = await Promise.all(['Selin', 'Kerem', 'Umut'].map((name) => createAccount(name)));
+  const { id: eventId } = await createMeetup(host, {}, guests);
+  const removedMessage = await postMessage(host, eventId, SPAM_TEXT);
+  const reportedMessage = await postMessage(host, eventId, 'Last two left');
+  for (const { id } of [removedMessage, reportedMessage])
+    for (const guest of guests) await fileReport(guest, { targetType: 'message', targetId: id });
+  await decideTarget(removedMessage.id, { type: 'hide' });
+  const page = await openRoom(openApp, host, eventId);
+  await page.getByText(t('chat.message.hiddenBy.moderator')).waitFor();
+  await capture(page, 'safety-messages-hidden');
+  await decideTarget(reportedMessage.id, { type: 'suspend', reason: 'Selling fake tickets' });
 });
 
 defineScreenshots('moderation', async ({ openApp, t, capture }) => {
@@ -131,14 +158,18 @@ for (const [state, prepareRequests] of Object.entries({
   defineScreenshots(`safety lists ${state}`, async ({ openApp, t, capture }) => {
     const preparePage = prepareRequests(/\/(moderation\/\w+|blocks)(\?|$)/);
     const page = await openModeration(openApp, t('safety.moderation.title'), { preparePage });
-    await capture(page, `safety-queue-${state}`);
+    const captureList = async (listName: string) => {
+      if (state === 'error') await page.getByText(t('errors.loadFailedTitle')).waitFor();
+      await capture(page, `safety-${listName}-${state}`);
+    };
+    await captureList('queue');
     await pressButton(page, t('safety.moderation.tabs.history'));
-    await capture(page, `safety-history-${state}`);
+    await captureList('history');
     if (state === 'empty') return;
     await pressButton(page, t('safety.moderation.tabs.sources'));
-    await capture(page, `safety-sources-${state}`);
+    await captureList('sources');
     await pressButton(page, t('common.back'));
     await pressButton(page, t('safety.blocked.title'));
-    await capture(page, `safety-blocked-${state}`);
+    await captureList('blocked');
   });
 }

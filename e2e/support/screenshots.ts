@@ -97,6 +97,11 @@ export function failRequests(url: RegExp) {
     page.route(url, (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
 }
 
+/** A `preparePage` that answers matching requests with `json`. */
+export function answerRequests(url: RegExp, json: unknown) {
+  return (page: Page) => page.route(url, (route) => route.fulfill({ json }));
+}
+
 /** Scrolls `locator` to just below the header. */
 export function scrollToTop(locator: Locator) {
   return locator.evaluate((element: HTMLElement) => {
