@@ -48,6 +48,7 @@ CREATE TABLE "events" (
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone,
 	"effective_ends_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(ends_at, timezone('UTC', timezone('UTC', starts_at) + interval '4 hours'))) STORED NOT NULL,
+	"is_long" boolean GENERATED ALWAYS AS (coalesce(ends_at - starts_at > interval '6 hours', false)) STORED NOT NULL,
 	"venue_id" uuid,
 	"venue_name" text NOT NULL,
 	"address" text,
@@ -383,8 +384,9 @@ CREATE INDEX "attendances_user_index" ON "attendances" USING btree ("user_id");-
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "events_feed_index" ON "events" USING btree ("starts_at","id","effective_ends_at","min_price_kurus") WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX "events_city_feed_index" ON "events" USING btree ("city_id","starts_at","id","effective_ends_at","min_price_kurus") WHERE status = 'scheduled';--> statement-breakpoint
-CREATE INDEX "events_long_feed_index" ON "events" USING btree ("starts_at","id") WHERE status = 'scheduled' and (effective_ends_at - starts_at > interval '6 hours');--> statement-breakpoint
-CREATE INDEX "events_category_feed_index" ON "events" USING btree ("category","starts_at","id") WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX "events_long_feed_index" ON "events" USING btree ("starts_at","id","effective_ends_at","min_price_kurus","city_id","category") WHERE status = 'scheduled' and is_long;--> statement-breakpoint
+CREATE INDEX "events_category_feed_index" ON "events" USING btree ("category","starts_at","id","effective_ends_at","min_price_kurus") WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX "events_category_city_feed_index" ON "events" USING btree ("category","city_id","starts_at","id","effective_ends_at","min_price_kurus") WHERE status = 'scheduled';--> statement-breakpoint
 CREATE INDEX "events_map_index" ON "events" USING btree ("lat","lng","effective_ends_at","starts_at","host_id","min_price_kurus","city_id","category") WHERE status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user');--> statement-breakpoint
 CREATE INDEX "events_unfiltered_map_index" ON "events" USING btree ("lat","lng","effective_ends_at","host_id") WHERE status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user');--> statement-breakpoint
 CREATE INDEX "events_search_prefix_index" ON "events" USING spgist ("search_text") WHERE status = 'scheduled';--> statement-breakpoint

@@ -27,6 +27,18 @@ describe('GET /events', () => {
     expect(await fetchIds('category=theatre&category=standup')).toEqual([play.id]);
   });
 
+  it('merges several categories in start order', async () => {
+    const created = [];
+    for (const [index, category] of (['theatre', 'concert', 'theatre'] as const).entries())
+      created.push(await createListedEvent(server, { category, startsAt: new Date(`2027-01-2${index}`) }));
+    expect(await fetchIds('category=concert&category=theatre')).toEqual(created.map((event) => event.id));
+  });
+
+  it('lists an event once when its category is repeated', async () => {
+    const play = await createListedEvent(server, { category: 'theatre' });
+    expect(await fetchIds('category=theatre&category=theatre')).toEqual([play.id]);
+  });
+
   it.each(['İzmir', 'IZMIR', ' izmir ', 'Измир'])('filters by the city name %s', async (name) => {
     await createListedEvent(server, { cityId: 34 });
     const event = await createListedEvent(server, { cityId: 35 });
@@ -45,6 +57,14 @@ describe('GET /events', () => {
       endsAt: new Date('2027-01-17T20:00:00Z'),
     });
     expect(await fetchIds('dateFrom=2027-01-16&dateTo=2027-01-16')).toEqual([festival.id]);
+  });
+
+  it('lists a festival that starts within the date range once', async () => {
+    const festival = await createListedEvent(server, {
+      startsAt: new Date('2027-01-16T12:00:00Z'),
+      endsAt: new Date('2027-01-18T20:00:00Z'),
+    });
+    expect(await fetchIds('dateFrom=2027-01-16')).toEqual([festival.id]);
   });
 
   it('counts a meetup as 0 in the price filter', async () => {

@@ -20,7 +20,6 @@ import { venues } from './venues.ts';
 
 export const LONG_EVENT_DURATION = sql`interval '6 hours'`;
 const isMappable = sql`status = 'scheduled' and not is_hidden and (offer_count > 0 or source = 'user')`;
-export const isLongEvent = sql`(effective_ends_at - starts_at > ${LONG_EVENT_DURATION})`;
 
 /** One row is one performance (source `listed`) or one meetup (source `user`). */
 export const events = pgTable(
@@ -51,6 +50,10 @@ export const events = pgTable(
       .generatedAlwaysAs(
         sql`coalesce(ends_at, timezone('UTC', timezone('UTC', starts_at) + interval '4 hours'))`,
       ),
+    /** A column rather than an expression, so that the planner knows how few events are long. */
+    isLong: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(ends_at - starts_at > ${LONG_EVENT_DURATION}, false)`),
 
     venueId: uuid().references(() => venues.id),
     venueName: text().notNull(),
@@ -91,10 +94,13 @@ export const events = pgTable(
       .on(table.cityId, table.startsAt, table.id, table.effectiveEndsAt, table.minPriceKurus)
       .where(sql`status = 'scheduled'`),
     index('events_long_feed_index')
-      .on(table.startsAt, table.id)
-      .where(sql`status = 'scheduled' and ${isLongEvent}`),
+      .on(table.startsAt, table.id, table.effectiveEndsAt, table.minPriceKurus, table.cityId, table.category)
+      .where(sql`status = 'scheduled' and is_long`),
     index('events_category_feed_index')
-      .on(table.category, table.startsAt, table.id)
+      .on(table.category, table.startsAt, table.id, table.effectiveEndsAt, table.minPriceKurus)
+      .where(sql`status = 'scheduled'`),
+    index('events_category_city_feed_index')
+      .on(table.category, table.cityId, table.startsAt, table.id, table.effectiveEndsAt, table.minPriceKurus)
       .where(sql`status = 'scheduled'`),
     // Covers every column that the map's filters read, so that clustering is an index-only scan.
     index('events_map_index')

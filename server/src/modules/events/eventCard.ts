@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { z } from 'zod';
 import { events } from '../../db/schema/events.ts';
@@ -46,7 +47,7 @@ export const eventCardColumns = {
   status: events.status,
   isHidden: events.isHidden,
   title: events.title,
-  imageUrls: events.imageUrls,
+  imageUrl: sql<string | null>`${events.imageUrls}[1]`,
   venueName: events.venueName,
   cityId: events.cityId,
   lat: events.lat,
@@ -98,7 +99,7 @@ export function mapEventCard(row: EventCardRow, { language, now }: Reader): Even
     category: row.category,
     status: getEventStatus(row, now),
     title: selectText(row.title, language)?.text ?? '',
-    imageUrl: row.imageUrls[0] ?? null,
+    imageUrl: row.imageUrl,
     venueName: row.venueName,
     city: getCityName(row.cityId, language),
     lat: row.lat,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Bindable } from '../../db/prepareQuery.ts';
 import { events } from '../../db/schema/events.ts';
 import { categorySchema, createRepeatableSchema, createTextSchema } from '../../http/schemas.ts';
+import { MAX_QUERY_LENGTH } from '../../text/textLimits.ts';
 import { addMilliseconds, DAY_MS, getStartOfIstanbulDay } from '../../time/istanbulTime.ts';
 import type { Category } from '../../vocabulary.ts';
 import { cityNameSchema } from '../places/cities.ts';
@@ -28,7 +29,7 @@ export const eventFiltersSchema = z
     priceMinKurus: priceSchema.optional(),
     priceMaxKurus: priceSchema.optional(),
     source: z.enum(['listed', 'user']).optional(),
-    q: createTextSchema(0, 100).optional(),
+    q: createTextSchema(0, MAX_QUERY_LENGTH).optional(),
   })
   .refine(({ dateFrom, dateTo }) => !dateFrom || !dateTo || dateFrom <= dateTo, 'dateFrom must be <= dateTo')
   .refine(

@@ -13,6 +13,7 @@ export type OfferRow = Omit<Offer, 'siteName' | 'isCheapest'>;
 const eventDetailColumns = {
   ...eventCardColumns,
   description: events.description,
+  imageUrls: events.imageUrls,
   address: events.address,
   district: events.district,
   isLocationApproximate: events.isLocationApproximate,
