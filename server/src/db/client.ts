@@ -8,8 +8,12 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+type DrizzleTransaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+export type Transaction = DrizzleTransaction & { $client: pg.PoolClient };
+export interface Database extends Omit<NodePgDatabase, 'transaction'> {
+  $client: pg.Pool;
+  transaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+}
 /** Accepted by queries that run either alone or inside the caller's transaction. */
 export type Executor = Database | Transaction;
 
@@ -47,11 +51,13 @@ export function createDatabase(
  */
 function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
   const clientDatabases = new WeakMap<pg.PoolClient, NodePgDatabase>();
-  return async (operation, options) => {
+  return async (operation) => {
     const client = await pool.connect();
     if (!clientDatabases.has(client)) clientDatabases.set(client, drizzle(client, DRIZZLE_OPTIONS));
     try {
-      const result = await clientDatabases.get(client)!.transaction(operation, options);
+      const result = await clientDatabases
+        .get(client)!
+        .transaction((transaction) => operation(Object.assign(transaction, { $client: client })));
       client.release();
       return result;
     } catch (error) {

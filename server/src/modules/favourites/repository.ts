@@ -1,5 +1,5 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../db/client.ts';
+import type { Database, Executor } from '../../db/client.ts';
 import { events } from '../../db/schema/events.ts';
 import { favourites } from '../../db/schema/interests.ts';
 import { createEventDetailColumns, type EventDetailRow } from '../events/repository.ts';
@@ -52,8 +52,8 @@ export function selectFavouriteStates(
 }
 
 /** An existing row keeps its price alert setting. Returns false if the user cannot open the event. */
-export function insertFavourite(executor: Executor, key: FavouriteKey, createdAt: Date): Promise<boolean> {
-  return executor.transaction(async (transaction) => {
+export function insertFavourite(database: Database, key: FavouriteKey, createdAt: Date): Promise<boolean> {
+  return database.transaction(async (transaction) => {
     // The lock keeps ingestion from deleting the event between the two statements.
     const [event] = await transaction
       .select({ id: events.id })
