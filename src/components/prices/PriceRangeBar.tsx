@@ -1,34 +1,24 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorRole } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
-
-const THICKNESS = 6;
 
 interface PriceRangeBarProps {
   /** Fractions of the track, from 0 to 1. */
   start: number;
   end: number;
-  width: number;
   color: ColorRole;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A single price shows as a dot. */
-export function PriceRangeBar({ start, end, width, color }: PriceRangeBarProps): ReactElement {
+export function PriceRangeBar({ start, end, color, style }: PriceRangeBarProps): ReactElement {
   const { tw, colors } = useTheme();
-  const travel = width - THICKNESS;
   return (
-    <View style={[tw`rounded-full bg-border`, { width, height: THICKNESS }]}>
-      <View
-        style={[
-          tw`h-full rounded-full`,
-          {
-            marginLeft: start * travel,
-            width: THICKNESS + (end - start) * travel,
-            backgroundColor: colors[color],
-          },
-        ]}
-      />
+    <View style={[tw`h-1.5 flex-row rounded-full bg-border`, style]}>
+      <View style={{ flexGrow: start }} />
+      <View style={[tw`w-1.5 rounded-full`, { flexGrow: end - start, backgroundColor: colors[color] }]} />
+      <View style={{ flexGrow: 1 - end }} />
     </View>
   );
 }
