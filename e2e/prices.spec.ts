@@ -33,6 +33,13 @@ test('the cheapest other date opens with its own prices', async ({ openApp }) =>
   await expect(page.getByTestId('lowest-price')).toHaveText(/^₺3\d\d$/);
 });
 
+test('the list of other dates starts scrolled to the open date', async ({ openApp }) => {
+  const event = await findListedEvent(EXAMPLE_TITLES.priceComparison, { city: 'Ankara' });
+  const page = await openApp({ path: `/e/${event.id}`, device: { viewport: { width: 320, height: 693 } } });
+  await page.getByRole('heading', { name: 'Other dates' }).evaluate((heading) => heading.scrollIntoView());
+  await expect(page.getByRole('button', { name: /Ankara.*Lowest$/ })).toBeInViewport({ ratio: 0.95 });
+});
+
 test('the feed loads further pages while scrolling', async ({ openApp }) => {
   const page = await openApp();
   await page

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import type { EventCard } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
@@ -15,9 +15,10 @@ interface DateTileProps {
   event: EventCard;
   isCurrent: boolean;
   isCheapest: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function DateTile({ event, isCurrent, isCheapest }: DateTileProps): ReactElement {
+function DateTile({ event, isCurrent, isCheapest, onLayout }: DateTileProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { formatDate, formatPrice } = useFormatters();
@@ -36,9 +37,10 @@ function DateTile({ event, isCurrent, isCheapest }: DateTileProps): ReactElement
       label={[date, timeAndCity, price, isCheapest && t('prices.bestPrice')].filter(Boolean).join(', ')}
       aria-selected={isCurrent}
       disabled={isCurrent}
+      onLayout={onLayout}
       onPress={() => navigation.dispatch(StackActions.replace('EventDetail', { eventId: event.id }))}
       style={tw.style(
-        'min-w-28 gap-0.5 rounded-button border bg-surface p-3',
+        'min-w-28 gap-0.5 rounded-button border bg-surface px-3 pb-3 pt-3.5',
         isCurrent ? 'border-text' : 'border-border',
       )}
     >
@@ -60,7 +62,8 @@ function DateTile({ event, isCurrent, isCheapest }: DateTileProps): ReactElement
       {isCheapest && (
         <Tag
           label={t('prices.bestPrice')}
-          style={tw`absolute -top-3 left-2 max-w-40 border border-accent py-0.5`}
+          isSmall
+          style={tw`absolute -top-2.5 left-2 max-w-40 border border-accent py-0.5`}
         />
       )}
     </Touchable>
@@ -73,10 +76,16 @@ export function OtherDatesSection({ eventId }: { eventId: string }): ReactElemen
   const { tw } = useTheme();
   const { formatPrice } = useFormatters();
   const { data: events = [] } = useProductionDates(eventId);
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
   if (events.every((event) => event.id === eventId)) return null;
 
   const prices = events.map((event) => event.minPriceKurus).filter((price) => price !== null);
   const bestPrice = new Set(prices).size > 1 ? Math.min(...prices) : undefined;
+
+  function centreTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ x: layout.x - (windowWidth - layout.width) / 2, animated: false });
+  }
 
   return (
     <>
@@ -87,20 +96,23 @@ export function OtherDatesSection({ eventId }: { eventId: string }): ReactElemen
         }
         style={tw`pb-0`}
       />
-      <FlatList
+      <ScrollView
+        ref={scrollRef}
         horizontal
-        data={events}
-        renderItem={({ item }) => (
-          <DateTile
-            event={item}
-            isCurrent={item.id === eventId}
-            isCheapest={item.minPriceKurus === bestPrice}
-          />
-        )}
         showsHorizontalScrollIndicator={false}
         style={tw`-mx-5 grow-0`}
         contentContainerStyle={tw`gap-2.5 px-5 pt-3.5`}
-      />
+      >
+        {events.map((event) => (
+          <DateTile
+            key={event.id}
+            event={event}
+            isCurrent={event.id === eventId}
+            isCheapest={event.minPriceKurus === bestPrice}
+            onLayout={event.id === eventId ? centreTile : undefined}
+          />
+        ))}
+      </ScrollView>
     </>
   );
 }

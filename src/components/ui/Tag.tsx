@@ -9,7 +9,7 @@ interface TagProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
-  /** Keeps its size under large text, for a tag over a thumbnail. */
+  /** Keeps its size under large text, for a tag that overlaps other content. */
   isSmall?: boolean;
   style?: StyleProp<ViewStyle>;
 }
