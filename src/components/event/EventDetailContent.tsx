@@ -18,10 +18,9 @@ import { EventSafetyRows } from '../safety/EventSafetyRows';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { AboutSection } from './AboutSection';
 import { EventDetailHeader } from './EventDetailHeader';
-import { EventGallery } from './EventGallery';
+import { EventGallery, GALLERY_HEIGHT } from './EventGallery';
 import { EventSummary } from './EventSummary';
 
-const GALLERY_HEIGHT = 184;
 const COLLAPSE_OFFSET = 96;
 
 export function EventDetailContent({

@@ -9,6 +9,9 @@ import { Touchable } from '../ui/Touchable';
 import { EventImage } from './EventImage';
 import { ImageViewer } from './ImageViewer';
 
+/** Excludes the status bar, which the gallery also covers. */
+export const GALLERY_HEIGHT = 184;
+
 interface EventGalleryProps {
   event: Pick<EventDetail, 'imageUrls' | 'category'>;
   height: number;

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { EventCard } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { isMultiDayEvent } from '../../utils/eventSchedule';
 import { FavouriteButton } from '../favourites/FavouriteButton';
@@ -64,6 +65,7 @@ export const EventListCard = memo(function EventListCard({
   const { tw } = useTheme();
   const formatters = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { formatDate, formatDistance } = formatters;
 
   const isInactive = event.status === 'past' || event.status === 'cancelled';
@@ -91,21 +93,26 @@ export const EventListCard = memo(function EventListCard({
         style={tw`gap-2.5 p-3`}
       >
         <View style={tw`flex-row gap-3`}>
-          <EventImage
-            imageUrl={event.imageUrl}
-            category={event.category}
-            style={tw.style('h-22 w-22 rounded-button', isInactive && 'opacity-50')}
-          >
+          <View style={tw.style(isNarrow ? 'h-18 w-18' : 'h-22 w-22')}>
+            <EventImage
+              imageUrl={event.imageUrl}
+              category={event.category}
+              style={tw.style(
+                'absolute inset-0 rounded-button border border-border',
+                isInactive && 'opacity-50',
+              )}
+            />
             <Tag
               label={formatDate(event.startsAt, 'dayMonth')}
               tone={isInactive ? 'neutral' : event.source === 'user' ? 'meetupFill' : 'accentFill'}
               isSmall
-              style={tw`m-1.5 px-1.5 py-0.5`}
+              style={tw.style('px-1.5 py-0.5', isNarrow ? 'm-1' : 'm-1.5')}
             />
-          </EventImage>
+          </View>
           <View style={tw`flex-1 gap-1`}>
             <AppText
-              variant="cardTitle"
+              variant={isNarrow ? 'body' : 'cardTitle'}
+              weight="semibold"
               color={isInactive ? 'textMuted' : 'text'}
               numberOfLines={3}
               style={tw`pr-7`}

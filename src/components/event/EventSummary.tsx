@@ -27,20 +27,22 @@ export function EventSummary({ event }: { event: EventDetail }): ReactElement {
   const { tw } = useTheme();
   const { status, category } = event;
   const statusKey = event.hiddenBy === 'moderator' ? 'removed' : status;
-  const isMeetup = event.source === 'user';
-  const costNote = isMeetup && t(event.listedEventId ? 'event.ticketNotIncluded' : 'common.free');
+  const costNote = t(event.listedEventId ? 'event.ticketNotIncluded' : 'common.free');
 
   return (
     <>
-      <Tag
-        icon={CATEGORY_ICONS[category]}
-        tone={isMeetup ? 'meetup' : 'accent'}
-        label={[t(`common.categories.${category}`), costNote].filter(Boolean).join(' · ')}
-      />
+      {event.source === 'user' && (
+        <Tag
+          icon={CATEGORY_ICONS[category]}
+          tone="meetup"
+          label={`${t(`common.categories.${category}`)} · ${costNote}`}
+          style={tw`mb-2`}
+        />
+      )}
       <AppText
         role="heading"
         variant={event.title.length > LONG_TITLE_LENGTH ? 'heading' : 'screenTitle'}
-        style={tw`py-2`}
+        style={tw`pb-2`}
       >
         {event.title}
       </AppText>

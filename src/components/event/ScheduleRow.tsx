@@ -23,7 +23,8 @@ function describeDuration(startsAt: string, endsAt: string, t: TFunction): strin
   const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60];
   return [hours > 0 && t('event.hoursShort', { hours }), minutes > 0 && t('common.minutesShort', { minutes })]
     .filter(Boolean)
-    .join(' ');
+    .join(' ')
+    .replace(/ /g, '\u00A0');
 }
 
 export function ScheduleRow({ event }: { event: EventDetail }): ReactElement {
@@ -40,6 +41,7 @@ export function ScheduleRow({ event }: { event: EventDetail }): ReactElement {
       icon={Calendar}
       title={formatDate(startsAt, 'longDateTime')}
       details={[
+        event.source === 'listed' && t(`common.categories.${event.category}`),
         event.status === 'scheduled' && describeCountdown(startsAt, t),
         length,
         !isPhoneOnIstanbulTime() && t('common.istanbulTime'),

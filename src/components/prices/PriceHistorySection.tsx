@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { EventDetail } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
+import { getErrorMessage } from '../../i18n/errorMessage';
 import { usePriceHistory } from '../../services/prices';
 import { countDaysFromToday } from '../../utils/istanbulTime';
 import { AppText } from '../ui/AppText';
@@ -36,7 +37,12 @@ export function PriceHistorySection({ event, children }: PriceHistorySectionProp
   function renderChart(): ReactElement {
     if (!history && error)
       return (
-        <Button label={t('common.retry')} variant="outline" size="small" onPress={() => void refetch()} />
+        <View style={tw`gap-3`}>
+          <AppText variant="label" weight="regular" color="textMuted">
+            {getErrorMessage(error)}
+          </AppText>
+          <Button label={t('common.retry')} variant="secondary" size="small" onPress={() => void refetch()} />
+        </View>
       );
     if (!history)
       return (

@@ -4,7 +4,7 @@ import { getProblem } from '../../api/problem';
 import { EventDetailContent } from '../../components/event/EventDetailContent';
 import { EventDetailSkeleton } from '../../components/event/EventDetailSkeleton';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { QueryContent } from '../../components/ui/QueryContent';
+import { ErrorState } from '../../components/ui/ErrorState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useBrowseEventsAction } from '../../hooks/useBrowseEventsAction';
@@ -19,6 +19,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
   const isGone = ['not_found', 'invalid_input'].includes(getProblem(query.error)?.code ?? '');
 
   if (query.data && !isGone) return <EventDetailContent event={query.data} savedAt={query.dataUpdatedAt} />;
+  if (!query.error) return <EventDetailSkeleton />;
   return (
     <Screen>
       <ScreenHeader title="" />
@@ -30,9 +31,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
           action={browseAction}
         />
       ) : (
-        <QueryContent query={query} skeleton={<EventDetailSkeleton />}>
-          {() => null}
-        </QueryContent>
+        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
       )}
     </Screen>
   );
