@@ -1,3 +1,4 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,12 +6,14 @@ import { View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFilterQuery } from '../../hooks/useFilterQuery';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { createFilterForm, parseFilterForm, type FilterForm } from '../../schemas/filterForm';
 import { useEventCount } from '../../services/events';
 import { DEFAULT_FILTERS, updateFilters, useFiltersStore, type FilterScope } from '../../store/filters';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { CategoryField } from './CategoryField';
 import { CityField } from './CityField';
@@ -36,6 +39,7 @@ function FilterFooter({ scope, control, onReset, onClose }: FilterFooterProps): 
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { formatNumber } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const form = useWatch({ control }) as FilterForm;
   const { filters } = parseFilterForm(form);
   const countedFilters = parseFilterForm(useDebouncedValue(form, COUNT_DELAY_MS)).filters;
@@ -49,7 +53,16 @@ function FilterFooter({ scope, control, onReset, onClose }: FilterFooterProps): 
 
   return (
     <BottomBar>
-      <Button label={t('filters.reset')} variant="secondary" onPress={onReset} style={tw`px-4`} />
+      {isNarrow ? (
+        <IconButton
+          icon={RotateCcw}
+          label={t('filters.reset')}
+          onPress={onReset}
+          style={tw`h-13 w-13 rounded-button border-0 bg-surface-raised`}
+        />
+      ) : (
+        <Button label={t('filters.reset')} variant="secondary" onPress={onReset} style={tw`px-4`} />
+      )}
       <Button
         label={
           hasCount ? t('filters.showCount', { count, total: formatNumber(count) }) : t('filters.showEvents')

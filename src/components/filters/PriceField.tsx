@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { formatPriceInput, parseFilterForm, type FilterForm } from '../../schemas/filterForm';
 import { Chip, ChipGroup } from '../ui/Chip';
+import { FieldError } from '../ui/Field';
 import { TextField } from '../ui/TextField';
 
 const PRESET_MAXIMUMS_KURUS = [0, 30_000, 75_000];
@@ -21,9 +22,9 @@ export function PriceField({ control }: { control: Control<FilterForm> }): React
     priceMax: useController({ control, name: 'priceMax' }).field,
   };
   const { filters, errors } = parseFilterForm(useWatch({ control }) as FilterForm);
+  const error = errors.priceMin ?? errors.priceMax;
 
   function renderInput(name: keyof typeof fields, placeholder: string): ReactElement {
-    const error = errors[name];
     return (
       <TextField
         label={t(`filters.${name}`)}
@@ -34,7 +35,7 @@ export function PriceField({ control }: { control: Control<FilterForm> }): React
         maxLength={MAX_INPUT_LENGTH}
         value={fields[name].value}
         onChangeText={fields[name].onChange}
-        error={error && t(`filters.errors.${error}`)}
+        isInvalid={errors[name] !== undefined}
         style={tw`flex-1`}
       />
     );
@@ -51,6 +52,7 @@ export function PriceField({ control }: { control: Control<FilterForm> }): React
         {renderInput('priceMin', '0')}
         {renderInput('priceMax', t('filters.noLimit'))}
       </View>
+      {error && <FieldError message={t(`filters.errors.${error}`)} />}
       <ChipGroup>
         {PRESET_MAXIMUMS_KURUS.map((kurus) => {
           const isSelected = filters?.priceMaxKurus === kurus && !filters.priceMinKurus;

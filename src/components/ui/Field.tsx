@@ -12,6 +12,18 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export function FieldError({ message }: { message: string }): ReactElement {
+  const { tw, colors } = useTheme();
+  return (
+    <View role="alert" style={tw`flex-row gap-1.5`}>
+      <CircleAlert size={15} color={colors.danger} style={tw`mt-0.5`} />
+      <AppText variant="caption" color="danger" style={tw`flex-1`}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
 /** A form control with its label above and its error below. */
 export function Field({
   label,
@@ -20,7 +32,7 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   return (
     <View style={[tw`gap-2`, style]}>
       {!isLabelHidden && (
@@ -29,14 +41,7 @@ export function Field({
         </AppText>
       )}
       {children}
-      {error ? (
-        <View role="alert" style={tw`flex-row gap-1.5`}>
-          <CircleAlert size={15} color={colors.danger} style={tw`mt-0.5`} />
-          <AppText variant="caption" color="danger" style={tw`flex-1`}>
-            {error}
-          </AppText>
-        </View>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
     </View>
   );
 }

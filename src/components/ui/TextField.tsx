@@ -10,6 +10,8 @@ import { IsInSheetContext } from './Sheet';
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: LucideIcon;
   trailing?: ReactNode;
+  /** Marks the box without `error`, for a message that the caller shows. */
+  isInvalid?: boolean;
 }
 
 export function TextField({
@@ -19,6 +21,7 @@ export function TextField({
   style,
   icon: Icon,
   trailing,
+  isInvalid = Boolean(error),
   onFocus,
   onBlur,
   ...inputProps
@@ -30,9 +33,7 @@ export function TextField({
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} error={error} style={style}>
-      <View
-        style={tw.style(FIELD_BOX_CLASSES, isFocused && 'border-accent', Boolean(error) && 'border-danger')}
-      >
+      <View style={tw.style(FIELD_BOX_CLASSES, isFocused && 'border-accent', isInvalid && 'border-danger')}>
         {Icon && <Icon size={18} color={colors.textMuted} />}
         <Input
           aria-label={label}
