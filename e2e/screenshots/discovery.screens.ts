@@ -11,7 +11,15 @@ import {
 } from '../support/discovery';
 import { findListedEvent } from '../support/events';
 import { cancelMeetup, createMeetup } from '../support/meetups';
-import { defineScreenshots, failRequests, scrollToTop, stallRequests } from '../support/screenshots';
+import {
+  defineScreenshots,
+  EMPTY_LIST,
+  failRequests,
+  scrollToTop,
+  stallRequests,
+  answerRequests,
+  waitForSkeletonRemoval,
+} from '../support/screenshots';
 
 defineScreenshots('recommendations and event actions', async ({ openApp, capture, language, t }) => {
   const account = await createAccount('Ece', { language });
@@ -94,7 +102,7 @@ defineScreenshots('saved favourites', async ({ openApp, capture, language }) => 
   const page = await openApp({
     path: '/favourites',
     storage: createSessionStorage(account),
-    preparePage: (newPage) => newPage.route(/\/favourites\?/, (route) => route.fulfill({ json })),
+    preparePage: answerRequests(/\/favourites\?/, json),
   });
   await waitForStoredFavourite(page, account, meetup.id);
   await capture(page, 'discovery-favourites');
@@ -114,27 +122,31 @@ defineScreenshots('artists', async ({ openApp, capture, language, t }) => {
 
   const name = EXAMPLE_TITLES.newDate;
   await Promise.all([page.waitForResponse(/\/artists\?q=lodos/), page.getByRole('textbox').fill('lodos')]);
-  await page.getByRole('button', { name: new RegExp(`^${name}, `) }).click();
+  await page.getByRole('button', { name: new RegExp(`^${name}(,|$)`) }).click();
   await page.getByText(t('discovery.artists.upcoming')).waitFor();
   await capture(page, 'discovery-artist');
   await page.getByRole('button', { name: t('discovery.artists.followLabel', { name }) }).click();
   await page.getByRole('button', { name: t('common.back') }).click();
   await page.getByRole('textbox').clear();
   await capture(page, 'discovery-artists');
+  await page.getByRole('textbox').fill('xyzzy');
+  await page.getByRole('button', { name: t('discovery.search.startOver') }).waitFor();
+  await capture(page, 'discovery-artists-no-matches');
 });
 
 for (const [state, interceptRequests] of [
   ['loading', stallRequests],
   ['error', failRequests],
 ] as const) {
-  defineScreenshots(`discovery ${state} states`, async ({ openApp, capture, language }) => {
+  defineScreenshots(`discovery ${state} states`, async ({ openApp, capture, language, t }) => {
     const storage = createSessionStorage(await createAccount('Ece', { language }));
     const page = await openApp({
       path: '/search',
       storage,
       preparePage: interceptRequests(new RegExp(`^${getApiUrl()}/(search|favourites|artists|venues)`)),
     });
-    await page.getByRole('textbox').fill('lodos');
+    await Promise.all([page.waitForRequest(/\/search\?/), page.getByRole('textbox').fill('lodos')]);
+    if (state === 'error') await waitForSkeletonRemoval(page);
     await capture(page, `discovery-search-${state}`);
     const artist = await findArtist(EXAMPLE_TITLES.newDate);
     for (const [name, path] of Object.entries({
@@ -143,7 +155,38 @@ for (const [state, interceptRequests] of [
       artist: `/artists/${artist.id}`,
     })) {
       await page.goto(path);
+      await page
+        .getByRole('button', { name: t(state === 'error' ? 'common.retry' : 'common.back') })
+        .waitFor();
       await capture(page, `discovery-${name}-${state}`);
     }
   });
 }
+
+defineScreenshots('artist without events, and offline', async ({ openApp, capture, t }) => {
+  const { id } = await findArtist(EXAMPLE_TITLES.newDate);
+  const page = await openApp({
+    path: `/artists/${id}`,
+    preparePage: answerRequests(/\/artists\/.+\/events/, EMPTY_LIST),
+  });
+  await page.getByText(t('discovery.noUpcomingEvents')).waitFor();
+  await capture(page, 'discovery-artist-empty');
+  await page.context().setOffline(true);
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'discovery-artist-offline');
+});
+
+defineScreenshots('venue without content', async ({ openApp, capture }) => {
+  const url = /\/venues\/.+\/events/;
+  for (const [state, preparePage] of Object.entries({
+    loading: stallRequests(url),
+    error: failRequests(url),
+    empty: answerRequests(url, EMPTY_LIST),
+  })) {
+    const page = await openApp({ path: '/search', preparePage });
+    await page.getByRole('textbox').fill('zorlu');
+    await Promise.all([page.waitForRequest(url), page.getByRole('button', { name: /^Zorlu PSM, / }).click()]);
+    if (state !== 'loading') await waitForSkeletonRemoval(page);
+    await capture(page, `discovery-venue-${state}`);
+  }
+});

@@ -10,9 +10,19 @@ import {
   MAP_FAILURE_STORAGE,
   searchPlace,
 } from '../support/map';
-import { defineScreenshots, failRequests, stallRequests, type Scenario } from '../support/screenshots';
+import {
+  defineScreenshots,
+  EMPTY_LIST,
+  failRequests,
+  stallRequests,
+  answerRequests,
+  waitForSkeletonRemoval,
+  type Scenario,
+} from '../support/screenshots';
 
 const MARKERS_URL = /\/events\/map/;
+const NEARBY_URL = /\/events\/nearby/;
+const PLACES_URL = /\/places\?/;
 
 async function openMap({ openApp, t }: Scenario, options: OpenAppOptions = {}): Promise<Page> {
   const page = await openApp(options);
@@ -32,7 +42,7 @@ defineScreenshots('map, list, search and pin', async (scenario) => {
   await capture(page, 'map-list');
   await page.getByRole('button', { name: t('map.showMap') }).click();
 
-  await page.getByRole('button', { name: t('map.search.placeholder') }).click();
+  await page.getByRole('button', { name: t('map.search.label') }).click();
   await capture(page, 'map-search-prompt');
   await page.getByRole('textbox').fill('moda');
   await expect(page.getByText('Moda', { exact: true }).first()).toBeVisible();
@@ -51,7 +61,7 @@ defineScreenshots('map of the country, and an empty area', async (scenario) => {
   const page = await openMap(scenario);
   await expect(getMarkers(page).first()).toBeAttached();
   await capture(page, 'map-permission-prompt');
-  await searchPlace(page, 'Polatlı', /^Polatlı/, t('map.search.placeholder'));
+  await searchPlace(page, 'Polatlı', /^Polatlı/, t('map.search.label'));
   await expect(page.getByRole('button', { name: t('map.empty.showNearest') })).toBeVisible();
   await capture(page, 'map-empty');
   await page.mouse.move(160, 350);
@@ -106,3 +116,27 @@ defineScreenshots('venue map', async ({ openApp, t, capture }) => {
     .scrollIntoViewIfNeeded();
   await capture(page, 'map-venue');
 });
+
+for (const [state, interceptRequests] of [
+  ['loading', stallRequests],
+  ['error', failRequests],
+  ['empty', (url: RegExp) => answerRequests(url, EMPTY_LIST)],
+] as const) {
+  defineScreenshots(`map list and place search ${state}`, async (scenario) => {
+    const { t, capture } = scenario;
+    const page = await openMap(scenario, { preparePage: interceptRequests(NEARBY_URL) });
+    await interceptRequests(PLACES_URL)(page);
+    await expect(getMarkers(page).first()).toBeAttached();
+    await page.getByTestId('map-footer').getByRole('button').first().click();
+    if (state !== 'loading') await waitForSkeletonRemoval(page);
+    await capture(page, `map-list-${state}`);
+
+    await page
+      .getByRole('button', { name: t('map.search.label') })
+      .first()
+      .click();
+    await Promise.all([page.waitForRequest(PLACES_URL), page.getByRole('textbox').fill('xyzzy')]);
+    if (state !== 'loading') await waitForSkeletonRemoval(page);
+    await capture(page, `map-search-${state}`);
+  });
+}

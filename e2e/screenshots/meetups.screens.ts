@@ -131,8 +131,8 @@ defineScreenshots('meetup place', async ({ openApp, t, capture }) => {
   await pressButton(page, t('common.tabs.Create'));
   await pressButton(page, `${t('meetups.form.place')},`);
   await capture(page, 'meetups-place-picker');
-  await pressButton(page, t('map.search.placeholder'));
-  await page.getByRole('textbox', { name: t('map.search.placeholder') }).fill('kadikoy');
+  await pressButton(page, t('map.search.label'));
+  await page.getByRole('textbox', { name: t('map.search.label') }).fill('kadikoy');
   const result = page.getByRole('button', { name: /^Kadıköy,/ }).first();
   await result.waitFor();
   await capture(page, 'meetups-place-search');

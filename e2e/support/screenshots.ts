@@ -3,7 +3,7 @@ import { createInstance, type TFunction } from 'i18next';
 import { de } from '../../src/i18n/locales/de';
 import { en } from '../../src/i18n/locales/en';
 import { ru } from '../../src/i18n/locales/ru';
-import { test, type OpenApp } from './fixtures';
+import { expect, test, type OpenApp } from './fixtures';
 
 const TRANSLATIONS = { de, en, ru };
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
@@ -97,9 +97,15 @@ export function failRequests(url: RegExp) {
     page.route(url, (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
 }
 
+export const EMPTY_LIST = { items: [], nextCursor: null };
+
 /** A `preparePage` that answers matching requests with `json`. */
 export function answerRequests(url: RegExp, json: unknown) {
   return (page: Page) => page.route(url, (route) => route.fulfill({ json }));
+}
+
+export function waitForSkeletonRemoval(page: Page) {
+  return expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
 /** Scrolls `locator` to just below the header. */

@@ -54,7 +54,7 @@ export function ArtistList({ query, onClear }: { query: string; onClear: () => v
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: bottom + 12 }}
+      contentContainerStyle={[rows.length === 0 && tw`grow`, { paddingBottom: bottom + 12 }]}
       ListHeaderComponent={
         hasNoFollows ? (
           <EmptyState

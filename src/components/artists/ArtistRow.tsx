@@ -13,10 +13,11 @@ export function ArtistRow({ artist, style }: { artist: Artist; style?: StyleProp
   const { tw } = useTheme();
   const navigation = useNavigation();
   const { isFollowed, button } = useFollowToggle(artist);
+  const followerCountText = useFollowerCountText(artist);
   return (
     <ListRow
       title={artist.name}
-      subtitle={useFollowerCountText(artist)}
+      subtitle={artist.followerCount > 0 ? followerCountText : undefined}
       leading={<Avatar name={artist.name} imageUrl={artist.imageUrl} size={46} />}
       onPress={() => navigation.dispatch(StackActions.push('Artist', { artistId: artist.id }))}
       trailing={

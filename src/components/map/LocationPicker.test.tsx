@@ -19,7 +19,7 @@ const onConfirm = jest.fn();
 
 async function searchForModa() {
   await userEvent.press(screen.getByRole('button', { name: 'Search a district or venue' }));
-  await fireEvent.changeText(screen.getByPlaceholderText('Search a district or venue'), 'moda');
+  await fireEvent.changeText(screen.getByPlaceholderText('District or venue'), 'moda');
   await userEvent.press(
     await screen.findByRole('button', { name: 'Moda, Neighbourhood · Kadıköy, İstanbul' }),
   );

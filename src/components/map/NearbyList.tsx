@@ -58,7 +58,7 @@ export function NearbyList({
           <EmptyState
             pose="sleeping"
             title={t('map.empty.title')}
-            action={{ label: t('map.search.placeholder'), onPress: onSearch }}
+            action={{ label: t('map.search.label'), onPress: onSearch }}
           />
         </FilteredEmptyState>
       }

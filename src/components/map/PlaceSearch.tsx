@@ -89,25 +89,34 @@ export function PlaceSearch({ onSelect, onClose }: PlaceSearchProps): ReactEleme
           <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onClose} />
           <SearchField
             autoFocus
-            label={t('map.search.placeholder')}
+            label={t('map.search.label')}
+            placeholder={t('map.search.placeholder')}
             value={text}
             onChangeText={setText}
             style={tw`flex-1`}
           />
         </View>
-        <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`pb-10`}>
-          {query === '' ? (
-            <EmptyState
-              isCompact
-              title={t('map.search.promptTitle')}
-              message={t('map.search.promptMessage')}
-            />
-          ) : (
-            <QueryContent query={places} skeleton={<RowListSkeleton rowCount={4} />}>
-              {renderPlaces}
-            </QueryContent>
-          )}
-          <AppText variant="caption" color="textMuted" style={tw`px-8 pt-4 text-center`}>
+        <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`grow pb-4`}>
+          {/* The wrapper keeps an empty state at the top, above the keyboard. */}
+          <View>
+            {query === '' ? (
+              <EmptyState
+                isCompact
+                title={t('map.search.promptTitle')}
+                message={t('map.search.promptMessage')}
+              />
+            ) : (
+              <QueryContent query={places} skeleton={<RowListSkeleton rowCount={4} />}>
+                {renderPlaces}
+              </QueryContent>
+            )}
+          </View>
+          <AppText
+            variant="tabLabel"
+            weight="regular"
+            color="textMuted"
+            style={tw`mt-auto px-5 pt-4 text-center`}
+          >
             {t('map.attribution')}
           </AppText>
         </KeyboardAwareScrollView>

@@ -15,16 +15,16 @@ export function PlaceSearchButton({
 }): ReactElement {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
-  const placeholder = t('map.search.placeholder');
+  const label = t('map.search.label');
   return (
     <Touchable
-      label={placeName ? `${placeholder}, ${placeName}` : placeholder}
+      label={placeName ? `${label}, ${placeName}` : label}
       onPress={onPress}
       style={tw`min-h-11.5 flex-1 flex-row items-center gap-2 rounded-full border border-border bg-surface px-4`}
     >
       <Search size={18} color={colors.textMuted} />
       <AppText color={placeName ? 'text' : 'textMuted'} numberOfLines={1} style={tw`flex-1`}>
-        {placeName ?? placeholder}
+        {placeName ?? t('map.search.placeholder')}
       </AppText>
     </Touchable>
   );

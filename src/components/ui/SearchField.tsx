@@ -12,7 +12,7 @@ interface SearchFieldProps extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
-/** `label` is also the placeholder. */
+/** `label` is the default placeholder. */
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
