@@ -1,4 +1,11 @@
-import { defineScreenshots, failRequests, stallRequests } from '../support/screenshots';
+import { blockApiAccess } from '../support/discovery';
+import {
+  defineScreenshots,
+  EMPTY_LIST,
+  failRequests,
+  stallRequests,
+  answerRequests,
+} from '../support/screenshots';
 
 const FEED_URL = /\/(events|recommendations)(\?|$)/;
 
@@ -14,15 +21,17 @@ defineScreenshots('feed', async ({ openApp, capture }) => {
   await capture(page, 'feed-offline');
 });
 
-defineScreenshots('feed states', async ({ openApp, capture }) => {
+const FEED_STATES = [
+  { name: 'error', preparePage: failRequests(FEED_URL), titleKey: 'errors.loadFailedTitle' },
+  { name: 'unreachable', preparePage: blockApiAccess, titleKey: 'errors.unreachableTitle' },
+  { name: 'empty', preparePage: answerRequests(FEED_URL, EMPTY_LIST), titleKey: 'feed.empty.title' },
+] as const;
+
+defineScreenshots('feed states', async ({ openApp, t, capture }) => {
   await capture(await openApp({ preparePage: stallRequests(FEED_URL) }), 'feed-loading');
-  await capture(await openApp({ preparePage: failRequests(FEED_URL) }), 'feed-error');
-  const json = { items: [], nextCursor: null };
-  await capture(
-    await openApp({
-      preferences: { homeCity: null },
-      preparePage: (page) => page.route(FEED_URL, (route) => route.fulfill({ json })),
-    }),
-    'feed-empty',
-  );
+  for (const { name, preparePage, titleKey } of FEED_STATES) {
+    const page = await openApp({ preferences: { homeCity: null }, preparePage });
+    await page.getByText(t(titleKey)).waitFor();
+    await capture(page, `feed-${name}`);
+  }
 });
