@@ -1,6 +1,7 @@
 import type { Executor } from '../db/client.ts';
 import type { ServerFrame } from './frames.ts';
-import { publishSignal, type FrameDelivery, type SocketSelector } from './signals.ts';
+import { publishSignal } from './signalRepository.ts';
+import type { FrameDelivery, SocketSelector } from './signals.ts';
 
 // Each function takes effect on every server process when the executor's transaction commits.
 

@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { AppContext } from '../context.ts';
 import { describeError } from '../db/errors.ts';
-import { prepareMessageDelivery } from '../modules/chat/messageDelivery.ts';
+import { findMessageDeliveries } from '../modules/chat/messageDelivery.ts';
 import { closeRevokedSockets } from './closeRevokedSockets.ts';
 import type { FrameDelivery, Signal } from './signals.ts';
 import type { SocketRegistry } from './socketRegistry.ts';
@@ -11,14 +11,11 @@ const RESYNC_RETRY_DELAY_MS = 250;
 /** Turns signals into frames, one at a time, so that every socket receives them in commit order. */
 export class SignalDispatcher {
   private queue = Promise.resolve();
-  private readonly findMessageDeliveries;
 
   constructor(
     private readonly context: AppContext,
     private readonly registry: SocketRegistry,
-  ) {
-    this.findMessageDeliveries = prepareMessageDelivery(context.database);
-  }
+  ) {}
 
   enqueueSignal(signal: Signal): void {
     this.queue = this.queue
@@ -41,7 +38,7 @@ export class SignalDispatcher {
     if (this.registry.isEmpty()) return;
     switch (signal.type) {
       case 'message':
-        return this.sendDeliveries(await this.findMessageDeliveries(signal.messageId));
+        return this.sendDeliveries(await findMessageDeliveries(this.context.database, signal.messageId));
       case 'frames':
         return this.sendDeliveries(signal.deliveries);
       case 'close':

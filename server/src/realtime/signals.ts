@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sql, type SQL } from 'drizzle-orm';
-import type { Executor } from '../db/client.ts';
 import type { ServerFrame } from './frames.ts';
 
 export const SIGNAL_CHANNEL = 'realtime';
@@ -21,24 +19,16 @@ export type Signal =
   | { type: 'frames'; deliveries: FrameDelivery[] }
   | { type: 'close'; selector: SocketSelector };
 
-/**
- * An expression that sends `signal` when its transaction commits, as chunks of `id:remainingCount:base64`.
- * The id keeps PostgreSQL from merging equal payloads.
- */
-export function createSignalExpression(signal: Signal): SQL {
+/** Chunks of `id:remainingCount:base64`. The id keeps PostgreSQL from merging equal payloads. */
+export function encodeSignal(signal: Signal): string[] {
   const id = randomUUID();
   const encoded = Buffer.from(JSON.stringify(signal)).toString('base64');
   const chunkCount = Math.ceil(encoded.length / CHUNK_LENGTH);
-  const payloads = Array.from(
+  return Array.from(
     { length: chunkCount },
     (_, index) =>
       `${id}:${chunkCount - index - 1}:${encoded.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH)}`,
   );
-  return sql`(select count(pg_notify(${SIGNAL_CHANNEL}, payload)) from unnest(${sql.param(payloads)}::text[]) payload)`;
-}
-
-export async function publishSignal(executor: Executor, signal: Signal): Promise<void> {
-  await executor.execute(sql`select ${createSignalExpression(signal)}`);
 }
 
 /** Returns the signal at its last chunk. PostgreSQL delivers a transaction's payloads consecutively. */

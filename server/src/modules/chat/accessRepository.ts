@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
-import type { Executor, Transaction } from '../../db/client.ts';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.ts';
+import { prepareQuery, prepareStatement, type Bindable } from '../../db/prepareQuery.ts';
 import { events } from '../../db/schema/events.ts';
 import { canAccessRoom } from './messageVisibility.ts';
 
@@ -8,21 +9,21 @@ export interface RoomMember {
   userId: string;
 }
 
+const lockEventRow = prepareStatement<{ eventId: string }>(
+  ({ eventId }) => sql`select from ${events} where ${events.id} = ${eventId} for no key update`,
+);
+
 /** Serialises the room's writes with each other and with joining, leaving and cancelling. */
 export async function lockRoom(transaction: Transaction, eventId: string): Promise<void> {
-  await transaction.select({ id: events.id }).from(events).where(eq(events.id, eventId)).for('no key update');
+  await lockEventRow(transaction, { eventId });
 }
 
-/** Undefined without room access. */
-export async function selectAccessibleRoom(
-  executor: Executor,
-  { eventId, userId }: RoomMember,
-): Promise<Pick<typeof events.$inferSelect, 'hostId' | 'status'> | undefined> {
-  const [event] = await executor
-    .select({ hostId: events.hostId, status: events.status })
-    .from(events)
-    .where(and(eq(events.id, eventId), canAccessRoom(userId)))
-    .prepare('select_room_access')
-    .execute();
-  return event;
+/** The FROM and WHERE clauses that give the room's event, or no row without room access. */
+export function buildAccessibleRoomClauses({ eventId, userId }: Bindable<RoomMember>): SQL {
+  return sql`from ${events} where ${events.id} = ${eventId} and ${canAccessRoom(userId)}`;
 }
+
+export const selectAccessibleRoom = prepareQuery(
+  { hostId: events.hostId, status: events.status },
+  buildAccessibleRoomClauses,
+);

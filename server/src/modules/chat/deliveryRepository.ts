@@ -1,5 +1,6 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/client.ts';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../db/client.ts';
+import { prepareQuery, type Bindable } from '../../db/prepareQuery.ts';
 import { attendances } from '../../db/schema/attendances.ts';
 import { events } from '../../db/schema/events.ts';
 import { messages } from '../../db/schema/messages.ts';
@@ -19,21 +20,20 @@ function selectAttendeeIds(condition: SQL): SQL<string[]> {
       and ${condition} and ${isEventAccessible(attendances.userId)})`;
 }
 
-/** Returns a function that finds a message and its current recipients in one query. */
-export function prepareDeliveryQuery(database: Database): (messageId: string) => Promise<DeliveryRow[]> {
-  const isVisible = isMessageVisible(attendances.userId);
-  const query = database
-    .select({
-      ...messageColumns,
-      viewerIds: selectAttendeeIds(isVisible),
-      formerViewerIds: selectAttendeeIds(
-        sql`${messages.changeSequence} > ${messages.sequence} and not ${isVisible}`,
-      ),
-    })
-    .from(messages)
-    .innerJoin(events, eq(events.id, messages.eventId))
-    .where(eq(messages.id, sql.placeholder('messageId')))
-    .prepare('select_message_delivery');
+const isVisible = isMessageVisible(attendances.userId);
 
-  return (messageId) => query.execute({ messageId });
-}
+/** A message and its current recipients. */
+export const selectDeliveryRows: (
+  executor: Executor,
+  values: { messageId: string },
+) => Promise<DeliveryRow[]> = prepareQuery(
+  {
+    ...messageColumns,
+    viewerIds: selectAttendeeIds(isVisible),
+    formerViewerIds: selectAttendeeIds(
+      sql`${messages.changeSequence} > ${messages.sequence} and not ${isVisible}`,
+    ),
+  },
+  ({ messageId }: Bindable<{ messageId: string }>) =>
+    sql`from ${messages} join ${events} on ${events.id} = ${messages.eventId} where ${messages.id} = ${messageId}`,
+);

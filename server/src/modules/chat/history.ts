@@ -14,7 +14,7 @@ export const MAX_CHANGE_COUNT = 500;
 
 /** Read before the messages, so that a concurrent change is repeated by the next catch-up, never skipped. */
 async function requireSyncState(executor: Executor, member: RoomMember): Promise<SyncState> {
-  const syncState = await selectSyncState(executor, member);
+  const [syncState] = await selectSyncState(executor, member);
   if (!syncState) throw createAccessError(member);
   return syncState;
 }
@@ -25,7 +25,11 @@ export async function listMessages(
   { cursor, limit }: { cursor?: number; limit: number },
 ): Promise<MessagePage> {
   const syncState = await requireSyncState(executor, member);
-  const rows = await selectVisibleMessages(executor, member, cursor, limit + 1);
+  const rows = await selectVisibleMessages(executor, {
+    ...member,
+    beforeSequence: cursor,
+    rowCount: limit + 1,
+  });
   const items = rows.slice(0, limit).map(mapMessage);
   return { items, nextCursor: rows.length > limit ? String(items.at(-1)!.sequence) : null, ...syncState };
 }

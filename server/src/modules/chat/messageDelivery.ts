@@ -1,12 +1,11 @@
-import type { Database } from '../../db/client.ts';
+import type { Executor } from '../../db/client.ts';
 import type { FrameDelivery } from '../../realtime/signals.ts';
-import { prepareDeliveryQuery, type DeliveryRow } from './deliveryRepository.ts';
+import { selectDeliveryRows, type DeliveryRow } from './deliveryRepository.ts';
 import { mapMessage, mapRemovedMessage } from './messageRow.ts';
 
-/** Returns a function that finds a message's frames and their current recipients. */
-export function prepareMessageDelivery(database: Database): (messageId: string) => Promise<FrameDelivery[]> {
-  const selectDeliveryRows = prepareDeliveryQuery(database);
-  return async (messageId) => (await selectDeliveryRows(messageId)).flatMap(createDeliveries);
+/** A message's frames and their current recipients. */
+export async function findMessageDeliveries(executor: Executor, messageId: string): Promise<FrameDelivery[]> {
+  return (await selectDeliveryRows(executor, { messageId })).flatMap(createDeliveries);
 }
 
 function createDeliveries(row: DeliveryRow): FrameDelivery[] {

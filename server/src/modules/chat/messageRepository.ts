@@ -1,15 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
+import { listColumns, prepareStatement } from '../../db/prepareQuery.ts';
 import { messages } from '../../db/schema/messages.ts';
-import { createSignalExpression } from '../../realtime/signals.ts';
+import { createSignalExpression } from '../../realtime/signalRepository.ts';
+import { encodeSignal } from '../../realtime/signals.ts';
 import { lockRoom, type RoomMember } from './accessRepository.ts';
-import { mapMessage, messageColumns } from './messageRow.ts';
+import { mapMessage, messageColumns, type MessageRow } from './messageRow.ts';
 import { isMessageVisible } from './messageVisibility.ts';
 import type { ChatMessage } from './schemas.ts';
 
-export type NewMessage = Omit<typeof messages.$inferInsert, 'id' | 'sequence' | 'changeSequence'>;
-type MessageUpdate = Partial<Pick<NewMessage, 'isConfirmed' | 'isHidden'>>;
+type MessageValues = typeof messages.$inferInsert;
+export type NewMessage = Pick<
+  MessageValues,
+  'eventId' | 'senderId' | 'clientMessageId' | 'kind' | 'text' | 'systemCode' | 'lat' | 'lng' | 'createdAt'
+>;
+type MessageUpdate = Pick<MessageValues, 'isConfirmed' | 'isHidden'>;
 
 /** The current value of the room's counter. */
 export function selectLastSequence(event: string | SQLWrapper): SQL<number> {
@@ -17,9 +23,32 @@ export function selectLastSequence(event: string | SQLWrapper): SQL<number> {
 }
 
 /** A RETURNING selection that also delivers the written message on commit, which saves a round trip. */
-function createPublishingColumns(messageId: string): typeof messageColumns & { signal: SQL } {
-  return { ...messageColumns, signal: createSignalExpression({ type: 'message', messageId }) };
+function createPublishingColumns(
+  signalPayloads: string[] | Placeholder,
+): typeof messageColumns & { signal: SQL } {
+  return { ...messageColumns, signal: createSignalExpression(signalPayloads) };
 }
+
+const insertMessage = prepareStatement<NewMessage & { id: string; signalPayloads: string[] }, MessageRow>(
+  ({ id, eventId, kind, createdAt, signalPayloads, ...optionalValues }) => {
+    const {
+      senderId = null,
+      clientMessageId = null,
+      text = null,
+      systemCode = null,
+      lat = null,
+      lng = null,
+    } = optionalValues;
+    const sequence = sql`${selectLastSequence(eventId)} + 1`;
+    return sql`
+      insert into ${messages} (id, event_id, sequence, change_sequence, sender_id, client_message_id,
+        kind, text, system_code, lat, lng, created_at)
+      values (${id}, ${eventId}, ${sequence}, ${sequence}, ${senderId}, ${clientMessageId},
+        ${kind}, ${text}, ${systemCode}, ${lat}, ${lng}, ${createdAt})
+      on conflict (sender_id, client_message_id) do nothing
+      returning ${listColumns(createPublishingColumns(signalPayloads))}`;
+  },
+);
 
 /**
  * Stores a message and delivers it on commit. The transaction must hold `lockRoom`.
@@ -30,12 +59,8 @@ export async function appendMessage(
   values: NewMessage,
 ): Promise<ChatMessage | undefined> {
   const id = randomUUID();
-  const sequence = sql`${selectLastSequence(values.eventId)} + 1`;
-  const [row] = await transaction
-    .insert(messages)
-    .values({ ...values, id, sequence, changeSequence: sequence })
-    .onConflictDoNothing({ target: [messages.senderId, messages.clientMessageId] })
-    .returning(createPublishingColumns(id));
+  const signalPayloads = encodeSignal({ type: 'message', messageId: id });
+  const [row] = await insertMessage(transaction, { ...values, id, signalPayloads });
   return row && mapMessage(row);
 }
 
@@ -50,7 +75,7 @@ export async function changeMessage(
     .update(messages)
     .set({ ...update, changeSequence: sql`${selectLastSequence(eventId)} + 1` })
     .where(eq(messages.id, id))
-    .returning(createPublishingColumns(id));
+    .returning(createPublishingColumns(encodeSignal({ type: 'message', messageId: id })));
   if (!row) throw new Error(`message (${id}) does not exist`);
   return mapMessage(row);
 }

@@ -1,5 +1,6 @@
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
+import { prepareStatement } from '../../db/prepareQuery.ts';
 import { events } from '../../db/schema/events.ts';
 import { messages, readPositions } from '../../db/schema/messages.ts';
 import { isAuthorVisible } from '../visibility/visibility.ts';
@@ -32,16 +33,11 @@ export async function advanceReadPosition(
   return position!;
 }
 
-export async function saveJoinedSequence(
-  transaction: Transaction,
-  member: RoomMember,
-  joinedSequence: number,
-): Promise<void> {
-  await transaction
-    .insert(readPositions)
-    .values({ ...member, joinedSequence })
-    .onConflictDoUpdate({ target: [readPositions.eventId, readPositions.userId], set: { joinedSequence } });
-}
+export const saveJoinedSequence = prepareStatement<RoomMember & { sequence: number }>(
+  ({ eventId, userId, sequence }) => sql`
+    insert into ${readPositions} (event_id, user_id, joined_sequence) values (${eventId}, ${userId}, ${sequence})
+    on conflict (event_id, user_id) do update set joined_sequence = excluded.joined_sequence`,
+);
 
 /** Only the authors of the newly read messages have a read mark to update. */
 export async function selectAuthorIds(

@@ -13,7 +13,7 @@ export function createAccessError({ eventId }: RoomMember): ProblemError {
 }
 
 export async function requireRoomAccess(executor: Executor, member: RoomMember): Promise<RoomAccess> {
-  const event = await selectAccessibleRoom(executor, member);
+  const [event] = await selectAccessibleRoom(executor, member);
   if (!event) throw createAccessError(member);
   return { isHost: event.hostId === member.userId, isCancelled: event.status === 'cancelled' };
 }

@@ -1,10 +1,12 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
+import { prepareNestedQuery } from '../../db/prepareNestedQuery.ts';
+import { prepareQuery, type Bindable } from '../../db/prepareQuery.ts';
 import { attendances } from '../../db/schema/attendances.ts';
 import { events } from '../../db/schema/events.ts';
 import { messages, readPositions } from '../../db/schema/messages.ts';
 import { eventCardColumns, type EventCardRow } from '../events/eventCard.ts';
-import { isAuthorVisible } from '../visibility/visibility.ts';
+import { isAuthorVisible, type UserReference } from '../visibility/visibility.ts';
 import { messageColumns, type MessageRow } from './messageRow.ts';
 import {
   canAccessRoom,
@@ -24,6 +26,13 @@ interface ChatSummaryRow {
   unreadCount: number;
 }
 
+interface ChatPageValues {
+  userId: string;
+  beforeActivityAt: string | undefined;
+  beforeId: string | undefined;
+  rowCount: number;
+}
+
 interface ChatRoomRow {
   event: EventCardRow;
   hostId: string | null;
@@ -33,52 +42,41 @@ interface ChatRoomRow {
   othersReadSequence: number;
 }
 
-function selectUnreadCount(userId: string): SQL<number> {
+function selectUnreadCount(userId: UserReference): SQL<number> {
   return sql`(select count(*)::integer from ${messages}
     where ${messages.eventId} = ${events.id} and ${isMessageUnread(userId, events.id)})`;
 }
 
+const attendedEvents = sql`${attendances} join ${events} on ${events.id} = ${attendances.eventId}`;
+const lastActivityAt = sql<Date>`coalesce(${messages.createdAt}, ${attendances.joinedAt})`;
+const unreadCount = selectUnreadCount(sql.placeholder('userId'));
+
 /** Latest activity first. A room without messages is dated by the user's joining. */
-export function selectChatSummaries(
-  executor: Executor,
-  userId: string,
-  after: [lastActivityAt: string, eventId: string] | undefined,
-  limit: number,
-): Promise<ChatSummaryRow[]> {
-  const lastVisibleId = sql`(select ${messages.id} from ${messages}
-    where ${messages.eventId} = ${events.id} and ${isMessageVisible(userId)}
-    order by ${messages.sequence} desc limit 1)`;
-  const lastActivityAt = sql`coalesce(${messages.createdAt}, ${attendances.joinedAt})`.mapWith(
-    messages.createdAt,
+export const selectChatSummaries: (executor: Executor, values: ChatPageValues) => Promise<ChatSummaryRow[]> =
+  prepareNestedQuery(
+    { event: eventCardColumns, lastMessage: messageColumns, lastActivityAt, unreadCount },
+    ({ userId, beforeActivityAt, beforeId, rowCount }: Bindable<ChatPageValues>) => {
+      const lastVisibleId = sql`(select ${messages.id} from ${messages}
+      where ${messages.eventId} = ${events.id} and ${isMessageVisible(userId)}
+      order by ${messages.sequence} desc limit 1)`;
+      const isOlder = beforeId
+        ? sql`(${lastActivityAt}, ${events.id}) < (${beforeActivityAt}, ${beforeId})`
+        : undefined;
+      return sql`from ${attendedEvents} left join ${messages} on ${messages.id} = ${lastVisibleId}
+      where ${and(eq(attendances.userId, userId), canAccessRoom(userId), isOlder)}
+      order by ${lastActivityAt} desc, ${events.id} desc limit ${rowCount}`;
+    },
   );
-  return executor
-    .select({
-      event: eventCardColumns,
-      lastMessage: messageColumns,
-      lastActivityAt,
-      unreadCount: selectUnreadCount(userId),
-    })
-    .from(attendances)
-    .innerJoin(events, eq(events.id, attendances.eventId))
-    .leftJoin(messages, eq(messages.id, lastVisibleId))
-    .where(
-      and(
-        eq(attendances.userId, userId),
-        canAccessRoom(userId),
-        after && sql`(${lastActivityAt}, ${events.id}) < (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(desc(lastActivityAt), desc(events.id))
-    .limit(limit);
-}
+
+const selectUnreadTotal = prepareQuery(
+  { count: sql<number>`coalesce(sum(${unreadCount}), 0)::integer` },
+  ({ userId }: Bindable<{ userId: string }>) =>
+    sql`from ${attendedEvents} where ${attendances.userId} = ${userId} and ${canAccessRoom(userId)}`,
+);
 
 /** The number on the Chats tab. */
 export async function countUnreadMessages(executor: Executor, userId: string): Promise<number> {
-  const [total] = await executor
-    .select({ count: sql<number>`coalesce(sum(${selectUnreadCount(userId)}), 0)::integer` })
-    .from(attendances)
-    .innerJoin(events, eq(events.id, attendances.eventId))
-    .where(and(eq(attendances.userId, userId), canAccessRoom(userId)));
+  const [total] = await selectUnreadTotal(executor, { userId });
   return total!.count;
 }
 

@@ -22,8 +22,9 @@ export async function listChats(
   { cursor, limit }: PageQuery,
   reader: Reader,
 ): Promise<ChatPage> {
+  const [beforeActivityAt, beforeId] = decodeCursor(cursor, instantCursorSchema) ?? [];
   const [rows, totalUnreadCount] = await Promise.all([
-    selectChatSummaries(executor, userId, decodeCursor(cursor, instantCursorSchema), limit + 1),
+    selectChatSummaries(executor, { userId, beforeActivityAt, beforeId, rowCount: limit + 1 }),
     countUnreadMessages(executor, userId),
   ]);
   const page = createPage(

@@ -1,6 +1,5 @@
 import type { Transaction } from '../../db/client.ts';
 import type { SystemCode } from '../../db/schema/messages.ts';
-import { lockRoom } from './accessRepository.ts';
 import { appendMessage } from './messageRepository.ts';
 import { saveJoinedSequence } from './readPositionRepository.ts';
 
@@ -12,12 +11,14 @@ interface SystemMessageInput {
   now: Date;
 }
 
-/** Adds a line that each app renders in its own language, and returns the line's sequence. */
+/**
+ * Adds a line that each app renders in its own language, and returns the line's sequence.
+ * The transaction must hold `lockRoom`.
+ */
 export async function appendSystemMessage(
   transaction: Transaction,
   { eventId, code, actorId, now }: SystemMessageInput,
 ): Promise<number> {
-  await lockRoom(transaction, eventId);
   const line = await appendMessage(transaction, {
     eventId,
     kind: 'system',
@@ -28,6 +29,6 @@ export async function appendSystemMessage(
   // Without a clientMessageId the insert cannot conflict.
   const { sequence } = line!;
   if (code === 'joined' && actorId)
-    await saveJoinedSequence(transaction, { eventId, userId: actorId }, sequence);
+    await saveJoinedSequence(transaction, { eventId, userId: actorId, sequence });
   return sequence;
 }

@@ -1,5 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.ts';
+import { prepareQuery, prepareStatement, type Bindable } from '../../db/prepareQuery.ts';
 import { attendances } from '../../db/schema/attendances.ts';
 import { events } from '../../db/schema/events.ts';
 import { users } from '../../db/schema/users.ts';
@@ -16,8 +17,9 @@ export interface AttendanceKey {
   userId: string;
 }
 
-function matchesKey({ eventId, userId }: AttendanceKey): SQL | undefined {
-  return and(eq(attendances.eventId, eventId), eq(attendances.userId, userId));
+interface AttendanceChange extends AttendanceKey {
+  state: AttendanceState;
+  now: Date;
 }
 
 /** A condition on `events`. */
@@ -25,31 +27,41 @@ export function isAttendedBy(userId: string): SQL {
   return sql`${events.id} in (select event_id from attendances where user_id = ${userId} and state = 'going')`;
 }
 
+const selectAttendance = prepareQuery(
+  { state: attendances.state },
+  ({ eventId, userId }: Bindable<AttendanceKey>) =>
+    sql`from ${attendances} where event_id = ${eventId} and user_id = ${userId}`,
+);
+
 export async function selectAttendanceState(
   executor: Executor,
   key: AttendanceKey,
 ): Promise<AttendanceState | undefined> {
-  const [row] = await executor.select({ state: attendances.state }).from(attendances).where(matchesKey(key));
+  const [row] = await selectAttendance(executor, key);
   return row?.state;
 }
+
+const upsertAttendance = prepareStatement<AttendanceChange>(
+  ({ eventId, userId, state, now }) => sql`
+    insert into ${attendances} (event_id, user_id, state, joined_at) values (${eventId}, ${userId}, ${state}, ${now})
+    on conflict (event_id, user_id) do update set state = excluded.state,
+      joined_at = case excluded.state when 'going' then excluded.joined_at else ${attendances.joinedAt} end`,
+);
+
+const recountAttendees = prepareStatement<AttendanceChange>(
+  ({ eventId, now }) => sql`
+    update ${events} set updated_at = ${now},
+      attendee_count = (select count(*) from attendances where event_id = ${eventId} and state = 'going')
+    where id = ${eventId}`,
+);
 
 /**
  * The only writer of attendance. It recounts `attendeeCount`, so the two cannot differ.
  * The caller holds the event's row lock.
  */
-export async function saveAttendance(
-  transaction: Transaction,
-  { eventId, userId, state, now }: AttendanceKey & { state: AttendanceState; now: Date },
-): Promise<void> {
-  await transaction
-    .insert(attendances)
-    .values({ eventId, userId, state, joinedAt: now })
-    .onConflictDoUpdate({
-      target: [attendances.eventId, attendances.userId],
-      set: state === 'going' ? { state, joinedAt: now } : { state },
-    });
-  const attendeeCount = sql`(select count(*) from attendances where event_id = ${eventId} and state = 'going')`;
-  await transaction.update(events).set({ attendeeCount, updatedAt: now }).where(eq(events.id, eventId));
+export async function saveAttendance(transaction: Transaction, change: AttendanceChange): Promise<void> {
+  await upsertAttendance(transaction, change);
+  await recountAttendees(transaction, change);
 }
 
 export function selectAttendees(

@@ -1,5 +1,6 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.ts';
+import { prepareQuery, type Bindable } from '../../db/prepareQuery.ts';
 import { events } from '../../db/schema/events.ts';
 import { eventCardColumns, type EventCardRow } from '../events/eventCard.ts';
 import { isEventAccessible } from '../visibility/visibility.ts';
@@ -15,15 +16,18 @@ export function isLinkedTo(listedEventId: string): SQL {
   return eq(events.listedEventId, listedEventId);
 }
 
+const selectEventRows = prepareQuery(
+  getTableColumns(events),
+  ({ eventId, viewerId }: Bindable<{ eventId: string; viewerId: string | null }>) =>
+    sql`from ${events} where ${events.id} = ${eventId} and ${isEventAccessible(viewerId)}`,
+);
+
 export async function selectAccessibleEvent(
   executor: Executor,
   eventId: string,
   viewerId: string | null,
 ): Promise<EventRow | undefined> {
-  const [row] = await executor
-    .select()
-    .from(events)
-    .where(and(eq(events.id, eventId), isEventAccessible(viewerId)));
+  const [row] = await selectEventRows(executor, { eventId, viewerId });
   return row;
 }
 

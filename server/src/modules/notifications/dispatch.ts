@@ -4,15 +4,15 @@ import type { Job } from '../../jobs/job.ts';
 import { enqueueJob } from '../../jobs/repository.ts';
 import { publishFrame, publishFrames } from '../../realtime/publish.ts';
 import type { FrameDelivery } from '../../realtime/signals.ts';
-import {
-  lockGroup,
-  recordDispatch,
-  selectDueNotifications,
-  selectRoomDispatchDelay,
-} from './dispatchRepository.ts';
+import { lockGroup, recordDispatch, selectDueNotifications } from './dispatchRepository.ts';
 import { getLocalizer } from './localizer.ts';
 import { mapPush } from './mapNotification.ts';
 import { findMessagePreviews, type NotificationRow } from './repository.ts';
+
+/** Lets a burst of messages share one push, and lets readers of an open room mark it read first. */
+const MIN_ROOM_DISPATCH_DELAY_MS = 500;
+/** A dispatch covers every message so far, so this bounds a busy room's work to 200 recipients a second. */
+const DISPATCH_DELAY_PER_ATTENDEE_MS = 5;
 
 interface Dispatch {
   groupKeys: string[];
@@ -33,10 +33,11 @@ export async function enqueueDispatch(executor: Executor, dispatch: Dispatch): P
 
 export async function enqueueRoomDispatch(
   executor: Executor,
-  eventId: string,
   dispatch: Required<Dispatch>,
+  attendeeCount: number,
 ): Promise<void> {
-  await enqueueJob(executor, dispatchJob, dispatch, selectRoomDispatchDelay(eventId));
+  const delayMs = Math.max(MIN_ROOM_DISPATCH_DELAY_MS, attendeeCount * DISPATCH_DELAY_PER_ATTENDEE_MS);
+  await enqueueJob(executor, dispatchJob, dispatch, delayMs);
 }
 
 /** The frames and the dispatched revisions commit together, so a retry repeats nothing. */

@@ -1,9 +1,9 @@
-import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { roomMutes } from '../../db/schema/notifications.ts';
 import type { RoomMember } from '../chat/accessRepository.ts';
 
-export function isMuteActive(now: Date): SQL {
+export function isMuteActive(now: Date | Placeholder): SQL {
   return sql`(${roomMutes.endsAt} is null or ${roomMutes.endsAt} > ${now})`;
 }
 

@@ -9,6 +9,7 @@ import {
   insertPriceNotifications,
   insertRoomNotifications,
   type PriceAlert,
+  type RoomCause,
 } from './writeRepository.ts';
 
 export type { PriceAlert };
@@ -21,15 +22,7 @@ export async function notifyMessage(
   transaction: Executor,
   { senderId, ...message }: { eventId: string; senderId: string; sequence: number; now: Date },
 ): Promise<void> {
-  const groupKey = await insertRoomNotifications(transaction, {
-    ...message,
-    type: 'message',
-    actorId: senderId,
-  });
-  await enqueueRoomDispatch(transaction, message.eventId, {
-    groupKeys: [groupKey],
-    sequence: message.sequence,
-  });
+  await notifyRoom(transaction, { ...message, type: 'message', actorId: senderId });
 }
 
 /** `sequence` is that of the room's `joined` system line. */
@@ -38,9 +31,18 @@ export async function notifyJoin(
   { joinerId, ...join }: { eventId: string; joinerId: string; sequence: number; now: Date },
 ): Promise<void> {
   // Cursors from an earlier attendance would count everything since the joiner left.
-  await deleteRoomNotifications(transaction, join.eventId, joinerId);
-  const groupKey = await insertRoomNotifications(transaction, { ...join, type: 'join', actorId: joinerId });
-  await enqueueRoomDispatch(transaction, join.eventId, { groupKeys: [groupKey], sequence: join.sequence });
+  await deleteRoomNotifications(transaction, { eventId: join.eventId, userId: joinerId });
+  await notifyRoom(transaction, { ...join, type: 'join', actorId: joinerId });
+}
+
+async function notifyRoom(transaction: Executor, cause: RoomCause): Promise<void> {
+  const groupKey = `${cause.type}:${cause.eventId}`;
+  const [room] = await insertRoomNotifications(transaction, { ...cause, groupKey });
+  await enqueueRoomDispatch(
+    transaction,
+    { groupKeys: [groupKey], sequence: cause.sequence },
+    room!.attendeeCount,
+  );
 }
 
 /**

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { events } from '../../db/schema/events.ts';
 import { notifications, roomMutes } from '../../db/schema/notifications.ts';
 import { sessions, users } from '../../db/schema/users.ts';
@@ -10,7 +10,7 @@ import { isAttending } from './roomItems.ts';
  * Whether a visible notification may be pushed, over `notifications` joined to its event and user.
  * A mute silences messages and joins; a change to the event ignores both toggles and mutes.
  */
-export function isPushAllowed(now: Date): SQL<boolean> {
+export function isPushAllowed(now: Date | Placeholder): SQL<boolean> {
   const isMuted = sql`exists (select from ${roomMutes} where ${roomMutes.eventId} = ${notifications.eventId}
     and ${roomMutes.userId} = ${notifications.userId} and ${isMuteActive(now)})`;
   const hasDevice = sql`exists (select from ${sessions} where ${sessions.userId} = ${notifications.userId}

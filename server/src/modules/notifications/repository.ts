@@ -1,6 +1,8 @@
-import { and, count, desc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Executor } from '../../db/client.ts';
+import { prepareNestedQuery } from '../../db/prepareNestedQuery.ts';
+import { prepareQuery, type Bindable } from '../../db/prepareQuery.ts';
 import { artists } from '../../db/schema/artists.ts';
 import { events } from '../../db/schema/events.ts';
 import { messages } from '../../db/schema/messages.ts';
@@ -20,7 +22,7 @@ const isVisible = sql`case
   else ${isAccessible} end`;
 
 export const isRead = sql<boolean>`(case when ${isRoomNotification} then activity.unread_item_count = 0 else ${notifications.isRead} end)`;
-const occurredAt = sql`coalesce(activity.latest_at, ${notifications.createdAt})`;
+const occurredAt = sql<Date>`coalesce(activity.latest_at, ${notifications.createdAt})`;
 /** Grows whenever a cause collapses into the row. */
 export const revision = sql<number>`coalesce(activity.latest_sequence, cardinality(${notifications.tourEventIds}), 1)`;
 
@@ -34,7 +36,7 @@ const notificationColumns = {
   previousPriceKurus: notifications.previousPriceKurus,
   isRead,
   revision,
-  occurredAt: occurredAt.mapWith(notifications.createdAt),
+  occurredAt,
   count: sql<number>`case ${notifications.type}
     when 'message' then coalesce(nullif(activity.unread_item_count, 0), activity.item_count)
     when 'join' then coalesce(nullif(activity.unread_sender_count, 0), activity.sender_count)
@@ -42,7 +44,9 @@ const notificationColumns = {
   latestMessageIds: sql<string[]>`coalesce(activity.latest_ids, '{}')`,
   isEventAccessible: sql<boolean>`${isAccessible}`,
   recipientLanguage: users.language,
-  artist: { id: artists.id, name: artists.name },
+  isPushAllowed: isPushAllowed(sql.placeholder('now')),
+  artist: sql<{ id: string; name: string } | null>`(select json_build_object('id', id, 'name', name)
+    from ${artists} where ${artists.id} = ${notifications.artistId})`,
   event: {
     id: events.id,
     source: events.source,
@@ -58,69 +62,61 @@ const notificationColumns = {
   },
 };
 
-export type NotificationRow = Omit<SelectResultFields<typeof notificationColumns>, 'artist'> & {
-  artist: { id: string; name: string } | null;
-  isPushAllowed: boolean;
-};
+export type NotificationRow = SelectResultFields<typeof notificationColumns>;
 
-/** The visible notifications that match `filter`, newest first. */
-export async function findNotifications(
-  executor: Executor,
-  { filter, now, limit }: { filter: SQL | undefined; now: Date; limit?: number },
-): Promise<NotificationRow[]> {
-  const query = executor
-    .select({ ...notificationColumns, isPushAllowed: isPushAllowed(now) })
-    .from(notifications)
-    .innerJoin(events, eq(events.id, notifications.eventId))
-    .innerJoin(users, eq(users.id, notifications.userId))
-    .leftJoin(artists, eq(artists.id, notifications.artistId))
-    .crossJoin(roomActivity)
-    .where(and(filter, isVisible))
-    .orderBy(desc(occurredAt), desc(notifications.id));
-  return limit === undefined ? query : query.limit(limit);
-}
+const notificationTables = sql`${notifications} join ${events} on ${events.id} = ${notifications.eventId} cross join ${roomActivity}`;
 
-/** Before the `[occurredAt, id]` sort key if one is given. */
-export function selectUserNotifications(
-  executor: Executor,
-  { userId, types, now }: { userId: string; types: readonly NotificationType[]; now: Date },
-  before: [string, string] | undefined,
-  rowCount: number,
-): Promise<NotificationRow[]> {
-  const filter = and(
-    eq(notifications.userId, userId),
-    inArray(notifications.type, types),
-    before && sql`(${occurredAt}, ${notifications.id}) < (${before[0]}, ${before[1]})`,
+/** Without `rowCount`, the query has no limit. */
+type QueryValues<FilterValues> = FilterValues & { now: Date; rowCount?: number };
+
+/** A query of the visible notifications that match the filter, newest first. */
+export function prepareNotificationQuery<FilterValues>(
+  buildFilter: (values: Bindable<QueryValues<FilterValues>>) => SQL | undefined,
+): (executor: Executor, values: QueryValues<FilterValues>) => Promise<NotificationRow[]> {
+  return prepareNestedQuery<typeof notificationColumns, QueryValues<FilterValues>>(
+    notificationColumns,
+    (values) => sql`from ${notificationTables} join ${users} on ${users.id} = ${notifications.userId}
+      where ${and(buildFilter(values), isVisible)}
+      order by ${occurredAt} desc, ${notifications.id} desc limit ${values.rowCount ?? null}`,
   );
-  return findNotifications(executor, { filter, now, limit: rowCount });
 }
+
+/** Before the sort key if one is given. */
+export const selectUserNotifications = prepareNotificationQuery<{
+  userId: string;
+  types: readonly NotificationType[];
+  beforeOccurredAt: string | undefined;
+  beforeId: string | undefined;
+}>(({ userId, types, beforeOccurredAt, beforeId }) =>
+  and(
+    eq(notifications.userId, userId),
+    sql`${notifications.type} = any(${sql.param(types)})`,
+    beforeId ? sql`(${occurredAt}, ${notifications.id}) < (${beforeOccurredAt}, ${beforeId})` : undefined,
+  ),
+);
 
 /** The unread pushes dispatched since the session began; none without a push token. */
-export function selectOutstandingPushes(
-  executor: Executor,
-  { id: userId, sessionId }: { id: string; sessionId: string },
-  now: Date,
-  rowCount: number,
-): Promise<NotificationRow[]> {
-  const filter = and(
-    eq(notifications.userId, userId),
-    eq(notifications.isPushed, true),
-    sql`${notifications.dispatchedAt} >= (select ${sessions.createdAt} from ${sessions}
-      where ${sessions.id} = ${sessionId} and ${sessions.pushToken} is not null)`,
-    not(isRead),
-    isPushAllowed(now),
-  );
-  return findNotifications(executor, { filter, now, limit: rowCount });
-}
+export const selectOutstandingPushes = prepareNotificationQuery<{ userId: string; sessionId: string }>(
+  ({ userId, sessionId, now }) =>
+    and(
+      eq(notifications.userId, userId),
+      eq(notifications.isPushed, true),
+      sql`${notifications.dispatchedAt} >= (select ${sessions.createdAt} from ${sessions}
+        where ${sessions.id} = ${sessionId} and ${sessions.pushToken} is not null)`,
+      not(isRead),
+      isPushAllowed(now),
+    ),
+);
+
+const selectUnreadTotal = prepareQuery(
+  { count: sql<number>`count(*)::int` },
+  ({ userId }: Bindable<{ userId: string }>) =>
+    sql`from ${notificationTables} where ${and(eq(notifications.userId, userId), isVisible, not(isRead))}`,
+);
 
 export async function countUnreadNotifications(executor: Executor, userId: string): Promise<number> {
-  const [row] = await executor
-    .select({ unreadCount: count() })
-    .from(notifications)
-    .innerJoin(events, eq(events.id, notifications.eventId))
-    .crossJoin(roomActivity)
-    .where(and(eq(notifications.userId, userId), isVisible, not(isRead)));
-  return row?.unreadCount ?? 0;
+  const [total] = await selectUnreadTotal(executor, { userId });
+  return total!.count;
 }
 
 export interface MessagePreview {
@@ -132,6 +128,19 @@ export interface MessagePreview {
   createdAt: Date;
 }
 
+const selectPreviews = prepareQuery(
+  {
+    id: messages.id,
+    senderName: users.displayName,
+    kind: messages.kind,
+    text: messages.text,
+    createdAt: messages.createdAt,
+  },
+  ({ messageIds }: Bindable<{ messageIds: string[] }>) =>
+    sql`from ${messages} left join ${users} on ${users.id} = ${messages.senderId}
+      where ${messages.id} = any(${sql.param(messageIds)})`,
+);
+
 /** The messages that `rows` refer to, by id. */
 export async function findMessagePreviews(
   executor: Executor,
@@ -139,16 +148,6 @@ export async function findMessagePreviews(
 ): Promise<Map<string, MessagePreview>> {
   const messageIds = [...new Set(rows.flatMap((row) => row.latestMessageIds))];
   if (messageIds.length === 0) return new Map();
-  const previews = await executor
-    .select({
-      id: messages.id,
-      senderName: users.displayName,
-      kind: messages.kind,
-      text: messages.text,
-      createdAt: messages.createdAt,
-    })
-    .from(messages)
-    .leftJoin(users, eq(users.id, messages.senderId))
-    .where(inArray(messages.id, messageIds));
+  const previews = await selectPreviews(executor, { messageIds });
   return new Map(previews.map((preview) => [preview.id, preview]));
 }

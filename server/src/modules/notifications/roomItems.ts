@@ -1,4 +1,4 @@
-import { and, gte, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, gte, sql, type SQL } from 'drizzle-orm';
 import { attendances } from '../../db/schema/attendances.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { notifications } from '../../db/schema/notifications.ts';
@@ -9,7 +9,7 @@ import type { UserReference } from '../visibility/visibility.ts';
 export const MAX_MESSAGE_COUNT = 100;
 const MAX_PREVIEW_COUNT = 5;
 
-export const isRoomNotification = inArray(notifications.type, ['message', 'join']);
+export const isRoomNotification = sql`${notifications.type} in ('message', 'join')`;
 
 export function isAttending(user: UserReference): SQL {
   return sql`exists (select from ${attendances} where ${attendances.eventId} = ${notifications.eventId}

@@ -31,13 +31,15 @@ export async function listNotifications(
   { tab, cursor, limit }: PageQuery & { tab: NotificationTab },
   language: Language,
 ): Promise<Page<NotificationItem>> {
-  const after = decodeCursor(cursor, instantCursorSchema);
-  const rows = await selectUserNotifications(
-    database,
-    { userId: viewer.id, types: TYPES_BY_TAB[tab], now: clock.getNow() },
-    after,
-    limit + 1,
-  );
+  const [beforeOccurredAt, beforeId] = decodeCursor(cursor, instantCursorSchema) ?? [];
+  const rows = await selectUserNotifications(database, {
+    userId: viewer.id,
+    types: TYPES_BY_TAB[tab],
+    beforeOccurredAt,
+    beforeId,
+    now: clock.getNow(),
+    rowCount: limit + 1,
+  });
   const previews = await findMessagePreviews(database, rows);
   return createPage(
     rows,
@@ -52,7 +54,12 @@ export async function listOutstandingPushes(
   { database, clock }: AppContext,
   viewer: Viewer,
 ): Promise<Push[]> {
-  const rows = await selectOutstandingPushes(database, viewer, clock.getNow(), MAX_OUTSTANDING_PUSH_COUNT);
+  const rows = await selectOutstandingPushes(database, {
+    userId: viewer.id,
+    sessionId: viewer.sessionId,
+    now: clock.getNow(),
+    rowCount: MAX_OUTSTANDING_PUSH_COUNT,
+  });
   const previews = await findMessagePreviews(database, rows);
   return rows.reverse().map((row) => mapPush(row, previews, getLocalizer(row.recipientLanguage)));
 }

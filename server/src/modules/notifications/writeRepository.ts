@@ -1,5 +1,6 @@
 import { and, eq, exists, gte, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
+import { prepareStatement } from '../../db/prepareQuery.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { notifications, type EventChange } from '../../db/schema/notifications.ts';
 import { formatIstanbulDate } from '../../time/istanbulTime.ts';
@@ -13,23 +14,30 @@ export interface PriceAlert {
   priceKurus: number;
 }
 
-/** Returns the group key. Only attendees without a row for the room are written. */
-export async function insertRoomNotifications(
-  executor: Executor,
-  cause: { type: 'message' | 'join'; eventId: string; actorId: string; sequence: number; now: Date },
-): Promise<string> {
-  const { type, eventId, actorId, sequence, now } = cause;
-  const groupKey = `${type}:${eventId}`;
-  // EXCEPT, unlike an anti join, has no quadratic plan when the statistics are stale.
-  await executor.execute(sql`
-    insert into notifications (user_id, type, group_key, event_id, first_sequence, read_sequence, created_at)
-    select recipient.user_id, ${type}, ${groupKey}, ${eventId}, ${sequence}, ${sequence - 1}, ${now}
-    from (select user_id from attendances where event_id = ${eventId} and state = 'going'
-          except select user_id from notifications where group_key = ${groupKey}) recipient
-    where recipient.user_id <> ${actorId} and not ${isBlockedBetween(sql`recipient.user_id`, actorId)}
-    on conflict do nothing`);
-  return groupKey;
+export interface RoomCause {
+  type: 'message' | 'join';
+  eventId: string;
+  actorId: string;
+  sequence: number;
+  now: Date;
 }
+
+/** Writes only attendees without a row for the room. Resolves to one row, with the room's size. */
+export const insertRoomNotifications = prepareStatement<
+  RoomCause & { groupKey: string },
+  { attendeeCount: number }
+>(
+  // EXCEPT, unlike an anti join, has no quadratic plan when the statistics are stale.
+  ({ type, groupKey, eventId, actorId, sequence, now }) => sql`
+    with inserted as (
+      insert into notifications (user_id, type, group_key, event_id, first_sequence, read_sequence, created_at)
+      select recipient.user_id, ${type}, ${groupKey}, ${eventId}, ${sequence}, ${sequence}::int - 1, ${now}
+      from (select user_id from attendances where event_id = ${eventId} and state = 'going'
+            except select user_id from notifications where group_key = ${groupKey}) recipient
+      where recipient.user_id <> ${actorId} and not ${isBlockedBetween(sql`recipient.user_id`, actorId)}
+      on conflict do nothing)
+    select attendee_count as "attendeeCount" from events where id = ${eventId}`,
+);
 
 export async function insertChangeNotifications(
   executor: Executor,
@@ -121,15 +129,10 @@ async function executeInsert(executor: Executor, insert: SQL): Promise<string[]>
   return rows.map((row) => row.group_key);
 }
 
-export async function deleteRoomNotifications(
-  executor: Executor,
-  eventId: string,
-  userId: string,
-): Promise<void> {
-  await executor
-    .delete(notifications)
-    .where(and(eq(notifications.userId, userId), eq(notifications.eventId, eventId), isRoomNotification));
-}
+export const deleteRoomNotifications = prepareStatement<{ eventId: string; userId: string }>(
+  ({ eventId, userId }) =>
+    sql`delete from ${notifications} where user_id = ${userId} and event_id = ${eventId} and ${isRoomNotification}`,
+);
 
 /** Deletes the notifications created before `cutoff`, except those of a room with a later message. */
 export async function deleteInactiveNotifications(executor: Executor, cutoff: Date): Promise<void> {

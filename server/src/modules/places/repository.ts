@@ -1,6 +1,7 @@
-import { desc, like, or, sql } from 'drizzle-orm';
+import { desc, or, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { venues } from '../../db/schema/venues.ts';
+import { hasWordPrefix } from '../search/matchesSearchQuery.ts';
 
 /** Venues with a word that starts with one of the normalised `words`, most similar to all of them first. */
 export function selectVenueCandidates(
@@ -11,7 +12,7 @@ export function selectVenueCandidates(
   return executor
     .select()
     .from(venues)
-    .where(or(...words.map((word) => like(sql`' ' || ${venues.searchText}`, `% ${word}%`))))
+    .where(or(...words.map((word) => hasWordPrefix(venues.searchText, word))))
     .orderBy(desc(sql`word_similarity(${words.join(' ')}, ${venues.searchText})`), venues.searchText)
     .limit(rowCount);
 }

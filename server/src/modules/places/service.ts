@@ -2,6 +2,7 @@ import type { Executor } from '../../db/client.ts';
 import type { Language } from '../../vocabulary.ts';
 import { CITIES, getCityName, LARGEST_CITY_IDS, type City } from './cities.ts';
 import { createSearchKey, createVenueEntry, getBundledEntries, type PlaceEntry } from './placeEntries.ts';
+import { findCandidateEntries } from './placeIndex.ts';
 import { findMisspelledEntries, rankEntries } from './placeRanking.ts';
 import { selectVenueCandidates } from './repository.ts';
 import type { CityOption, Place, PlaceQuery } from './schemas.ts';
@@ -25,7 +26,11 @@ export async function searchPlaces(
   const queryKey = createSearchKey(q);
   if (!queryKey) return [];
   const venueRows = await selectVenueCandidates(executor, queryKey.split(' '), VENUE_CANDIDATE_COUNT);
-  const matches = rankEntries(getBundledEntries().concat(venueRows.map(createVenueEntry)), queryKey, city);
+  const matches = rankEntries(
+    findCandidateEntries(queryKey).concat(venueRows.map(createVenueEntry)),
+    queryKey,
+    city,
+  );
   const entries = matches.length > 0 ? matches : findMisspelledEntries(getBundledEntries(), queryKey);
   return entries.slice(0, limit).map((entry) => mapPlace(entry, language));
 }

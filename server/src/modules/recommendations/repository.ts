@@ -1,61 +1,68 @@
-import { and, desc, eq, gt, inArray, notInArray, sql } from 'drizzle-orm';
+import { and, gt, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
+import { listColumns, prepareQuery, prepareStatement, type Bindable } from '../../db/prepareQuery.ts';
 import { events } from '../../db/schema/events.ts';
 import { users } from '../../db/schema/users.ts';
-import { eventCardColumns, type EventCardRow, type Reader } from '../events/eventCard.ts';
+import { eventCardColumns, type EventCardRow } from '../events/eventCard.ts';
 import { isEventDiscoverable } from '../visibility/visibility.ts';
 import type { Recommendation } from './schemas.ts';
-import { createReasonColumn, createScoreColumn, type Bonus, type Preferences } from './score.ts';
+import { createReasonColumn, createScoreColumn, listBonuses, type Bonus, type Preferences } from './score.ts';
+
+/** A constant limit lets PostgreSQL reuse one plan. */
+export const BATCH_SIZE = 20;
 
 export type CandidateRow = EventCardRow & Pick<Recommendation, 'score' | 'reason'> & { productionId: string };
 
+interface CandidateValues extends Preferences {
+  viewerId: string | null;
+  now: Date;
+  excludedProductionIds: string[];
+}
+
 export interface CandidateQuery {
-  bonuses: Bonus[];
   /** The bonuses that every returned event has. */
   requiredBonuses: Bonus[];
-  order: 'score' | 'start';
+  selectBatch(executor: Executor, values: CandidateValues): Promise<CandidateRow[]>;
 }
 
-export async function selectPreferences(
-  executor: Executor,
-  userId: string,
-): Promise<Preferences | undefined> {
-  const [preferences] = await executor
-    .select({
-      interests: users.interests,
-      homeCityId: users.homeCityId,
-      followedArtistIds: sql<string[]>`array(select artist_id::text from follows where user_id = ${userId})`,
-    })
-    .from(users)
-    .where(eq(users.id, userId));
-  return preferences;
-}
+export const selectAccountPreferences = prepareQuery(
+  {
+    interests: users.interests,
+    homeCityId: users.homeCityId,
+    followedArtistIds: sql<string[]>`array(select artist_id::text from follows where user_id = ${users.id})`,
+  },
+  ({ userId }: Bindable<{ userId: string }>) => sql`from ${users} where ${users.id} = ${userId}`,
+);
 
-/** Events that have not started. One without a production, such as a meetup, is a production of its own. */
-export function selectCandidates(
-  executor: Executor,
-  { bonuses, requiredBonuses, order }: CandidateQuery,
-  { excludedProductionIds, rowCount }: { excludedProductionIds: string[]; rowCount: number },
-  { viewerId, now }: Reader,
-): Promise<CandidateRow[]> {
-  const productionId = sql<string>`coalesce(${events.productionId}, ${events.id})`;
-  const score = createScoreColumn(bonuses, now);
-  const isCandidate = and(
-    isEventDiscoverable(viewerId, now),
-    gt(events.startsAt, now),
-    notInArray(productionId, excludedProductionIds),
-    ...requiredBonuses.map((bonus) => bonus.condition),
-  );
-  // Scoring reads every candidate anyway, so one pass keeps only the best date of each production.
-  const bestDateIds = executor
-    .selectDistinctOn([productionId], { id: events.id })
-    .from(events)
-    .where(isCandidate)
-    .orderBy(productionId, desc(score), events.startsAt, events.id);
-  return executor
-    .select({ ...eventCardColumns, productionId, score, reason: createReasonColumn(bonuses) })
-    .from(events)
-    .where(order === 'score' ? inArray(events.id, bestDateIds) : isCandidate)
-    .orderBy(...(order === 'score' ? [desc(score)] : []), events.startsAt, events.id)
-    .limit(rowCount);
+/** An event without a production, such as a meetup, is a production of its own. */
+const productionId = sql<string>`coalesce(${events.productionId}, ${events.id})`;
+
+/** A query of the events that have not started. */
+export function prepareCandidateQuery(requiredBonuses: Bonus[], order: 'score' | 'start'): CandidateQuery {
+  const selectBatch = prepareStatement<CandidateValues, CandidateRow>((values) => {
+    const { viewerId, now, excludedProductionIds } = values;
+    const bonuses = listBonuses(values);
+    const score = createScoreColumn(bonuses, now);
+    const columns = listColumns({
+      ...eventCardColumns,
+      productionId,
+      score,
+      reason: createReasonColumn(bonuses),
+    });
+    const isCandidate = and(
+      isEventDiscoverable(viewerId, now),
+      gt(events.startsAt, now),
+      sql`${productionId} <> all(${sql.param(excludedProductionIds)})`,
+      ...requiredBonuses.map((bonus) => bonus.condition),
+    );
+    const firstRows = sql`${events.startsAt}, ${events.id} limit ${sql.raw(String(BATCH_SIZE))}`;
+    if (order === 'start')
+      return sql`select ${columns} from ${events} where ${isCandidate} order by ${firstRows}`;
+
+    // Scoring reads every candidate anyway, so one pass keeps only the best date of each production.
+    const bestDateIds = sql`select distinct on (${productionId}) ${events.id} from ${events} where ${isCandidate}
+      order by ${productionId}, ${score} desc, ${events.startsAt}, ${events.id}`;
+    return sql`select ${columns} from ${events} where ${events.id} in (${bestDateIds}) order by score desc, ${firstRows}`;
+  });
+  return { requiredBonuses, selectBatch };
 }

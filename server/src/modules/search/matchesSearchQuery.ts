@@ -8,6 +8,11 @@ const MAX_WORD_COUNT = 8;
 const MIN_INFIX_LENGTH = 4;
 const MIN_TYPO_QUERY_LENGTH = 4;
 
+/** A word of the `normalizeText` column starts with `prefix`. A trigram index can serve both patterns. */
+export function hasWordPrefix(searchText: Column, prefix: string): SQL {
+  return or(like(searchText, `${prefix}%`), like(searchText, `% ${prefix}%`))!;
+}
+
 /**
  * Conditions on a `normalizeText` column, from the best match to the worst; each includes the previous one:
  * the text starts with the query; every word starts a word; every word occurs; one word has a typo.
@@ -20,7 +25,7 @@ export function createMatchTiers(searchText: Column, query: string): SQL[] {
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_WORD_COUNT);
 
-  const startsWord = (word: string): SQL => or(like(searchText, `${word}%`), like(searchText, `% ${word}%`))!;
+  const startsWord = (word: string): SQL => hasWordPrefix(searchText, word);
   const containsWord = (word: string): SQL =>
     word.length < MIN_INFIX_LENGTH ? startsWord(word) : like(searchText, `%${word}%`);
   const containsAllWords = and(...words.map(containsWord))!;
