@@ -149,6 +149,28 @@ describe('content', () => {
     expect((await selectOnlyEvent()).category).toBe('other');
   });
 
+  it.each([
+    ['Ada Tan Konseri', 'concert'],
+    ['Ada Tan - Live In Concert', 'concert'],
+    ['Gece Vapuru Müzikali', 'theatre'],
+    ['Liman Fest', 'festival'],
+    ['Kaçış Oyunu', 'other'],
+    ['Konservatuvar Günleri', 'other'],
+  ])('files %j under %s when no seller gives a category', async (title, expectedCategory) => {
+    await ingestListings(createListing('bubilet', { title, category: null }));
+
+    expect((await selectOnlyEvent()).category).toBe(expectedCategory);
+  });
+
+  it('prefers another seller’s category to the one in the title', async () => {
+    await ingestListings(
+      createListing('bubilet', { title: 'Son Konser', category: null }),
+      createListing('passo', { title: 'Son Konser', category: 'theatre' }),
+    );
+
+    expect((await selectOnlyEvent()).category).toBe('theatre');
+  });
+
   it('prefers stand-up to theatre', async () => {
     await ingestListings(
       createListing('biletix', { category: 'theatre' }),

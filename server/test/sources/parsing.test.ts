@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { splitTitleNotice } from '../../src/ingestion/sources/listing/titleNotice.ts';
+import { refineCategory } from '../../src/ingestion/sources/parsing/category.ts';
 import { findCityId } from '../../src/ingestion/sources/parsing/city.ts';
 import { liraPriceSchema } from '../../src/ingestion/sources/parsing/money.ts';
 import { cleanLine, convertHtmlToText } from '../../src/ingestion/sources/parsing/text.ts';
@@ -78,6 +79,28 @@ describe('text', () => {
 
   it('removes NUL and lone surrogates but keeps emoji', () => {
     expect(cleanLine(' Gece\u0000 \uD83DVapuru 🎻\r\n')).toBe('Gece Vapuru 🎻');
+  });
+
+  it('removes the combining dot that a site left on a lower-cased İ', () => {
+    expect(cleanLine('İki\u0307 Şehi\u0307r')).toBe('İki Şehir');
+  });
+});
+
+describe('refineCategory', () => {
+  it.each([
+    ['concert', 'Liman Caz Festivali', 'festival'],
+    ['concert', 'Gece Vapuru Müzikali', 'theatre'],
+    ['concert', 'Kıyı - Müzikli Çocuk Oyunu', 'theatre'],
+    ['concert', 'Gece Vapuru Müzikali Konseri', 'concert'],
+    ['concert', 'Seramik Atölyesi Yaş Grubu: 4-6', 'unlisted'],
+    ['concert', 'Ritim Atölyesi Konseri', 'concert'],
+    ['theatre', 'Kıyı (Hareket Atölyesi)', 'theatre'],
+    ['theatre', 'Mizah Atölyesi Stand Up Gecesi', 'standup'],
+    ['theatre', 'Son Konser', 'theatre'],
+    ['festival', 'Stand Up Günleri', 'festival'],
+    [null, 'Ada Tan Konseri', null],
+  ] as const)('files the %s listing %j under %s', (category, title, expected) => {
+    expect(refineCategory(category, title)).toBe(expected);
   });
 });
 

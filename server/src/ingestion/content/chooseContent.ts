@@ -1,12 +1,12 @@
 import { getCity } from '../../modules/places/cities.ts';
 import { LANGUAGES, type Category, type LocalizedText } from '../../vocabulary.ts';
+import { classifyTitle } from '../classifyTitle.ts';
 import { findBest } from '../collections.ts';
 import type { ListingRow } from '../listings/createListingRow.ts';
 import { countGenericWords } from '../matching/titles.ts';
 import type { EventRow } from '../storage/eventRows.ts';
 import { rankSpelling, removeCitySuffix } from './spelling.ts';
 
-const MAX_IMAGE_COUNT = 8;
 /** Sites file stand-up under theatre and festivals under music, so the narrower category wins. */
 const CATEGORY_PRECEDENCE = ['standup', 'festival', 'theatre', 'concert'] as const;
 
@@ -21,7 +21,7 @@ export function chooseContent(rows: ListingRow[], stored: EventRow | undefined):
   return {
     title: { tr: chooseTitle(rows) },
     description: chooseDescription(rows),
-    imageUrls: [...new Set(imageUrls)].slice(0, MAX_IMAGE_COUNT),
+    imageUrls,
     category: chooseCategory(rows) ?? stored?.category ?? 'other',
   };
 }
@@ -45,7 +45,9 @@ function chooseDescription(rows: ListingRow[]): LocalizedText {
   );
 }
 
+/** The sellers' category; the one that a title states counts only when no seller gives any. */
 function chooseCategory(rows: ListingRow[]): Category | undefined {
+  if (rows.every((row) => !row.category)) return rows.map((row) => classifyTitle(row.title)).find(Boolean);
   const categories = CATEGORY_PRECEDENCE.filter((category) => rows.some((row) => row.category === category));
   return findBest(categories, (category) => [
     category === 'standup' || category === 'festival',

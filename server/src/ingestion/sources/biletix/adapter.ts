@@ -1,10 +1,9 @@
-import type { ListedCategory } from '../../../vocabulary.ts';
 import { deduplicateBy } from '../collections.ts';
 import { skipIfDisallowed, type Crawl } from '../crawl.ts';
-import { refineCategory } from '../parsing/category.ts';
+import { isUpcoming } from '../listing/isUpcoming.ts';
+import { refineCategory, type SiteCategory } from '../parsing/category.ts';
 import { findCityId } from '../parsing/city.ts';
 import { convertHtmlToText } from '../parsing/text.ts';
-import { isPerformancePast, isFestivalInProgress } from '../parsing/time.ts';
 import type { Performance, SaleState, SiteAdapter, SiteVenue } from '../siteAdapter.ts';
 import {
   fetchDetail,
@@ -69,7 +68,7 @@ async function fetchPerformances(
   crawl: Crawl,
   document: BiletixDocument,
   detail: BiletixDetail | undefined,
-  category: ListedCategory | null,
+  category: SiteCategory,
 ): Promise<Performance[]> {
   const { id, start, end = start, status } = document;
   const items = await fetchPerformanceList(crawl, id);
@@ -83,16 +82,14 @@ async function fetchPerformances(
   for (const item of items) {
     const venue = createVenue(document, detail, item);
     const saleState = getSaleState(item.status);
-    const schedule = { startsAt: item.performanceDate, saleState };
-    const { now } = crawl.run;
-    if (!venue || (isPerformancePast(schedule, now) && !isFestivalInProgress(category, schedule, now)))
-      continue;
+    const startsAt = item.performanceDate;
+    if (!venue || !isUpcoming({ startsAt, saleState }, category, crawl.run.now)) continue;
     const tiers = saleState === 'on_sale' ? await fetchTiers(crawl, id, item.performanceCode) : [];
     performances.push({
       performanceId: item.performanceCode,
       url: `${SITE_ORIGIN}/performance/${id}/${item.performanceCode}/TURKIYE/tr`,
       venue,
-      startsAt: item.performanceDate,
+      startsAt,
       // Without the list, a closed 001 says nothing about the performance that is on sale.
       isDetailMissing: tiers === undefined || (isListMissing && tiers === 'closed'),
       ...(tiers === 'closed'

@@ -3,10 +3,10 @@ import { normalizeText } from '../../../text/normalizeText.ts';
 import type { ListedCategory } from '../../../vocabulary.ts';
 import { deduplicateBy, listGroups } from '../collections.ts';
 import type { Crawl } from '../crawl.ts';
+import { isUpcoming } from '../listing/isUpcoming.ts';
 import type { SiteCategory } from '../parsing/category.ts';
 import { createSlug } from '../parsing/city.ts';
 import { convertHtmlToText } from '../parsing/text.ts';
-import { isPerformancePast } from '../parsing/time.ts';
 import type { Performance, SiteAdapter, SiteVenue } from '../siteAdapter.ts';
 import {
   API_ORIGIN,
@@ -62,7 +62,7 @@ export const bubiletAdapter: SiteAdapter<[CityEvent, ...CityEvent[]]> = {
     for (const cityEvent of deduplicateBy(cityEvents, ({ cityId }) => cityId)) {
       const page = await fetchEventPage(crawl, cityEvent.url);
       firstPage ??= page;
-      performances.push(await fetchPerformances(crawl, cityEvent, page));
+      performances.push(await fetchPerformances(crawl, cityEvent, page, category));
     }
 
     const [{ event }] = cityEvents;
@@ -109,6 +109,7 @@ async function fetchPerformances(
   crawl: Crawl,
   cityEvent: CityEvent,
   page: BubiletEventPage | undefined,
+  category: SiteCategory,
 ): Promise<Performance[]> {
   const { cityId, url, event } = cityEvent;
   const sessions = await fetchSessions(crawl, event.id, cityId);
@@ -116,9 +117,9 @@ async function fetchPerformances(
 
   const performances: Performance[] = [];
   for (const session of sessions) {
-    const schedule = { startsAt: session.date, endsAt: session.eventEndDate };
-    if (isPerformancePast(schedule, crawl.run.now) || (session.cityId ?? cityId) !== cityId) continue;
     const saleState = getSaleState(session);
+    const schedule = { startsAt: session.date, endsAt: session.eventEndDate, saleState };
+    if (!isUpcoming(schedule, category, crawl.run.now) || (session.cityId ?? cityId) !== cityId) continue;
     const tiers =
       saleState === 'on_sale' && event.currency === 'TRY'
         ? await fetchTiers(crawl, session.sessionId, cityId)
@@ -128,7 +129,6 @@ async function fetchPerformances(
       performanceId: session.sessionId,
       url: `${url}/seans/${session.sessionId}`,
       venue: createVenue(session.venueName, cityId, page),
-      saleState,
       tiers,
       startingPriceKurus: event.currency === 'TRY' ? getPriceKurus(session) : undefined,
       isDetailMissing: tiers === undefined,

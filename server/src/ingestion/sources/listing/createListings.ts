@@ -5,8 +5,8 @@ import { deduplicateBy } from '../collections.ts';
 import { parseUrlOnOrigins, replaceOrigin, type OriginMap } from '../http/origins.ts';
 import { refineCategory } from '../parsing/category.ts';
 import { cleanLine, cleanParagraphs } from '../parsing/text.ts';
-import { isPerformancePast, isFestivalInProgress } from '../parsing/time.ts';
 import type { Show, SiteProfile, SiteVenue } from '../siteAdapter.ts';
+import { isUpcoming } from './isUpcoming.ts';
 import { mergeDuplicates } from './mergeDuplicates.ts';
 import { createPricing } from './pricing.ts';
 import { splitTitleNotice } from './titleNotice.ts';
@@ -29,6 +29,8 @@ export function createListings(
     return url && url.href.length <= MAX_URL_LENGTH ? replaceOrigin(url, publicOrigins) : undefined;
   };
   const { title, saleState } = splitTitleNotice(cleanName(show.title) ?? '');
+  const category = refineCategory(show.category, title);
+  if (category === 'unlisted') return [];
   const imageUrls = show.imageUrls.flatMap((url) => createPublicUrl(url, [site.imageOrigin]) ?? []);
   const artistNames = show.artistNames.flatMap((name) => cleanName(name) ?? []);
   const showFields = {
@@ -36,18 +38,14 @@ export function createListings(
     listingId: show.listingId,
     title,
     description: cleanDescription(show.description),
-    category: refineCategory(show.category, title),
+    category,
     artistNames: deduplicateBy(artistNames, normalizeText).slice(0, MAX_ARTIST_COUNT),
     imageUrls: [...new Set(imageUrls)].slice(0, MAX_IMAGE_COUNT),
     feeStatus: site.feeStatus,
   };
 
   const listings = show.performances.flatMap((performance): Listing[] => {
-    if (
-      isPerformancePast(performance, run.now) &&
-      !isFestivalInProgress(showFields.category, performance, run.now)
-    )
-      return [];
+    if (!isUpcoming(performance, category, run.now)) return [];
     const url = createPublicUrl(performance.url, site.origins);
     const venue = cleanVenue(performance.venue);
     if (!title || !url || !venue) {

@@ -1,5 +1,6 @@
 import { normalizeText } from '../../../text/normalizeText.ts';
 import type { ListedCategory } from '../../../vocabulary.ts';
+import { classifyTitle } from '../../classifyTitle.ts';
 
 /** `unlisted` is a kind of event that Fuaye leaves out; null means that the site does not say. */
 export type SiteCategory = ListedCategory | 'unlisted' | null;
@@ -14,15 +15,19 @@ const CATEGORY_PATTERNS: [SiteCategory, RegExp][] = [
   ['unlisted', /\b(opera|bale|sirk|fuar|gezi|tur|deneyim|gastronomi)\b/],
 ];
 
+const WORKSHOP_PATTERN = /\b(atolye(si)?|workshop)\b/;
+
 /** Classifies a site's own name for a category, such as `Müzik` or `stand_up`. */
 export function classifyLabel(label = ''): SiteCategory {
   const text = normalizeText(label);
   return CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
-/** Several sites file stand-up under theatre and festivals under music; the title tells them apart. */
-export function refineCategory(category: ListedCategory | null, title: string): ListedCategory | null {
-  const titleCategory = classifyLabel(title);
-  if ((category === 'theatre' || category === null) && titleCategory === 'standup') return 'standup';
-  return category === 'concert' && titleCategory === 'festival' ? 'festival' : category;
+/** Sites file stand-up under theatre, and festivals, musicals and workshops under music. The title tells them apart. */
+export function refineCategory(category: ListedCategory | null, title: string): SiteCategory {
+  const titleCategory = classifyTitle(title);
+  if (category === 'concert') {
+    return titleCategory ?? (WORKSHOP_PATTERN.test(normalizeText(title)) ? 'unlisted' : 'concert');
+  }
+  return category !== 'festival' && titleCategory === 'standup' ? 'standup' : category;
 }

@@ -2,11 +2,18 @@ import { load } from 'cheerio';
 
 /** PostgreSQL rejects NUL and lone surrogates; the others are invisible. */
 const INVALID_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Control}\p{Surrogate}\u200B\uFEFF]/gu;
+/** What lower-casing `İ` without the Turkish locale produces. */
+const DOUBLE_DOTTED_I = 'i\u0307';
 const BLOCK_SELECTOR = 'p, div, h1, h2, h3, h4, h5, h6, ul, ol, table, blockquote';
 const MAX_HTML_LENGTH = 100_000;
 
 export function cleanLine(text: string): string {
-  return text.replace(INVALID_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+  return text
+    .replace(INVALID_CHARACTER_PATTERN, '')
+    .replaceAll(DOUBLE_DOTTED_I, 'i')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
 /** Keeps line breaks, with at most one blank line in a row. */

@@ -59,21 +59,3 @@ export function convertTurkishDateToIso(dateText: string, timeText: string, now:
         );
   return date && `${date}T${timeText.trim()}`;
 }
-
-export function isPerformancePast(performance: { startsAt: Date; endsAt?: Date | null }, now: Date): boolean {
-  return performance.startsAt < now && (performance.endsAt ?? performance.startsAt) < now;
-}
-
-const MAX_FESTIVAL_DURATION_MS = 7 * DAY_MS;
-
-/** Some sites give no end. A festival that has started and is still on sale is taken to be in progress. */
-export function isFestivalInProgress(
-  category: string | null,
-  { startsAt, endsAt, saleState }: { startsAt: Date; endsAt?: Date | null; saleState?: string },
-  now: Date,
-): boolean {
-  const elapsedMs = now.getTime() - startsAt.getTime();
-  return (
-    category === 'festival' && !endsAt && saleState === 'on_sale' && elapsedMs <= MAX_FESTIVAL_DURATION_MS
-  );
-}
