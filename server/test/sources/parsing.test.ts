@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { splitTitleNotice } from '../../src/ingestion/sources/listing/titleNotice.ts';
 import { refineCategory } from '../../src/ingestion/sources/parsing/category.ts';
 import { findCityId } from '../../src/ingestion/sources/parsing/city.ts';
-import { liraPriceSchema } from '../../src/ingestion/sources/parsing/money.ts';
+import { currencySchema, liraPriceSchema } from '../../src/ingestion/sources/parsing/money.ts';
 import { cleanLine, convertHtmlToText } from '../../src/ingestion/sources/parsing/text.ts';
 import { convertTurkishDateToIso, isoTimeSchema } from '../../src/ingestion/sources/parsing/time.ts';
 import { NOW, STARTS_AT } from './support/crawlSite.ts';
@@ -28,6 +28,18 @@ describe('liraPriceSchema', () => {
       expect(liraPriceSchema.parse(amount)).toBeUndefined();
     },
   );
+});
+
+describe('currencySchema', () => {
+  it.each([
+    ['try', 'TRY'],
+    [' TL ', 'TRY'],
+    ['₺', 'TRY'],
+    [null, 'TRY'],
+    ['eur', 'EUR'],
+  ])('reads %j as %s', (code, expected) => {
+    expect(currencySchema.parse(code)).toBe(expected);
+  });
 });
 
 describe('isoTimeSchema', () => {

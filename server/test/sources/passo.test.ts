@@ -41,6 +41,7 @@ describe('Passo', () => {
 
   it.each([
     [{ eventType: 2, date: '0001-01-01T00:00:00', venueName: undefined }, 0],
+    [{ eventType: '2', date: '0001-01-01T00:00:00' }, 0],
     [{ hideDate: true }, 0],
     [{ date: '0001-01-01T00:00:00' }, 1],
   ])('skips %j and counts %i as malformed', async (event, malformedCount) => {

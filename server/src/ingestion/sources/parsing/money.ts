@@ -32,6 +32,8 @@ export const liraPriceSchema = createLenientSchema(
 /** An absent currency code means lira. */
 export const currencySchema = z
   .string()
+  .trim()
+  .toUpperCase()
   .min(1)
   .catch('TRY')
-  .transform((code) => (code === 'TL' ? 'TRY' : code));
+  .transform((code) => (code === 'TL' || code === '₺' ? 'TRY' : code));

@@ -19,12 +19,13 @@ export const API_ORIGIN = 'https://ticketingweb.passo.com.tr';
 const API_URL = `${API_ORIGIN}/api/passoweb`;
 const LANGUAGE_IDS = { tr: 118, en: 618 };
 const PAGE_SIZE = 200;
+const GROUP_EVENT_TYPE = 2;
 
 const listingResponseSchema = z.object({ totalItemCount: totalSchema, valueList: itemsSchema });
 
 /** A group of events, or an event whose date is not public. */
 const undatedItemSchema = z.union([
-  z.object({ eventType: z.literal(2) }),
+  z.object({ eventType: numberSchema.pipe(z.literal(GROUP_EVENT_TYPE)) }),
   z.object({ hideDate: z.literal(true) }),
 ]);
 
