@@ -12,6 +12,18 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+export function listGroups<Item>(
+  items: Item[],
+  getKey: (item: Item) => string | number,
+): [Item, ...Item[]][] {
+  return [...groupBy(items, getKey).values()];
+}
+
+/** Keeps the first item with each key. */
+export function deduplicateBy<Item>(items: Item[], getKey: (item: Item) => string | number): Item[] {
+  return listGroups(items, getKey).map(([first]) => first);
+}
+
 export function* splitIntoBatches<Item>(items: Item[], batchSize: number): Generator<Item[]> {
   for (let index = 0; index < items.length; index += batchSize) yield items.slice(index, index + batchSize);
 }

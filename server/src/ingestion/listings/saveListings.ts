@@ -1,9 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { listings } from '../../db/schema/ingestion.ts';
 import type { SaleValues } from '../../db/schema/offers.ts';
 import type { SiteId } from '../../vocabulary.ts';
-import { groupBy } from '../collections.ts';
+import { groupBy, listGroups } from '../collections.ts';
 import { isExpired } from '../lifetimes.ts';
 import { createCityParser } from '../matching/cityParser.ts';
 import { areVenueNamesSimilar } from '../matching/venueNames.ts';
@@ -30,17 +31,36 @@ export async function saveListings(
   const storedShows = groupBy(storedRows, getShowKey);
 
   let newListingCount = 0;
-  const rows = [...groupBy(fetchedRows, getShowKey)].flatMap(([showKey, showRows]) => {
+  const changedRows: ListingRow[] = [];
+  const unchangedRows: ListingRow[] = [];
+  for (const [showKey, showRows] of groupBy(fetchedRows, getShowKey)) {
     const distinctRows = removeRepeatedRows(showRows);
     const pairs = pairListings(distinctRows, storedShows.get(showKey) ?? [], now);
     newListingCount += distinctRows.length - pairs.size;
-    return distinctRows.map((row) => {
-      const storedRow = pairs.get(row);
-      return storedRow ? mergeListing(row, storedRow, now) : row;
-    });
-  });
-  await upsertRows(executor, listings, [listings.id], rows);
+    for (const fetchedRow of distinctRows) {
+      const storedRow = pairs.get(fetchedRow);
+      const row = storedRow ? mergeListing(fetchedRow, storedRow, now) : fetchedRow;
+      (storedRow && hasSameContent(row, storedRow) ? unchangedRows : changedRows).push(row);
+    }
+  }
+  await upsertRows(executor, listings, [listings.id], changedRows);
+  await updateFetchTimes(executor, unchangedRows, now);
   return newListingCount;
+}
+
+function hasSameContent(row: ListingRow, stored: ListingRow): boolean {
+  return isDeepStrictEqual({ ...row, fetchedAt: stored.fetchedAt, seenAt: stored.seenAt }, stored);
+}
+
+/** Most listings are the same as the day before, so their content is not sent again. */
+async function updateFetchTimes(executor: Executor, rows: ListingRow[], seenAt: Date): Promise<void> {
+  for (const sameTimeRows of listGroups(rows, (row) => row.fetchedAt.getTime())) {
+    const ids = sameTimeRows.map((row) => row.id);
+    await executor
+      .update(listings)
+      .set({ fetchedAt: sameTimeRows[0].fetchedAt, seenAt })
+      .where(isAnyOf(listings.id, ids));
+  }
 }
 
 /** Overlapping pages return a performance twice. */

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { expiredOffers } from '../../db/schema/ingestion.ts';
@@ -23,7 +24,7 @@ export type PriceSummary = Pick<
 
 export interface OfferUpdate {
   eventId: string;
-  offers: SaleValues[];
+  changedOffers: SaleValues[];
   removedSiteIds: SiteId[];
   /** Offers whose price stops being known, and those whose price is known again. */
   expiringOffers: ExpiredOffer[];
@@ -67,7 +68,9 @@ export function planOfferUpdate(
   const knownSiteIds = newOffers.filter(isStateKnown).map((offer) => offer.siteId);
   return {
     eventId,
-    offers: newOffers,
+    changedOffers: newOffers.filter(
+      (offer) => !state.offers.some((row) => isDeepStrictEqual({ ...row, ...offer }, row)),
+    ),
     removedSiteIds: state.offers.map((offer) => offer.siteId).filter((siteId) => !siteIds.includes(siteId)),
     expiringOffers: state.offers
       .filter((offer) => isStateKnown(offer) && !knownSiteIds.includes(offer.siteId))
@@ -99,7 +102,7 @@ export async function saveOfferUpdates(executor: Executor, updates: OfferUpdate[
   );
   if (removedKeys.length > 0) await executor.delete(offers).where(matchesOfferKeys(removedKeys));
   const offerRows = updates.flatMap((update) =>
-    update.offers.map((offer) => ({ ...offer, eventId: update.eventId })),
+    update.changedOffers.map((offer) => ({ ...offer, eventId: update.eventId })),
   );
   await upsertRows(executor, offers, [offers.eventId, offers.siteId], offerRows);
 

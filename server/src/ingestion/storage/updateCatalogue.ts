@@ -7,7 +7,7 @@ import { splitIntoBatches } from '../collections.ts';
 import { withCatalogueLock } from '../locks.ts';
 import { createCityParser } from '../matching/cityParser.ts';
 import { resolveVenues } from '../venues/resolveVenues.ts';
-import { BATCH_SIZE } from './bulkSql.ts';
+import { BATCH_SIZE, preferIndexScans } from './bulkSql.ts';
 import { selectCityListings, selectListedCityIds } from './cityListings.ts';
 import { partitionDays } from './partitionDays.ts';
 import { planEvents, type EventPlan } from './planEvents.ts';
@@ -19,6 +19,7 @@ import { saveEvents } from './saveEvents.ts';
  */
 export function updateCatalogue(context: AppContext, recoveringSiteIds: SiteId[]): Promise<void> {
   return withCatalogueLock(context, async (transaction, now) => {
+    await preferIndexScans(transaction);
     const artistRegistry = await loadArtistRegistry(transaction);
     const newEventIds: string[] = [];
     for (const cityId of await selectListedCityIds(transaction)) {

@@ -1,4 +1,4 @@
-import { listGroups } from '../collections.ts';
+import { listGroups } from '../../collections.ts';
 import type { SiteAdapter } from '../siteAdapter.ts';
 import { fetchEventPage } from './eventPage.ts';
 import { fetchCityItems, SITE_ORIGIN, type CityItem } from './listing.ts';

@@ -1,4 +1,4 @@
-import { deduplicateBy } from '../collections.ts';
+import { deduplicateBy } from '../../collections.ts';
 import { skipIfDisallowed, type Crawl } from '../crawl.ts';
 import { isUpcoming } from '../listing/isUpcoming.ts';
 import { refineCategory, type SiteCategory } from '../parsing/category.ts';

@@ -1,7 +1,7 @@
 import { CITIES, type City } from '../../../modules/places/cities.ts';
 import { normalizeText } from '../../../text/normalizeText.ts';
 import type { ListedCategory } from '../../../vocabulary.ts';
-import { deduplicateBy, listGroups } from '../collections.ts';
+import { deduplicateBy, listGroups } from '../../collections.ts';
 import type { Crawl } from '../crawl.ts';
 import { isUpcoming } from '../listing/isUpcoming.ts';
 import type { SiteCategory } from '../parsing/category.ts';

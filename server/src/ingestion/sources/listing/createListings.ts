@@ -1,7 +1,7 @@
 import { normalizeText } from '../../../text/normalizeText.ts';
 import type { LocalizedText } from '../../../vocabulary.ts';
 import type { Listing, ListingVenue, SourceRun } from '../../ticketSource.ts';
-import { deduplicateBy } from '../collections.ts';
+import { deduplicateBy } from '../../collections.ts';
 import { parseUrlOnOrigins, replaceOrigin, type OriginMap } from '../http/origins.ts';
 import { refineCategory } from '../parsing/category.ts';
 import { cleanLine, cleanParagraphs } from '../parsing/text.ts';

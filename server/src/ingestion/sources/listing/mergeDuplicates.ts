@@ -2,7 +2,7 @@ import { sortOffers } from '../../../modules/prices/cheapestOffer.ts';
 import { normalizeText } from '../../../text/normalizeText.ts';
 import { MINUTE_MS } from '../../../time/istanbulTime.ts';
 import type { Listing } from '../../ticketSource.ts';
-import { listGroups } from '../collections.ts';
+import { listGroups } from '../../collections.ts';
 
 const DUPLICATE_WINDOW_MS = 2 * MINUTE_MS;
 

@@ -1,6 +1,6 @@
 import { AVAILABILITIES, SALE_NOTICES, type PriceTier } from '../../../vocabulary.ts';
 import type { Listing } from '../../ticketSource.ts';
-import { deduplicateBy } from '../collections.ts';
+import { deduplicateBy } from '../../collections.ts';
 import { cleanLine } from '../parsing/text.ts';
 import type { Performance, SiteTier } from '../siteAdapter.ts';
 

@@ -1,4 +1,4 @@
-import { deduplicateBy } from '../collections.ts';
+import { deduplicateBy } from '../../collections.ts';
 import { skipIfDisallowed } from '../crawl.ts';
 import { classifyLabel } from '../parsing/category.ts';
 import { createSlug, findCityId } from '../parsing/city.ts';

@@ -1,5 +1,5 @@
 import type { ListedCategory } from '../../../vocabulary.ts';
-import { deduplicateBy } from '../collections.ts';
+import { deduplicateBy } from '../../collections.ts';
 import { skipIfDisallowed } from '../crawl.ts';
 import { classifyLabel, type SiteCategory } from '../parsing/category.ts';
 import { findCityId } from '../parsing/city.ts';
