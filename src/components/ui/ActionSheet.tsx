@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -12,12 +12,15 @@ export interface SheetAction {
 
 interface ActionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
   actions: SheetAction[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** A menu that closes when an action is chosen. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
+      {children}
       {actions.map(({ label, icon, onPress, isDestructive }) => (
         <ListRow
           key={label}

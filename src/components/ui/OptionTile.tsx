@@ -11,10 +11,12 @@ interface OptionTileProps {
   onPress: () => void;
   /** Shown above the label. */
   children?: ReactNode;
+  /** Shown before the label, in a tile that takes a whole row. */
+  leading?: ReactNode;
 }
 
 /** A radio button that takes half a row of an OptionGrid. */
-export function OptionTile({ label, isSelected, onPress, children }: OptionTileProps): ReactElement {
+export function OptionTile({ label, isSelected, onPress, children, leading }: OptionTileProps): ReactElement {
   const { tw, colors } = useTheme();
   return (
     <Touchable
@@ -23,13 +25,15 @@ export function OptionTile({ label, isSelected, onPress, children }: OptionTileP
       aria-checked={isSelected}
       onPress={onPress}
       style={tw.style(
-        'min-h-14 grow basis-2/5 justify-center gap-3 rounded-button border-2 p-3',
+        'min-h-14 grow justify-center gap-3 rounded-button border-2 p-3',
+        leading ? 'basis-full' : 'basis-2/5',
         isSelected ? 'border-accent bg-accent-soft' : 'border-border bg-surface',
       )}
     >
       {children}
       <View style={tw`flex-row items-center justify-between gap-1`}>
-        <AppText weight="semibold" style={tw`shrink`}>
+        {leading}
+        <AppText weight="semibold" style={tw.style(leading ? 'flex-1 pl-2' : 'shrink')}>
           {label}
         </AppText>
         {isSelected && <Check size={18} strokeWidth={2.5} color={colors.accent} />}

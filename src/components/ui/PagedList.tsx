@@ -15,6 +15,7 @@ interface PagedListProps<Row> extends Omit<FlashListProps<Row>, 'data' | 'onRefr
   rows: Row[] | undefined;
   skeleton: ReactNode;
   empty: ReactNode;
+  isErrorCompact?: boolean;
   /** Replaces `query.refetch` for pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   listRef?: Ref<FlashListRef<Row>>;
@@ -26,6 +27,7 @@ export function PagedList<Row>({
   rows,
   skeleton,
   empty,
+  isErrorCompact,
   onRefresh,
   listRef,
   contentContainerStyle,
@@ -63,7 +65,7 @@ export function PagedList<Row>({
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
-        <QueryContent query={query} skeleton={skeleton}>
+        <QueryContent query={query} skeleton={skeleton} isErrorCompact={isErrorCompact}>
           {() => empty}
         </QueryContent>
       }
