@@ -28,6 +28,7 @@ const NATIVE_CONFIG: ExpoConfig = {
   name: 'Fuaye',
   slug: 'fuaye',
   version: '1.0.0',
+  // The application id is the scheme of Google's redirect.
   scheme: ['fuaye', APPLICATION_ID],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -50,7 +51,8 @@ const NATIVE_CONFIG: ExpoConfig = {
         dark: { backgroundColor: BRAND_BACKGROUND },
       },
     ],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
+    // Android would mirror the layout on a phone set to Arabic or Persian, although the app's text is left-to-right.
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     ['expo-navigation-bar', { enforceContrast: false }],
     '@rnmapbox/maps',
     [
@@ -64,10 +66,14 @@ const NATIVE_CONFIG: ExpoConfig = {
     ],
     'expo-background-task',
     './plugins/withNotificationIcon',
-    // notifee ships its Android core as a local Maven repository.
     [
       'expo-build-properties',
-      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        // notifee ships its Android core as a local Maven repository.
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        // An app built with Xcode 27 crashes at launch without the UIScene life cycle.
+        ios: { enableSceneSupport: true },
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [

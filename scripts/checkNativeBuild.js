@@ -1,9 +1,10 @@
-// Checks the output of `npm run export:native` and the permissions that the config plugins produce.
+// Checks the output of `npm run export:native` and the native configuration that the config plugins produce.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const { existsSync, readFileSync, statSync } = require('node:fs');
 
 const MAX_BUNDLE_BYTES = 7_000_000;
+const LINK_SCHEME = 'fuaye';
 const DEVELOPMENT_SOURCE = /^\/?(server\/)?(dev|e2e|test|src\/test)\//;
 const PERMISSION_ELEMENT = /<uses-permission[^>]*android:name="([^"]+)"/g;
 /** expo-dev-client adds it, and removes it again in a release build. */
@@ -52,6 +53,28 @@ function checkIosPermissions(config) {
   );
 }
 
+function checkIosSceneSupport(config) {
+  assert.ok(
+    config.ios.infoPlist.UIApplicationSceneManifest,
+    'Info.plist must have UIApplicationSceneManifest, which Xcode 27 requires',
+  );
+}
+
+/** Google redirects to the scheme that equals the application id. */
+function checkUrlSchemes(config) {
+  const { application } = config._internal.modResults.android.manifest.manifest;
+  const schemesByPlatform = {
+    ios: config.ios.infoPlist.CFBundleURLTypes.flatMap((urlType) => urlType.CFBundleURLSchemes),
+    android: application[0].activity[0]['intent-filter']
+      .flatMap((filter) => filter.data ?? [])
+      .map(({ $ }) => $['android:scheme']),
+  };
+  for (const [platform, schemes] of Object.entries(schemesByPlatform)) {
+    for (const scheme of [LINK_SCHEME, config.android.package])
+      assert.ok(schemes.includes(scheme), `${platform} schemes (${schemes}) must include ${scheme}`);
+  }
+}
+
 /** The permissions in the source manifests of the installed packages, which Gradle merges into the app's. */
 function listLibraryPermissions() {
   const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
@@ -81,5 +104,7 @@ const config = JSON.parse(
   execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { maxBuffer: 1e8 }).toString(),
 );
 checkIosPermissions(config);
+checkIosSceneSupport(config);
+checkUrlSchemes(config);
 checkAndroidPermissions(config);
 checkBundles();
