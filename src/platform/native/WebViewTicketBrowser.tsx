@@ -6,6 +6,8 @@ const PAGE_URL = /^(https?|about|blob|data):/i;
 const LOCAL_RESOURCE_URL = /^(file|content|javascript):/i;
 /** 403, 429 and 503 are absent: sites answer with them on challenge and queue pages that the user must see. */
 const BROKEN_PAGE_STATUSES = [404, 410, 500, 502, 504];
+/** UIScrollView's normal rate. Unset, the library applies 0 on iOS; the string `normal` is not converted on Android. */
+const DECELERATION_RATE = 0.998;
 
 /** Linking cannot open Android's `intent://host#Intent;scheme=bank;end`, so it becomes `bank://host`. */
 function convertIntentUrl(url: string): string {
@@ -39,6 +41,8 @@ export function WebViewTicketBrowser({
       // The default list sends other schemes to canOpenURL, which refuses any that the app has not declared.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={shouldLoadRequest}
+      // Loads popups in this view, as iOS does. Android would open them in the system browser, without the cookies.
+      setSupportMultipleWindows={false}
       onNavigationStateChange={(page) => onNavigate({ url: page.url, canGoBack: page.canGoBack })}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onError={onLoadError}
@@ -48,6 +52,7 @@ export function WebViewTicketBrowser({
       onContentProcessDidTerminate={onLoadError}
       onRenderProcessGone={onLoadError}
       allowsBackForwardNavigationGestures
+      decelerationRate={DECELERATION_RATE}
     />
   );
 }
