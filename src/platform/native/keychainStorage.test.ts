@@ -2,15 +2,15 @@ import * as SecureStore from 'expo-secure-store';
 import { keychainStorage } from './keychainStorage';
 
 jest.mock('expo-secure-store', () => ({
-  AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
   getItemAsync: jest.fn(() => Promise.resolve('token')),
   setItemAsync: jest.fn(),
   deleteItemAsync: jest.fn(),
 }));
 
-const EXPECTED_OPTIONS = { keychainAccessible: 'afterFirstUnlock' };
+const EXPECTED_OPTIONS = { keychainAccessible: 'afterFirstUnlockThisDeviceOnly' };
 
-it('stores a value so that a locked phone can read it', async () => {
+it('stores a value so that only this phone can read it, even while locked', async () => {
   await keychainStorage.setItem('session', 'token');
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'token', EXPECTED_OPTIONS);
 });
