@@ -30,9 +30,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The default of 1 second is too short on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
 configureApiClient(TEST_API_URL);
+
+// The timeouts of a query's retry and a mutation's garbage collection cannot be cleared, and would outlive the test file.
+const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
-  ...queryClient.getDefaultOptions(),
-  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
+  queries: { ...queries, retry: false },
+  mutations: { ...mutations, gcTime: Infinity },
 });
 
 beforeEach(async () => {
