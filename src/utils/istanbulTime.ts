@@ -5,6 +5,7 @@ dayjs.extend(utc);
 
 export type Instant = string | number | Date;
 
+export const ISTANBUL_TIME_ZONE = 'Europe/Istanbul';
 /** Türkiye has kept UTC+3 all year since September 2016. */
 const ISTANBUL_OFFSET_MINUTES = 180;
 

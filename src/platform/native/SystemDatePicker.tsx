@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { DatePickerSheet } from '../../components/ui/DatePickerSheet';
 import { useTheme } from '../../hooks/useTheme';
+import { ISTANBUL_TIME_ZONE } from '../../utils/istanbulTime';
 import type { DatePickerProps } from '../datePicker';
-
-const TIME_ZONE_NAME = 'Europe/Istanbul';
 
 function IosDatePicker(props: DatePickerProps): ReactElement {
   const { i18n } = useTranslation();
@@ -25,7 +24,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
           minimumDate={props.minimumDate}
           maximumDate={props.maximumDate}
           onValueChange={(_event, date) => setDraft(date)}
-          timeZoneName={TIME_ZONE_NAME}
+          timeZoneName={ISTANBUL_TIME_ZONE}
           locale={i18n.language}
           themeVariant={themeMode}
           accentColor={colors.accent}
@@ -43,7 +42,7 @@ function AndroidDatePicker(props: DatePickerProps): null {
 
   const openDateDialog = useEffectEvent(() => {
     const sharedOptions = {
-      timeZoneName: TIME_ZONE_NAME,
+      timeZoneName: ISTANBUL_TIME_ZONE,
       positiveButton: { label: t('common.done') },
       negativeButton: { label: t('common.cancel') },
       onDismiss: onClose,

@@ -6,9 +6,8 @@ import {
   type ExpoCalendar,
 } from 'expo-calendar';
 import { Linking, Platform } from 'react-native';
+import { ISTANBUL_TIME_ZONE } from '../../utils/istanbulTime';
 import type { DeviceCalendar } from '../calendar';
-
-const TIME_ZONE = 'Europe/Istanbul';
 
 /** Without an entity type, iOS also demands the reminders permission. `isVisible` exists only on Android. */
 async function listWritableCalendars(): Promise<ExpoCalendar[]> {
@@ -42,7 +41,12 @@ export const expoCalendar: DeviceCalendar = {
 
   async createEntry({ startsAt, endsAt, ...texts }) {
     const calendar = await findDefaultCalendar();
-    await calendar?.createEvent({ ...texts, startDate: startsAt, endDate: endsAt, timeZone: TIME_ZONE });
+    await calendar?.createEvent({
+      ...texts,
+      startDate: startsAt,
+      endDate: endsAt,
+      timeZone: ISTANBUL_TIME_ZONE,
+    });
     return calendar !== undefined;
   },
 };
