@@ -8,7 +8,7 @@ jest.mock('expo-task-manager', () => ({
 }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async (name: string) => void mockRegisteredNames.add(name),
+  registerTaskAsync: jest.fn(async (name: string) => void mockRegisteredNames.add(name)),
   unregisterTaskAsync: async (name: string) => void mockRegisteredNames.delete(name),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
