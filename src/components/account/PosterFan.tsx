@@ -14,7 +14,7 @@ const POSTERS = [
 export function PosterFan(): ReactElement {
   const { tw } = useTheme();
   const { height } = useWindowDimensions();
-  const posterWidth = Math.min(height * 0.13, 116);
+  const posterWidth = Math.min(height * 0.115, 116);
   return (
     <View aria-hidden style={[tw`items-center justify-end`, { height: posterWidth * 1.8 }]}>
       {POSTERS.map(({ category, rotation, offsetX, offsetY }) => (

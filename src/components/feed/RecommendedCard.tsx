@@ -64,7 +64,7 @@ export function RecommendedCard({ event, width, feedCityLabel }: RecommendedCard
               {`${date} · ${location}`}
             </AppText>
           </View>
-          {value ? (
+          {value && tone !== 'neutral' ? (
             <View style={[tw`max-w-2/5 rounded-chip px-2.5 py-1.5`, { backgroundColor: colors[background] }]}>
               <AppText
                 variant="label"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { Mascot, type MascotPose } from '../artwork/Mascot';
 import { AppText } from './AppText';
@@ -16,9 +17,10 @@ export interface EmptyStateProps {
 
 export function EmptyState({ title, message, pose, action, isCompact }: EmptyStateProps): ReactElement {
   const { tw } = useTheme();
+  const mascotSize = useIsNarrowWindow() ? 136 : 176;
   const content = (
     <View style={tw.style('grow items-center justify-center gap-2 px-8', isCompact ? 'py-6' : 'pb-14 pt-8')}>
-      <Mascot pose={pose} size={isCompact ? 112 : 176} />
+      <Mascot pose={pose} size={isCompact ? 112 : mascotSize} />
       <AppText role="heading" variant="section" style={tw`pt-3 text-center`}>
         {title}
       </AppText>
