@@ -1,5 +1,5 @@
 import type { AppContext } from '../context.ts';
-import { selectValidSessionIds } from '../modules/accounts/repository.ts';
+import { selectValidSessionIds } from '../modules/accounts/sessionRepository.ts';
 import { CLOSE_CODES, type SocketRegistry } from './socketRegistry.ts';
 
 /** Covers idle sockets whose session expired, and `close` signals that this process missed. */

@@ -10,7 +10,7 @@ import { clientFrameSchema, type ClientFrame, type ServerFrame } from './frames.
 import { authenticateMember, handleFrame } from './handleFrame.ts';
 import { CLOSE_CODES, encodeFrame, writeFrame, type SocketRegistry } from './socketRegistry.ts';
 
-export const AUTH_TIMEOUT_MS = 5000;
+const AUTH_TIMEOUT_MS = 5000;
 
 const correlationSchema = z.object({ clientMessageId: z.uuid() });
 

@@ -4,7 +4,7 @@ import type { Viewer } from '../modules/accounts/sessions.ts';
 import type { ServerFrame } from './frames.ts';
 import type { SocketSelector } from './signals.ts';
 
-export const MAX_BUFFERED_BYTES = 1024 * 1024;
+const MAX_BUFFERED_BYTES = 1024 * 1024;
 
 export const CLOSE_CODES = {
   goingAway: 1001,

@@ -4,7 +4,7 @@ import { favourites, follows } from '../../src/db/schema/interests.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { eq } from 'drizzle-orm';
 import { notifications } from '../../src/db/schema/notifications.ts';
-import { connectMember, createRoom, fetchMessages, postMessage } from '../chat/support.ts';
+import { createRoom, fetchMessages, postMessage } from '../chat/support.ts';
 import {
   createBlock,
   createListedEvent,
@@ -12,8 +12,10 @@ import {
   createMember,
   type TestMember,
 } from '../support/factories.ts';
+import { uploadImage } from '../support/images.ts';
+import { connectMember } from '../support/sockets.ts';
 import { startTestServer, TEST_NOW } from '../support/testServer.ts';
-import { requestSignIn, uploadImage } from './support.ts';
+import { requestSignIn } from './support.ts';
 
 const server = await startTestServer();
 
@@ -144,14 +146,21 @@ describe('DELETE /me', () => {
     expect(await server.database.select().from(artists)).toMatchObject([{ followerCount: 4 }]);
   });
 
-  it('deletes uploaded photos and removes them from hosted meetups, keeping a poster', async () => {
+  it('deletes uploaded photos', async () => {
+    const member = await createMember(server);
+    const photo = await uploadImage(member);
+    await member.api.delete('/me').expect(204);
+
+    await server.visitor.get(`/images/${photo.id}`).expect(404);
+  });
+
+  it('removes uploaded photos from hosted meetups, keeping a poster', async () => {
     const host = await createMember(server);
     const photo = await uploadImage(host);
     const posterUrl = 'https://posters.example/gece-vapuru.jpg';
     const meetup = await createMeetup(server, host, [], { imageUrls: [photo.url, posterUrl] });
     await host.api.delete('/me').expect(204);
 
-    await server.visitor.get(`/images/${photo.id}`).expect(404);
     expect((await fetchEvent(meetup.id)).imageUrls).toEqual([posterUrl]);
   });
 

@@ -7,8 +7,8 @@ import { MAX_IMAGE_BYTES } from '../../src/modules/images/sanitizeImage.ts';
 import { MAX_UPLOADS_PER_DAY } from '../../src/modules/images/service.ts';
 import { addMilliseconds, DAY_MS } from '../../src/time/istanbulTime.ts';
 import { createMeetup, createMember } from '../support/factories.ts';
+import { createImage, postImage, uploadImage } from '../support/images.ts';
 import { startTestServer, TEST_NOW } from '../support/testServer.ts';
-import { createImage, postImage, uploadImage } from './support.ts';
 
 const server = await startTestServer();
 

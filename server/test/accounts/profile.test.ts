@@ -2,8 +2,9 @@ import { isNotNull } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { sessions } from '../../src/db/schema/users.ts';
 import { createMember } from '../support/factories.ts';
+import { uploadImage } from '../support/images.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { requestSignIn, uploadImage } from './support.ts';
+import { requestSignIn } from './support.ts';
 
 const server = await startTestServer();
 
@@ -67,10 +68,14 @@ describe('PATCH /me', () => {
     expect(body.detail).toContain(Object.keys(changes)[0]);
   });
 
-  it('sets and removes the avatar', async () => {
+  it('sets the avatar', async () => {
     const member = await createMember(server);
     const image = await uploadImage(member);
     expect((await member.api.patch('/me').send({ avatarImageId: image.id })).body.avatarUrl).toBe(image.url);
+  });
+
+  it('removes the avatar', async () => {
+    const member = await createMember(server, { avatarUrl: 'https://fuaye.example/images/avatar' });
     expect((await member.api.patch('/me').send({ avatarImageId: null })).body.avatarUrl).toBeNull();
   });
 

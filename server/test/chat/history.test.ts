@@ -3,8 +3,9 @@ import { messages } from '../../src/db/schema/messages.ts';
 import { MAX_CHANGE_COUNT } from '../../src/modules/chat/history.ts';
 import { appendSystemMessage } from '../../src/modules/chat/systemMessages.ts';
 import { createMeetup, createMember } from '../support/factories.ts';
+import { connectMember, flushFrames } from '../support/sockets.ts';
 import { startTestServer, TEST_NOW } from '../support/testServer.ts';
-import { connectMember, createRoom, fetchChanges, fetchRoom, flushFrames, postMessage } from './support.ts';
+import { createRoom, fetchChanges, fetchRoom, postMessage } from './support.ts';
 
 const server = await startTestServer();
 

@@ -2,8 +2,9 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { notifications } from '../../src/db/schema/notifications.ts';
 import { createBlock, createMeetup } from '../support/factories.ts';
+import { connectMember } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { connectMember, createRoom, fetchChanges, fetchMessages, fetchRoom, postMessage } from './support.ts';
+import { createRoom, fetchChanges, fetchMessages, fetchRoom, postMessage } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { users } from '../../src/db/schema/users.ts';
+import { connectMember } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { connectMember, createRoom, fetchChanges, fetchRoom, postMessage } from './support.ts';
+import { createRoom, fetchChanges, fetchRoom, postMessage } from './support.ts';
 
 const server = await startTestServer();
 

@@ -5,8 +5,9 @@ import { events } from '../../src/db/schema/events.ts';
 import { messages } from '../../src/db/schema/messages.ts';
 import { appendSystemMessage } from '../../src/modules/chat/systemMessages.ts';
 import { createMember } from '../support/factories.ts';
+import { connectMember, flushFrames } from '../support/sockets.ts';
 import { startTestServer, TEST_NOW } from '../support/testServer.ts';
-import { connectMember, createRoom, fetchMessages, fetchTexts, flushFrames, postMessage } from './support.ts';
+import { createRoom, fetchMessages, fetchTexts, postMessage } from './support.ts';
 
 const server = await startTestServer();
 
@@ -104,16 +105,25 @@ describe('sending', () => {
 });
 
 describe('appendSystemMessage', () => {
-  it('delivers a line with a code and its actor, and a join frame', async () => {
+  async function appendJoinedLine() {
     const { eventId, host, guest } = await createRoom(server);
     const receiver = await connectMember(server, host);
     await server.database.transaction((transaction) =>
       appendSystemMessage(transaction, { eventId, code: 'joined', actorId: guest.id, now: TEST_NOW }),
     );
+    return { eventId, guest, receiver };
+  }
+
+  it('delivers a line with a code and its actor', async () => {
+    const { receiver } = await appendJoinedLine();
+    expect(await receiver.waitForFrame('message')).toMatchObject({
+      message: { kind: 'system', systemCode: 'joined', senderName: 'Ece', text: null },
+    });
+  });
+
+  it('delivers a join frame for a joined line', async () => {
+    const { eventId, guest, receiver } = await appendJoinedLine();
     expect(await receiver.waitForFrame('join')).toEqual({ type: 'join', eventId, userId: guest.id });
-    expect(receiver.listFrames('message')).toMatchObject([
-      { message: { kind: 'system', systemCode: 'joined', senderName: 'Ece', text: null } },
-    ]);
   });
 
   it('delivers nothing when its transaction rolls back', async () => {

@@ -6,17 +6,9 @@ import { changeMessage } from '../../src/modules/chat/messageRepository.ts';
 import { anonymizeUserMessages } from '../../src/modules/chat/senderChanges.ts';
 import type { ChatMessage } from '../../src/modules/chat/schemas.ts';
 import { createBlock, type TestMember } from '../support/factories.ts';
+import { connectMember, flushFrames } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
-import {
-  connectMember,
-  createRoom,
-  fetchChanges,
-  fetchMessages,
-  fetchRoom,
-  fetchTexts,
-  flushFrames,
-  postMessage,
-} from './support.ts';
+import { createRoom, fetchChanges, fetchMessages, fetchRoom, fetchTexts, postMessage } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { follows } from '../../src/db/schema/interests.ts';
-import { createListedEvent, createMember } from '../support/factories.ts';
+import { createArtist, createListedEvent, createMember } from '../support/factories.ts';
 import { fetchIds, getIds } from '../support/lists.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createArtist, getStartAfterDays } from './support.ts';
+import { getStartAfterDays } from './support.ts';
 
 const server = await startTestServer();
 

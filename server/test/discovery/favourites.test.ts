@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  createArtist,
   createBlock,
   createListedEvent,
   createMeetup,
@@ -8,7 +9,7 @@ import {
 } from '../support/factories.ts';
 import { fetchIds, fetchPagedIds, getIds } from '../support/lists.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createArtist, getStartAfterDays } from './support.ts';
+import { getStartAfterDays } from './support.ts';
 
 const server = await startTestServer();
 

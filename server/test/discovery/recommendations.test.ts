@@ -2,10 +2,16 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { events } from '../../src/db/schema/events.ts';
-import { createBlock, createListedEvent, createMeetup, createMember } from '../support/factories.ts';
+import {
+  createArtist,
+  createBlock,
+  createListedEvent,
+  createMeetup,
+  createMember,
+} from '../support/factories.ts';
 import { fetchIds, getIds } from '../support/lists.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createArtist, getStartAfterDays } from './support.ts';
+import { getStartAfterDays } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { venues } from '../../src/db/schema/venues.ts';
 import { normalizeText } from '../../src/text/normalizeText.ts';
-import { createListedEvent } from '../support/factories.ts';
+import { createArtist, createListedEvent } from '../support/factories.ts';
 import { fetchIds, fetchPagedIds, getIds } from '../support/lists.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createArtist, getStartAfterDays } from './support.ts';
+import { getStartAfterDays } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,9 +1,10 @@
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 import { enqueueJob } from '../../src/jobs/repository.ts';
 import { pruneJob } from '../../src/modules/notifications/jobs.ts';
-import { connectMember, postMessage } from '../chat/support.ts';
-import { createMembers, readCounts } from '../meetups/support.ts';
-import type { TestMember } from '../support/factories.ts';
+import { postMessage } from '../chat/support.ts';
+import { readCounts } from '../meetups/support.ts';
+import { createMembers, type TestMember } from '../support/factories.ts';
+import { connectMember } from '../support/sockets.ts';
 import { startDatabaseProxy } from './databaseProxy.ts';
 import {
   createMessageInput,

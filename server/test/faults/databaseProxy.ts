@@ -1,8 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-export type DatabaseProxy = Awaited<ReturnType<typeof startDatabaseProxy>>;
-
 /** A loopback TCP proxy in front of the test database, which injects network faults. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);

@@ -1,6 +1,7 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { connectMember } from '../chat/support.ts';
-import { createMembers, readCounts } from '../meetups/support.ts';
+import { readCounts } from '../meetups/support.ts';
+import { createMembers } from '../support/factories.ts';
+import { connectMember } from '../support/sockets.ts';
 import {
   createMessageInput,
   createUpcomingMeetup,

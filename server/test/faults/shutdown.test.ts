@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { CLOSE_CODES } from '../../src/realtime/socketRegistry.ts';
-import { connectMember } from '../chat/support.ts';
+import { connectMember } from '../support/sockets.ts';
 import { startDatabaseProxy } from './databaseProxy.ts';
 import {
   createMessageInput,

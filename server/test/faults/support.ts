@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { beforeEach, onTestFinished, vi } from 'vitest';
-import { startServerProcess } from '../../bench/chat/serverProcess.ts';
+import { createServerEnvironment, startServerProcess } from '../../dev/serverProcess.ts';
+import { UNLIMITED_RATES } from '../../dev/unlimitedRates.ts';
 import { pruneJob } from '../../src/modules/notifications/jobs.ts';
 import { addMilliseconds, DAY_MS } from '../../src/time/istanbulTime.ts';
-import { SITE_IDS } from '../../src/vocabulary.ts';
 import { createMeetup, createMember, type TestMember } from '../support/factories.ts';
 import { startTestServer, type TestServer } from '../support/testServer.ts';
 
 export const FAULT_TEST_TIMEOUT_MS = 180_000;
 export const PROCESS_APPLICATION_NAME = 'fuaye-fault-test';
-
-const UNLIMITED = '1000000';
 
 export function waitUntil<Result>(checkCondition: () => Result | Promise<Result>) {
   return vi.waitUntil(checkCondition, { timeout: 90_000, interval: 20 });
@@ -19,7 +17,7 @@ export function waitUntil<Result>(checkCondition: () => Result | Promise<Result>
 
 /** The in-process server, on the system clock like the spawned ones. It stands for a process that survives. */
 export async function startPeerServer() {
-  const server = await startTestServer({ WRITES_PER_MINUTE: UNLIMITED });
+  const server = await startTestServer(UNLIMITED_RATES);
   beforeEach(() => void (server.clock.now = new Date()));
   return server;
 }
@@ -32,12 +30,10 @@ export async function spawnProductionServer(
   const url = new URL(databaseUrl);
   url.searchParams.set('application_name', PROCESS_APPLICATION_NAME);
   const serverProcess = await startServerProcess(['--import', 'tsx', 'src/main.ts'], {
-    ...Object.fromEntries(Object.entries(config).map(([name, value]) => [name, String(value)])),
+    ...createServerEnvironment(config),
     DATABASE_URL: url.href,
     // Small, so that a leaked connection soon exhausts the pool.
     DATABASE_POOL_SIZE: '4',
-    DISABLED_SOURCES: SITE_IDS.join(),
-    LOG_LEVEL: 'info',
   });
   return { ...serverProcess, url: `http://127.0.0.1:${serverProcess.port}` };
 }

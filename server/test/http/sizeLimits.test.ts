@@ -1,8 +1,8 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { convertToProblem } from '../../src/http/problem.ts';
-import { createOversizedJpeg } from '../properties/fixture.ts';
 import { createMember } from '../support/factories.ts';
+import { createOversizedJpeg } from '../support/images.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { postUnfinishedBody } from './support.ts';
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { events } from '../../src/db/schema/events.ts';
 import { lockRoom } from '../../src/modules/chat/accessRepository.ts';
-import { createBlock, createMember } from '../support/factories.ts';
+import { createBlock, createMember, createMembers } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createMeetupFixture, createMembers, readCounts, VALID_MEETUP } from './support.ts';
+import { createMeetupFixture, readCounts, VALID_MEETUP } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { notifications } from '../../src/db/schema/notifications.ts';
 import { endAttendance } from '../../src/modules/meetups/attendanceService.ts';
-import { connectMember, fetchMessages } from '../chat/support.ts';
+import { fetchMessages } from '../chat/support.ts';
 import type { TestMember } from '../support/factories.ts';
+import { connectMember } from '../support/sockets.ts';
 import { startTestServer, TEST_NOW } from '../support/testServer.ts';
 import { createMeetupFixture } from './support.ts';
 

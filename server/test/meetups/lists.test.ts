@@ -4,11 +4,12 @@ import {
   createListedEvent,
   createMeetup,
   createMember,
+  createMembers,
   type TestMember,
 } from '../support/factories.ts';
 import { fetchPagedIds } from '../support/lists.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createMeetupFixture, createMembers } from './support.ts';
+import { createMeetupFixture } from './support.ts';
 
 const server = await startTestServer();
 

@@ -16,10 +16,6 @@ export const VALID_MEETUP = {
   capacity: 12,
 };
 
-export function createMembers(server: TestServer, memberCount: number) {
-  return Promise.all(Array.from({ length: memberCount }, () => createMember(server)));
-}
-
 /** A meetup attended by `host` and `guest`, and an `outsider` who has not joined. */
 export async function createMeetupFixture(
   server: TestServer,

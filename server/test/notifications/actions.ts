@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { messages } from '../../src/db/schema/messages.ts';
 import type { NotificationItem, Push } from '../../src/modules/notifications/schemas.ts';
-import { connectMember, flushFrames, postMessage } from '../chat/support.ts';
+import { postMessage } from '../chat/support.ts';
 import type { TestMember } from '../support/factories.ts';
+import { connectMember, flushFrames } from '../support/sockets.ts';
 import type { TestServer } from '../support/testServer.ts';
 import { createEnglishMember } from './fixtures.ts';
 

@@ -1,7 +1,6 @@
-import { artists, eventArtists } from '../../src/db/schema/artists.ts';
 import { favourites, follows } from '../../src/db/schema/interests.ts';
 import { addMilliseconds, DAY_MS } from '../../src/time/istanbulTime.ts';
-import { createListedEvent, createMeetup, createMember } from '../support/factories.ts';
+import { createArtist, createListedEvent, createMeetup, createMember } from '../support/factories.ts';
 import { TEST_NOW, type TestServer } from '../support/testServer.ts';
 
 /** The meetup "Sunday walk", hosted by Deniz, with Ece and Selin going. All three use English. */
@@ -33,20 +32,21 @@ export async function createMemberWithFavourite(
 
 /** One follower of all `names`, who perform together on `dateCount` days from 13 January. */
 export async function createFollowedArtist(server: TestServer, dateCount: number, names = ['Lodos Quartet']) {
-  const { database } = server;
   const follower = await createEnglishMember(server, 'Mert');
   const eventIds: string[] = [];
   for (let index = 0; index < dateCount; index++) {
     const startsAt = addMilliseconds(TEST_NOW, (index + 3) * DAY_MS);
     eventIds.push((await createListedEvent(server, { startsAt })).id);
   }
-  const rows = await database
-    .insert(artists)
-    .values(names.map((name) => ({ name, searchText: name })))
-    .returning();
-  for (const { id: artistId } of rows) {
-    await database.insert(follows).values({ userId: follower.id, artistId, createdAt: TEST_NOW });
-    await database.insert(eventArtists).values(eventIds.map((eventId) => ({ eventId, artistId })));
+  const artistIds: string[] = [];
+  for (const name of names) {
+    const { id: artistId } = await createArtist(
+      server,
+      name,
+      eventIds.map((id) => ({ id })),
+    );
+    await server.database.insert(follows).values({ userId: follower.id, artistId, createdAt: TEST_NOW });
+    artistIds.push(artistId);
   }
-  return { follower, eventIds, artistId: rows[0]!.id };
+  return { follower, eventIds, artistId: artistIds[0]! };
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 export const SEED = 20270110;
 
-export interface JsonSchema {
+interface JsonSchema {
   $ref?: string;
   type?: string | string[];
   format?: string;

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { connectMember, openSocket, type TestSocket } from '../chat/support.ts';
+import { UNLIMITED_RATES } from '../../dev/unlimitedRates.ts';
+import { connectMember, openSocket, type TestSocket } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createJsonTexts, createMutatedValues, openApiDocument, SEED } from './arbitraries.ts';
-import { createFixture, UNLIMITED_RATES } from './fixture.ts';
+import { createFixture } from './fixture.ts';
 
 const server = await startTestServer(UNLIMITED_RATES);
 

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { assert, describe, expect, it } from 'vitest';
+import { UNLIMITED_RATES } from '../../dev/unlimitedRates.ts';
+import { createOversizedJpeg, JPEG } from '../support/images.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
   createJsonTexts,
@@ -10,7 +12,7 @@ import {
   type KnownValues,
   type Operation,
 } from './arbitraries.ts';
-import { createFixture, createOversizedJpeg, JPEG, UNLIMITED_RATES } from './fixture.ts';
+import { createFixture } from './fixture.ts';
 
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 40);
 const MALFORMED_ENCODINGS = ['%', '%E0%A4%A', '%00', '%ED%A0%80', '%C0%AF', '%zz'];

@@ -8,8 +8,9 @@ import { closeSockets, publishFrame, revokeRoomAccess } from '../../src/realtime
 import { HEARTBEAT_INTERVAL_MS, MAX_FRAME_BYTES } from '../../src/realtime/realtimeServer.ts';
 import { CLOSE_CODES } from '../../src/realtime/socketRegistry.ts';
 import { startServer } from '../../src/server.ts';
-import { connectMember, createRoom, flushFrames, openSocket } from '../chat/support.ts';
+import { createRoom } from '../chat/support.ts';
 import { createMember } from '../support/factories.ts';
+import { connectMember, flushFrames, openSocket } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const WRITES_PER_MINUTE = 20;

@@ -8,8 +8,9 @@ import { publishFrame } from '../../src/realtime/publish.ts';
 import { LISTENER_APPLICATION_NAME } from '../../src/realtime/signalListener.ts';
 import { CLOSE_CODES } from '../../src/realtime/socketRegistry.ts';
 import { startServer } from '../../src/server.ts';
-import { connectMember, createRoom, postMessage } from '../chat/support.ts';
+import { createRoom, postMessage } from '../chat/support.ts';
 import { createMember } from '../support/factories.ts';
+import { connectMember } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();

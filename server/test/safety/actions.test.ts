@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { connectMember } from '../chat/support.ts';
 import { createIngestionDriver, createListing } from '../ingestion/support.ts';
 import { fetchNotifications, runDispatch } from '../notifications/actions.ts';
 import { createListedEvent, createMember, type TestMember } from '../support/factories.ts';
+import { connectMember } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
   createReportFixture,

@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { connectMember, fetchRoom, flushFrames, postMessage } from '../chat/support.ts';
+import { fetchRoom, postMessage } from '../chat/support.ts';
 import { connectDevice, fetchNotifications, runDispatch } from '../notifications/actions.ts';
 import { createListedEvent, createMeetup, createMember } from '../support/factories.ts';
+import { connectMember, flushFrames } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { blockUser } from './support.ts';
 

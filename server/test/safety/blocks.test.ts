@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createMeetupFixture, createMembers, readCounts } from '../meetups/support.ts';
-import { createMeetup, createMember } from '../support/factories.ts';
+import { createMeetupFixture, readCounts } from '../meetups/support.ts';
+import { createMeetup, createMember, createMembers } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { blockUser } from './support.ts';
 
 const server = await startTestServer();
 
 describe('PUT /blocks/:userId', () => {
-  it('lists a user once when repeated, and only for the blocker', async () => {
+  it('lists a user once when repeated', async () => {
     const { host, guest } = await createMeetupFixture(server);
     await Promise.all([blockUser(host, guest), blockUser(host, guest)]);
     expect((await host.api.get('/blocks')).body.items).toEqual([
       { id: guest.id, displayName: 'Ece', avatarUrl: null, blockedAt: '2027-01-10T09:00:00.000Z' },
     ]);
+  });
+
+  it('lists nothing for the blocked user', async () => {
+    const { host, guest } = await createMeetupFixture(server);
+    await blockUser(host, guest);
     expect((await guest.api.get('/blocks')).body.items).toEqual([]);
   });
 

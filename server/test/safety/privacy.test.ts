@@ -4,9 +4,10 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createApp } from '../../src/app.ts';
 import { routes } from '../../src/routes.ts';
 import { startServer } from '../../src/server.ts';
-import { connectMember, postMessage } from '../chat/support.ts';
+import { postMessage } from '../chat/support.ts';
 import { connectDevice } from '../notifications/actions.ts';
 import { createMember } from '../support/factories.ts';
+import { connectMember } from '../support/sockets.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { blockUser, createReportFixture, decideTarget, fileReports, postReport } from './support.ts';
 

@@ -3,7 +3,7 @@ import { createRoom, postMessage } from '../chat/support.ts';
 import { createMember, type TestMember } from '../support/factories.ts';
 import type { TestServer } from '../support/testServer.ts';
 
-export interface Target {
+interface Target {
   targetType: 'user' | 'event' | 'message';
   targetId: string;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
+import { artists, eventArtists } from '../../src/db/schema/artists.ts';
 import { attendances } from '../../src/db/schema/attendances.ts';
 import { blocks } from '../../src/db/schema/blocks.ts';
 import { events } from '../../src/db/schema/events.ts';
@@ -108,4 +109,18 @@ export async function createBlock(server: TestServer, blocker: { id: string }, b
   await server.database
     .insert(blocks)
     .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: TEST_NOW });
+}
+
+export function createMembers(server: TestServer, memberCount: number) {
+  return Promise.all(Array.from({ length: memberCount }, () => createMember(server)));
+}
+
+export async function createArtist(server: TestServer, name: string, performances: { id: string }[] = []) {
+  const [artist] = await server.database
+    .insert(artists)
+    .values({ name, searchText: normalizeText(name) })
+    .returning();
+  for (const { id: eventId } of performances)
+    await server.database.insert(eventArtists).values({ eventId, artistId: artist!.id });
+  return artist!;
 }

@@ -6,8 +6,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dropDatabase, LOCAL_DATABASE_URL, replaceDatabaseName } from '../../dev/databaseAdmin.ts';
-
-const UNLIMITED = '1000000';
+import { UNLIMITED_RATES } from '../../dev/unlimitedRates.ts';
 
 async function findFreePort() {
   const server = createServer().listen(0);
@@ -32,8 +31,7 @@ const devServer = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     PORT: String(port),
     PUBLIC_URL: url,
     LOG_LEVEL: 'error',
-    READS_PER_MINUTE: UNLIMITED,
-    WRITES_PER_MINUTE: UNLIMITED,
+    ...UNLIMITED_RATES,
   },
   stdio: ['ignore', process.stderr, process.stderr],
 });

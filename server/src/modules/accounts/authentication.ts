@@ -4,8 +4,9 @@ import { closeSockets } from '../../realtime/publish.ts';
 import type { Language } from '../../vocabulary.ts';
 import { hashGoogleSub, verifyGoogleIdToken } from './googleIdentity.ts';
 import { mapUser } from './profile.ts';
-import { deleteSession, isIdentityBanned, upsertUser } from './repository.ts';
+import { isIdentityBanned, upsertUser } from './repository.ts';
 import type { SignInResult } from './schemas.ts';
+import { deleteSession } from './sessionRepository.ts';
 import { createSession } from './sessions.ts';
 
 /** Starts a session, creating the account with `language` on the first sign-in. */

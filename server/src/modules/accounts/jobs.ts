@@ -1,7 +1,8 @@
 import type { Job } from '../../jobs/job.ts';
 import { addMilliseconds, DAY_MS } from '../../time/istanbulTime.ts';
 import { deleteUnusedImages } from '../images/repository.ts';
-import { deleteExpiredSessions, deleteIncompleteUsers } from './repository.ts';
+import { deleteIncompleteUsers } from './repository.ts';
+import { deleteExpiredSessions } from './sessionRepository.ts';
 
 /** Within this period an upload may still be attached and a first sign-in completed. */
 const GRACE_PERIOD_MS = DAY_MS;

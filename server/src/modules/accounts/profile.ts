@@ -4,8 +4,9 @@ import { ProblemError } from '../../http/problem.ts';
 import { refreshUserMessages } from '../chat/senderChanges.ts';
 import { resolveImageUrl } from '../images/service.ts';
 import { getCity } from '../places/cities.ts';
-import { assignPushToken, selectUser, updateUserRow, type ProfileRow } from './repository.ts';
+import { selectUser, updateUserRow, type ProfileRow } from './repository.ts';
 import type { User, UserChanges } from './schemas.ts';
+import { assignPushToken } from './sessionRepository.ts';
 import { isProfileComplete, type Viewer } from './sessions.ts';
 
 export async function getUser(executor: Executor, userId: string): Promise<User> {

@@ -1,7 +1,7 @@
-import { and, eq, getTableColumns, gt, isNull, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, lte, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Executor, Transaction } from '../../db/client.ts';
-import { bannedIdentities, sessions, users } from '../../db/schema/users.ts';
+import { bannedIdentities, users } from '../../db/schema/users.ts';
 import { selectHidingCause } from '../visibility/visibility.ts';
 
 const profileColumns = { ...getTableColumns(users), hiddenBy: selectHidingCause('users') };
@@ -49,48 +49,6 @@ export async function isIdentityBanned(executor: Executor, googleSubHash: string
   return (await executor.$count(bannedIdentities, eq(bannedIdentities.googleSubHash, googleSubHash))) > 0;
 }
 
-/** A push token identifies one phone, so it is taken from any other session that holds it. */
-export async function assignPushToken(
-  transaction: Transaction,
-  sessionId: string,
-  pushToken: string | null,
-): Promise<void> {
-  if (pushToken !== null) {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${`fuaye:push:${pushToken}`}))`);
-    await transaction
-      .update(sessions)
-      .set({ pushToken: null })
-      .where(and(eq(sessions.pushToken, pushToken), ne(sessions.id, sessionId)));
-  }
-  await transaction.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
-}
-
-/** Those of `sessionIds` that have not expired and whose user is not suspended. */
-export async function selectValidSessionIds(
-  executor: Executor,
-  sessionIds: string[],
-  now: Date,
-): Promise<string[]> {
-  const rows = await executor
-    .select({ id: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        sql`${sessions.id} = any(${sql.param(sessionIds)}::uuid[])`,
-        gt(sessions.expiresAt, now),
-        eq(users.status, 'active'),
-      ),
-    );
-  return rows.map(({ id }) => id);
-}
-
-/** Returns false when the session did not exist. */
-export async function deleteSession(executor: Executor, sessionId: string): Promise<boolean> {
-  const { rowCount } = await executor.delete(sessions).where(eq(sessions.id, sessionId));
-  return rowCount === 1;
-}
-
 /** Deletes the accounts whose first sign-in was abandoned. */
 export async function deleteIncompleteUsers(executor: Executor, createdBefore: Date): Promise<void> {
   await executor
@@ -98,8 +56,4 @@ export async function deleteIncompleteUsers(executor: Executor, createdBefore: D
     .where(
       and(isNull(users.termsAcceptedAt), eq(users.status, 'active'), lte(users.createdAt, createdBefore)),
     );
-}
-
-export async function deleteExpiredSessions(executor: Executor, now: Date): Promise<void> {
-  await executor.delete(sessions).where(lte(sessions.expiresAt, now));
 }

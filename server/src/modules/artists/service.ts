@@ -1,13 +1,11 @@
-import { and } from 'drizzle-orm';
 import type { AppContext } from '../../context.ts';
 import type { Executor } from '../../db/client.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { lockMember } from '../accounts/repository.ts';
 import type { EventCard, Reader } from '../events/eventCard.ts';
+import { listDiscoverableEvents } from '../events/listDiscoverableEvents.ts';
 import type { Artist } from '../events/schemas.ts';
-import { listEventCards } from '../events/service.ts';
-import { isEventDiscoverable } from '../visibility/visibility.ts';
 import {
   addToFollowerCount,
   deleteFollow,
@@ -39,8 +37,7 @@ export function listArtistEvents(
   query: PageQuery,
   reader: Reader,
 ): Promise<Page<EventCard>> {
-  const condition = and(isEventOfArtist(artistId), isEventDiscoverable(reader.viewerId, reader.now));
-  return listEventCards(executor, condition, query, reader);
+  return listDiscoverableEvents(executor, isEventOfArtist(artistId), query, reader);
 }
 
 /** The follower count changes only when a row does, so repeated and concurrent calls keep it exact. */

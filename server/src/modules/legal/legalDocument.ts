@@ -1,5 +1,4 @@
-export const LEGAL_LANGUAGES = ['tr', 'en'] as const;
-export type LegalLanguage = (typeof LEGAL_LANGUAGES)[number];
+export type LegalLanguage = 'tr' | 'en';
 
 export const LEGAL_DOCUMENT_IDS = ['terms', 'privacy', 'account-deletion'] as const;
 export type LegalDocumentId = (typeof LEGAL_DOCUMENT_IDS)[number];
@@ -11,7 +10,7 @@ export interface LegalSection {
 }
 
 /** All strings are plain text. The page adds the operator's name and address as the last section. */
-export interface LegalDocument {
+interface LegalDocument {
   title: string;
   summary: string;
   sections: LegalSection[];

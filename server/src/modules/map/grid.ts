@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../places/geometry.ts';
 import type { Bounds } from './schemas.ts';
 
-export const MAX_MARKER_COUNT = 80;
+const MAX_MARKER_COUNT = 80;
 /** The app's closest zoom. Nothing splits beyond it, so every marker there is a pin. */
 export const MAX_ZOOM = 18;
 

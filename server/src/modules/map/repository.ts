@@ -12,7 +12,7 @@ export type PinRow = Pick<
   'category' | 'minPriceKurus' | 'isSoldOut' | 'attendeeCount' | 'capacity'
 > & { boundsIndex: number };
 
-export type NearbyEventRow = EventCardRow & { distanceMeters: number; isLocationApproximate: boolean };
+type NearbyEventRow = EventCardRow & { distanceMeters: number; isLocationApproximate: boolean };
 
 export function isWithinBounds({ west, south, east, north }: Record<keyof Bounds, number | SQLWrapper>): SQL {
   return sql`(lat between ${south} and ${north} and lng between ${west} and ${east})`;

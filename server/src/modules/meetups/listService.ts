@@ -9,8 +9,9 @@ import {
   type PageQuery,
 } from '../../http/pagination.ts';
 import { mapEventCard, type EventCard, type Reader } from '../events/eventCard.ts';
+import { listDiscoverableEvents } from '../events/listDiscoverableEvents.ts';
 import { listEventCards } from '../events/service.ts';
-import { isEventAccessible, isEventDiscoverable, isEventUpcoming } from '../visibility/visibility.ts';
+import { isEventAccessible, isEventUpcoming } from '../visibility/visibility.ts';
 import { isAttendedBy, selectAttendees } from './attendanceRepository.ts';
 import { getMeetup } from './meetupAccess.ts';
 import { isHostedBy, isLinkedTo, selectLatestEventCards } from './meetupRepository.ts';
@@ -39,8 +40,7 @@ export function listLinkedMeetups(
   query: PageQuery,
   reader: Reader,
 ): Promise<Page<EventCard>> {
-  const condition = and(isLinkedTo(listedEventId), isEventDiscoverable(reader.viewerId, reader.now));
-  return listEventCards(executor, condition, query, reader);
+  return listDiscoverableEvents(executor, isLinkedTo(listedEventId), query, reader);
 }
 
 export async function listMyEvents(

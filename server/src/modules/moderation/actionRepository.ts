@@ -4,7 +4,7 @@ import { events } from '../../db/schema/events.ts';
 import { moderationActions, moderationCases } from '../../db/schema/moderation.ts';
 import { caseColumns, type CaseSummaryRow } from './caseSummary.ts';
 
-export type ActionRow = typeof moderationActions.$inferSelect;
+type ActionRow = typeof moderationActions.$inferSelect;
 export type ActionSummaryRow = CaseSummaryRow & {
   action: ActionRow;
   moderatorName: string | null;

@@ -1,9 +1,7 @@
-import { and } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import type { EventCard, Reader } from '../events/eventCard.ts';
-import { listEventCards } from '../events/service.ts';
-import { isEventDiscoverable } from '../visibility/visibility.ts';
+import { listDiscoverableEvents } from '../events/listDiscoverableEvents.ts';
 import { sharesProductionWith } from './repository.ts';
 
 /** The upcoming performances of the production to which `eventId` belongs, that event included. */
@@ -13,6 +11,5 @@ export function listProductionDates(
   page: PageQuery,
   reader: Reader,
 ): Promise<Page<EventCard>> {
-  const condition = and(sharesProductionWith(eventId), isEventDiscoverable(reader.viewerId, reader.now));
-  return listEventCards(executor, condition, page, reader);
+  return listDiscoverableEvents(executor, sharesProductionWith(eventId), page, reader);
 }

@@ -6,7 +6,7 @@ import type { Reader } from '../events/eventCard.ts';
 import { isEventDiscoverable } from '../visibility/visibility.ts';
 import { createMatchOrder, createMatchTiers, matchesSearchQuery } from './matchesSearchQuery.ts';
 
-export type VenueRow = Pick<typeof venues.$inferSelect, 'id' | 'name' | 'district' | 'cityId'>;
+type VenueRow = Pick<typeof venues.$inferSelect, 'id' | 'name' | 'district' | 'cityId'>;
 
 export function createEventMatchTiers(query: string): SQL[] {
   return createMatchTiers(events.searchText, query);

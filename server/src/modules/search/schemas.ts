@@ -7,7 +7,7 @@ import { artistSchema } from '../events/schemas.ts';
 
 export const searchQuerySchema = createTextSchema(0, MAX_QUERY_LENGTH);
 
-export const venueSchema = z
+const venueSchema = z
   .object({
     id: z.uuid(),
     name: z.string(),
@@ -23,5 +23,4 @@ export const searchResultsSchema = createPageSchema(eventCardSchema)
   })
   .meta({ id: 'SearchResults' });
 
-export type Venue = z.infer<typeof venueSchema>;
 export type SearchResults = z.infer<typeof searchResultsSchema>;

@@ -10,8 +10,8 @@ import {
 } from '../../http/pagination.ts';
 import { selectMatchingArtists } from '../artists/repository.ts';
 import { mapEventCard, type EventCard, type EventCardRow, type Reader } from '../events/eventCard.ts';
+import { listDiscoverableEvents } from '../events/listDiscoverableEvents.ts';
 import { selectEventCards } from '../events/repository.ts';
-import { listEventCards } from '../events/service.ts';
 import { getCityName } from '../places/cities.ts';
 import { isEventDiscoverable } from '../visibility/visibility.ts';
 import { createEventMatchTiers, isEventAtVenue, selectMatchingVenues } from './repository.ts';
@@ -75,6 +75,5 @@ export function listVenueEvents(
   query: PageQuery,
   reader: Reader,
 ): Promise<Page<EventCard>> {
-  const condition = and(isEventAtVenue(venueId), isEventDiscoverable(reader.viewerId, reader.now));
-  return listEventCards(executor, condition, query, reader);
+  return listDiscoverableEvents(executor, isEventAtVenue(venueId), query, reader);
 }

@@ -2,6 +2,8 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import type { Config } from '../src/config.ts';
+import { SITE_IDS } from '../src/vocabulary.ts';
 
 export interface ServerProcess {
   port: number;
@@ -10,13 +12,19 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
+/** The variables for a process with `config`. It logs its port at level info, and must not start an ingestion. */
+export function createServerEnvironment(config: Config): Record<string, string> {
+  const settings = { ...config, LOG_LEVEL: 'info', DISABLED_SOURCES: SITE_IDS };
+  return Object.fromEntries(Object.entries(settings).map(([name, value]) => [name, String(value)]));
+}
+
 /** Runs Node in server/ and resolves once the process logs a JSON line with its `port`. */
 export async function startServerProcess(
   nodeArguments: string[],
   environment: Record<string, string>,
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, nodeArguments, {
-    cwd: fileURLToPath(new URL('../..', import.meta.url)),
+    cwd: fileURLToPath(new URL('..', import.meta.url)),
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
