@@ -28,17 +28,16 @@ const PLAN_INTERVAL_MS = 5 * HOUR_MS;
 export async function seedMeetups(context: AppContext): Promise<void> {
   const userIds = await seedPeople(context);
   const now = context.clock.getNow();
-  for (const [index, plan] of [...DEV_LOGIN_MEETUPS, ...COMMUNITY_MEETUPS].entries()) {
-    const [dayOffset] = plan.schedule;
-    const isCurrent = dayOffset < 0 ? undefined : gt(events.effectiveEndsAt, now);
-    if (await context.database.$count(events, and(hasTitle(plan.title), isCurrent))) continue;
+  await Promise.all(
+    [...DEV_LOGIN_MEETUPS, ...COMMUNITY_MEETUPS].map(async (plan, index) => {
+      const [dayOffset] = plan.schedule;
+      const isCurrent = dayOffset < 0 ? undefined : gt(events.effectiveEndsAt, now);
+      if (await context.database.$count(events, and(hasTitle(plan.title), isCurrent))) return;
 
-    const lastStepAt = addMilliseconds(
-      now,
-      dayOffset < 0 ? (dayOffset - 1) * DAY_MS : -index * PLAN_INTERVAL_MS,
-    );
-    await seedMeetup(context, plan, userIds, lastStepAt);
-  }
+      const lastStepOffsetMs = dayOffset < 0 ? (dayOffset - 1) * DAY_MS : -index * PLAN_INTERVAL_MS;
+      await seedMeetup(context, plan, userIds, addMilliseconds(now, lastStepOffsetMs));
+    }),
+  );
 }
 
 async function seedMeetup(

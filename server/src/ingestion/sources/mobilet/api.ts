@@ -1,4 +1,4 @@
-import { load } from 'cheerio';
+import { load } from 'cheerio/slim';
 import { z } from 'zod';
 import { fetchAllPages, parseItems, catchRequestFailure, type Crawl } from '../crawl.ts';
 import { currencySchema, liraPriceSchema } from '../parsing/money.ts';

@@ -1,4 +1,4 @@
-import { load } from 'cheerio';
+import { load } from 'cheerio/slim';
 
 /** PostgreSQL rejects NUL and lone surrogates; the others are invisible. */
 const INVALID_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Control}\p{Surrogate}\u200B\uFEFF]/gu;
