@@ -7,7 +7,7 @@ import { prepareDevDatabase, withDevDatabaseLock } from './devDatabase.ts';
 import type { DevOptions } from './devOptions.ts';
 import { createFakeGoogleIssuer } from './fakeGoogleIssuer.ts';
 import { seedAccounts } from './seed/accounts.ts';
-import { seedMeetups } from './seed/meetups.ts';
+import { seedMeetups } from './seed/meetups/seedMeetups.ts';
 import { seedPriceHistory } from './seed/priceHistory.ts';
 import { seedReports } from './seed/reports.ts';
 import { startFakeSites } from './sites/fakeSites.ts';

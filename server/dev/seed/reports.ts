@@ -7,7 +7,7 @@ import { createMeetup } from '../../src/modules/meetups/hostService.ts';
 import { createReport } from '../../src/modules/moderation/reportService.ts';
 import type { NewReport } from '../../src/modules/moderation/schemas.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/time/istanbulTime.ts';
-import { seedPeople, type PersonKey } from './meetupsPeople.ts';
+import { seedPeople, type PersonKey } from './people.ts';
 
 const STEP_INTERVAL_MS = 9 * MINUTE_MS;
 

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import { Router } from 'express';
-import { createSlug } from '../../src/ingestion/sources/parsing/city.ts';
+import { createSlug } from '../../src/ingestion/sources/parsing/text.ts';
 import type { ListedCategory } from '../../src/vocabulary.ts';
 import { formatIstanbulTime } from '../catalogue/calendar.ts';
 import type { OfferStatus } from '../catalogue/types.ts';

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { createSlug } from '../../src/ingestion/sources/parsing/city.ts';
+import { createSlug } from '../../src/ingestion/sources/parsing/text.ts';
 import type { ListedCategory } from '../../src/vocabulary.ts';
 import type { Offer, Venue } from '../catalogue/types.ts';
 import { getPosterFileName, type PosterDesign, type PosterFormat } from '../posters/posters.ts';

@@ -1,5 +1,6 @@
 import type { Router } from 'express';
 import { ProblemError } from '../../src/http/problem.ts';
+import { groupBy } from '../../src/ingestion/collections.ts';
 import type { SiteId } from '../../src/vocabulary.ts';
 import type { Offer, Performance } from '../catalogue/types.ts';
 
@@ -33,14 +34,7 @@ export function groupShows(
   performances: SitePerformance[],
   getKey: (performance: SitePerformance) => string | number,
 ): Map<string, Show> {
-  const shows = new Map<string, Show>();
-  for (const performance of performances) {
-    const key = String(getKey(performance));
-    const show = shows.get(key);
-    if (show) show.push(performance);
-    else shows.set(key, [performance]);
-  }
-  return shows;
+  return groupBy(performances, (performance) => String(getKey(performance)));
 }
 
 /** Throws a 404 problem when `key` is unknown. */

@@ -1,7 +1,7 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
 import { parseInput } from '../../src/http/problem.ts';
-import { createSlug } from '../../src/ingestion/sources/parsing/city.ts';
+import { createSlug } from '../../src/ingestion/sources/parsing/text.ts';
 import type { ListedCategory } from '../../src/vocabulary.ts';
 import { formatIstanbulTime } from '../catalogue/calendar.ts';
 import { getPosterFileName } from '../posters/posters.ts';

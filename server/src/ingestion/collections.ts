@@ -12,15 +12,12 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
-export function listGroups<Item>(
-  items: Item[],
-  getKey: (item: Item) => string | number,
-): [Item, ...Item[]][] {
+export function listGroups<Item>(items: Item[], getKey: (item: Item) => unknown): [Item, ...Item[]][] {
   return [...groupBy(items, getKey).values()];
 }
 
 /** Keeps the first item with each key. */
-export function deduplicateBy<Item>(items: Item[], getKey: (item: Item) => string | number): Item[] {
+export function deduplicateBy<Item>(items: Item[], getKey: (item: Item) => unknown): Item[] {
   return listGroups(items, getKey).map(([first]) => first);
 }
 

@@ -4,13 +4,13 @@ import { describeError } from '../db/errors.ts';
 import { ingestionRuns, listings } from '../db/schema/ingestion.ts';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time/istanbulTime.ts';
 import { hasEnded } from './lifetimes.ts';
-import { saveListings } from './listings/saveListings.ts';
 import {
   findListingError,
   createListingRow,
   removeUnstorableCharacters,
   type ListingRow,
-} from './listings/createListingRow.ts';
+} from './listings/listingRow.ts';
+import { saveListings } from './listings/saveListings.ts';
 import { withSharedCatalogueLock } from './locks.ts';
 import { BATCH_SIZE } from './storage/bulkSql.ts';
 import { SourceBlockedError, type TicketSource } from './ticketSource.ts';

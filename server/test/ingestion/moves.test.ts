@@ -1,12 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { events } from '../../src/db/schema/events.ts';
-import { listings } from '../../src/db/schema/ingestion.ts';
-import { favourites } from '../../src/db/schema/interests.ts';
-import { notifications } from '../../src/db/schema/notifications.ts';
-import { partitionDays } from '../../src/ingestion/storage/partitionDays.ts';
-import { createMeetup, createMember } from '../support/factories.ts';
-import { startTestServer, TEST_NOW } from '../support/testServer.ts';
+import { startTestServer } from '../support/testServer.ts';
 import { createIngestionDriver, createListing, createVenue, getStartAfter, SHOW_START } from './support.ts';
 
 const server = await startTestServer();
@@ -119,80 +112,5 @@ describe('several sellers', () => {
     await ingestListings(createListing('passo'));
 
     expect(await selectOnlyEvent()).toMatchObject({ id, offerCount: 1 });
-  });
-});
-
-describe('matching partitions', () => {
-  const selectPartitionCount = async () => (await partitionDays(server.database, 34, 1)).length;
-
-  it('separates days that nothing links', async () => {
-    await ingestListings(createListing('biletix'), createListing('passo', { startsAt: WEEK_LATER }));
-
-    expect(await selectPartitionCount()).toBe(2);
-  });
-
-  it('keeps two days together when a match window spans them', async () => {
-    await ingestListings(
-      createListing('biletix', { title: 'Son Perde', startsAt: new Date('2027-01-29T23:50:00Z') }),
-      createListing('passo', { startsAt: new Date('2027-01-30T00:10:00Z') }),
-    );
-
-    expect(await selectPartitionCount()).toBe(1);
-  });
-
-  it('keeps two days together when one event has listings on both', async () => {
-    await ingestListings(createListing('biletix'), createListing('passo'));
-    await server.database.update(listings).set({ startsAt: WEEK_LATER }).where(eq(listings.siteId, 'passo'));
-
-    expect(await selectPartitionCount()).toBe(1);
-  });
-});
-
-describe('two events that turn out to be one', () => {
-  async function ingestSeparateEvents() {
-    await ingestListings(createListing('biletix'));
-    await ingestNextDay(createListing('biletix'), createListing('passo', { startsAt: WEEK_LATER }));
-    const [older, newer] = await selectEvents();
-    return { older: older!, newer: newer! };
-  }
-  const ingestCorrection = () => ingestNextDay(createListing('biletix'), createListing('passo'));
-
-  it('keeps the older event and leaves the other without offers', async () => {
-    const { older, newer } = await ingestSeparateEvents();
-
-    await ingestCorrection();
-
-    expect(await selectEvents()).toMatchObject([
-      { id: older.id, offerCount: 2 },
-      { id: newer.id, offerCount: 0, minPriceKurus: null },
-    ]);
-  });
-
-  it('hands favourites and meetups to the remaining event', async () => {
-    const { older, newer } = await ingestSeparateEvents();
-    const member = await createMember(server);
-    await server.database
-      .insert(favourites)
-      .values({ userId: member.id, eventId: newer.id, createdAt: TEST_NOW });
-    await createMeetup(server, member, [], { listedEventId: newer.id });
-
-    await ingestCorrection();
-
-    expect(await server.database.select().from(favourites)).toMatchObject([{ eventId: older.id }]);
-    expect(await server.database.select().from(events)).toContainEqual(
-      expect.objectContaining({ source: 'user', listedEventId: older.id }),
-    );
-  });
-
-  it('tells those who saved the moved event about the remaining one', async () => {
-    const { older, newer } = await ingestSeparateEvents();
-    const { id: userId } = await createMember(server);
-    await server.database.insert(favourites).values({ userId, eventId: newer.id, createdAt: TEST_NOW });
-
-    await ingestCorrection();
-
-    expect(await server.database.select().from(notifications)).toMatchObject([
-      { userId, eventId: older.id, change: 'time' },
-    ]);
   });
 });

@@ -5,7 +5,15 @@ import { notifications } from '../../src/db/schema/notifications.ts';
 import type { Listing } from '../../src/ingestion/ticketSource.ts';
 import { createMeetup, createMember } from '../support/factories.ts';
 import { startTestServer, TEST_NOW } from '../support/testServer.ts';
-import { createIngestionDriver, createListing, createSource, createVenue, getStartAfter } from './support.ts';
+import {
+  CANCELLED,
+  createIngestionDriver,
+  createListing,
+  createSource,
+  createVenue,
+  getStartAfter,
+  SOLD_OUT,
+} from './support.ts';
 
 const server = await startTestServer();
 const { ingestListings, ingestNextDay, runSources, advanceHours, selectOnlyEvent } =
@@ -83,7 +91,7 @@ describe('price alerts', () => {
   });
 
   it('announces tickets that are back on sale', async () => {
-    await ingestAndSaveEvent([createListing('biletix', { availability: 'sold_out' })]);
+    await ingestAndSaveEvent([createListing('biletix', SOLD_OUT)]);
 
     await ingestNextDay(createListing('biletix'));
 
@@ -109,8 +117,8 @@ describe('price alerts', () => {
   });
 
   it.each([
-    ['dearer', { priceMinKurus: 50_000 }],
-    ['sold out', { availability: 'sold_out' as const }],
+    ['more expensive', { priceMinKurus: 50_000 }],
+    ['sold out', SOLD_OUT],
   ])('sends nothing when a site recovers and the other one is %s', async (_name, values) => {
     const otherListing = createListing('passo', values);
     await ingestAndSaveEvent([createListing('biletix'), otherListing]);
@@ -152,7 +160,7 @@ describe('changes of a listed event', () => {
 
   it('announces a cancellation once', async () => {
     await ingestAndSaveEvent([createListing('biletix')]);
-    const cancelledListing = createListing('biletix', { availability: 'unknown', saleNotice: 'cancelled' });
+    const cancelledListing = createListing('biletix', CANCELLED);
 
     await ingestNextDay(cancelledListing);
     await ingestNextDay(cancelledListing);

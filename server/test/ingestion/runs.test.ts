@@ -202,6 +202,14 @@ describe('repeated runs', () => {
     expect(await selectCatalogueTables()).toEqual(expectedTables);
   });
 
+  it('renews fetchedAt of an unchanged offer', async () => {
+    await ingestListings(createListing('passo'));
+
+    await ingestNextDay(createListing('passo'));
+
+    expect(await selectOffers()).toMatchObject([{ fetchedAt: server.clock.now }]);
+  });
+
   it('gives the same events for any order of the sites', async () => {
     const selectContent = async () =>
       (await selectEvents()).map((event) => ({ ...event, id: null, venueId: null, productionId: null }));

@@ -11,6 +11,10 @@ import type { TestServer } from '../support/testServer.ts';
 /** 20:00 in Istanbul, 20 days after TEST_NOW. */
 export const SHOW_START = new Date('2027-01-30T17:00:00Z');
 
+export const SOLD_OUT = { availability: 'sold_out' } as const;
+export const CANCELLED = { availability: 'unknown', saleNotice: 'cancelled' } as const;
+export const NO_DETAIL = { isDetailMissing: true, priceMinKurus: null, availability: 'unknown' } as const;
+
 export function getStartAfter(minutes: number): Date {
   return addMilliseconds(SHOW_START, minutes * 60_000);
 }
@@ -49,6 +53,15 @@ export function createListing(siteId: SiteId, values: Partial<Listing> = {}): Li
     isDetailMissing: false,
     ...values,
   };
+}
+
+export function createListingOnDay(
+  day: number,
+  values: Partial<Listing> = {},
+  venue: Partial<ListingVenue> = {},
+) {
+  const startsAt = getStartAfter(day * 24 * 60);
+  return createListing('passo', { listingId: `day-${day}`, startsAt, venue: createVenue(venue), ...values });
 }
 
 /** Yields `listings` show by show, then throws `error` if there is one. */

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { seedAccounts } from '../../dev/seed/accounts.ts';
-import { seedMeetups } from '../../dev/seed/meetups.ts';
+import { seedMeetups } from '../../dev/seed/meetups/seedMeetups.ts';
 import { events } from '../../src/db/schema/events.ts';
 import { createListedEvent } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';

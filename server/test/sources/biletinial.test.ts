@@ -74,6 +74,7 @@ describe('Biletinial listing', () => {
     ['tiyatro', 'Kıyı', ['theatre']],
     ['tiyatro', 'Ada Tan Stand-Up', ['standup']],
     ['etkinlik', 'Kahve Festivali', ['festival']],
+    ['muzik', 'Ritim Atölyesi', []],
     ['etkinlik', 'Seramik Atölyesi', []],
     ['etkinlik', 'Akvaryum', []],
   ])('classifies %s/%s as %j', async (organizerUrl, name, expected) => {

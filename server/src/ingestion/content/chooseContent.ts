@@ -2,7 +2,7 @@ import { getCity } from '../../modules/places/cities.ts';
 import { LANGUAGES, type Category, type LocalizedText } from '../../vocabulary.ts';
 import { classifyTitle } from '../classifyTitle.ts';
 import { findBest } from '../collections.ts';
-import type { ListingRow } from '../listings/createListingRow.ts';
+import type { ListingRow } from '../listings/listingRow.ts';
 import { countGenericWords } from '../matching/titles.ts';
 import type { EventRow } from '../storage/eventRows.ts';
 import { rankSpelling, removeCitySuffix } from './spelling.ts';

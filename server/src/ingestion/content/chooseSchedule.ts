@@ -1,12 +1,11 @@
 import type { SaleValues } from '../../db/schema/offers.ts';
 import { getCity } from '../../modules/places/cities.ts';
-import { sortOffers } from '../../modules/prices/cheapestOffer.ts';
-import { findBest, groupBy } from '../collections.ts';
+import { findBest } from '../collections.ts';
 import { hasEnded } from '../lifetimes.ts';
-import { pickSaleValues } from '../listings/saveListings.ts';
-import type { ListingRow } from '../listings/createListingRow.ts';
+import type { ListingRow } from '../listings/listingRow.ts';
 import type { EventRow } from '../storage/eventRows.ts';
 import type { VenueLookup } from '../venues/resolveVenues.ts';
+import { selectCurrentRows } from './chooseOffers.ts';
 import { rankSpelling, removeCitySuffix } from './spelling.ts';
 
 type EventPlace = { venueId: string } & Pick<
@@ -22,21 +21,6 @@ interface ScheduleInput {
   stored: EventRow | undefined;
   getVenue: VenueLookup;
   now: Date;
-}
-
-/** The sessions that each site returned in its latest run; an older one has been replaced. */
-function selectCurrentRows(liveRows: ListingRow[]): ListingRow[] {
-  return liveRows.filter(
-    (row) => !liveRows.some((other) => other.siteId === row.siteId && other.seenAt > row.seenAt),
-  );
-}
-
-/** One offer per site: of its duplicate sessions, the one that is on sale at the lowest price. */
-export function chooseOffers(liveRows: ListingRow[]): SaleValues[] {
-  const sessionsBySite = groupBy(selectCurrentRows(liveRows), (row) => row.siteId);
-  return [...sessionsBySite.values()].map((sessions) =>
-    pickSaleValues(findBest(sortOffers(sessions), (row) => [row.saleNotice !== 'cancelled'])!),
-  );
 }
 
 function getMoveTime(row: ListingRow): number {

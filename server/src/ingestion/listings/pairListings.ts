@@ -2,7 +2,7 @@ import { normalizeText } from '../../text/normalizeText.ts';
 import { HOUR_MS } from '../../time/istanbulTime.ts';
 import { groupBy } from '../collections.ts';
 import { hasEnded, isExpired } from '../lifetimes.ts';
-import type { ListingRow } from './createListingRow.ts';
+import type { ListingRow } from './listingRow.ts';
 
 /** Within a run of several dates, a start that changes by at most this much is a move. */
 const MAX_SAME_DAY_MOVE_MS = 6 * HOUR_MS;

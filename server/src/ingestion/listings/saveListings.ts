@@ -2,15 +2,14 @@ import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../db/client.ts';
 import { listings } from '../../db/schema/ingestion.ts';
-import type { SaleValues } from '../../db/schema/offers.ts';
 import type { SiteId } from '../../vocabulary.ts';
 import { groupBy, listGroups } from '../collections.ts';
 import { isExpired } from '../lifetimes.ts';
 import { createCityParser } from '../matching/cityParser.ts';
 import { areVenueNamesSimilar } from '../matching/venueNames.ts';
 import { isAnyOf, upsertRows } from '../storage/bulkSql.ts';
+import { pickSaleValues, type ListingRow } from './listingRow.ts';
 import { pairListings } from './pairListings.ts';
-import type { ListingRow } from './createListingRow.ts';
 
 function getShowKey(row: ListingRow): string {
   return `${row.cityId} ${row.listingId}`;
@@ -103,11 +102,4 @@ function restoreDetail(fetched: ListingRow, stored: ListingRow, now: Date): List
   const restored = { ...stored, startsAt, endsAt, seenAt };
   if (!isExpired(stored, now) && fetched.saleNotice !== 'cancelled') return restored;
   return { ...restored, ...pickSaleValues(fetched), isDetailMissing: true };
-}
-
-/** The values that a listing and its offer have in common. */
-export function pickSaleValues(row: ListingRow): SaleValues {
-  const { siteId, url, priceMinKurus, priceMaxKurus, tiers, feeStatus, availability, saleNotice, fetchedAt } =
-    row;
-  return { siteId, url, priceMinKurus, priceMaxKurus, tiers, feeStatus, availability, saleNotice, fetchedAt };
 }

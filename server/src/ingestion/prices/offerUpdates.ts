@@ -17,7 +17,7 @@ import {
 } from './priceChanges.ts';
 import { recordPrices, removeOutagePrices } from './priceHistory.ts';
 
-export type PriceSummary = Pick<
+type PriceSummary = Pick<
   EventRow,
   'minPriceKurus' | 'previousMinPriceKurus' | 'priceDroppedAt' | 'offerCount' | 'isSoldOut'
 >;

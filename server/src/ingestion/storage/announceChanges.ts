@@ -7,7 +7,7 @@ import {
 } from '../../modules/notifications/notify.ts';
 import type { EventSchedule } from '../content/chooseSchedule.ts';
 import { getExpiryCutoff } from '../lifetimes.ts';
-import type { ListingRow } from '../listings/createListingRow.ts';
+import type { ListingRow } from '../listings/listingRow.ts';
 import { MATCH_WINDOW_MS } from '../matching/groupPerformances.ts';
 import type { OfferUpdate } from '../prices/offerUpdates.ts';
 import type { EventRow } from './eventRows.ts';

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../../time/istanbulTime.ts';
-import { findBest, groupBy } from '../collections.ts';
+import { findBest, groupBy, listGroups } from '../collections.ts';
 import { isExpired } from '../lifetimes.ts';
 import type { CityParser } from '../matching/cityParser.ts';
 import { groupPerformances } from '../matching/groupPerformances.ts';
@@ -67,8 +67,8 @@ function hasStart(listings: CityListing[], startsAt: Date): boolean {
 /** When an event's listings are now in several groups, it follows the majority and then the latest move. */
 function assignStoredEvents(groups: Group[], parser: CityParser): Set<string> {
   const claims = groups.flatMap((group) =>
-    [...groupBy(group.listings, (listing) => listing.event?.id).values()].flatMap((listings) => {
-      const event = listings[0]?.event;
+    listGroups(group.listings, (listing) => listing.event?.id).flatMap((listings) => {
+      const event = listings[0].event;
       return event ? [{ group, event, listings }] : [];
     }),
   );

@@ -3,8 +3,8 @@ import { getCity } from '../../modules/places/cities.ts';
 import { getDistanceMeters, type Point } from '../../modules/places/geometry.ts';
 import { findDistrict, resolveLocation } from '../../modules/places/locations.ts';
 import { DISTRICTS, type District } from '../../modules/places/placeData.ts';
-import { findBest, groupBy } from '../collections.ts';
-import type { ListingRow } from '../listings/createListingRow.ts';
+import { findBest, listGroups } from '../collections.ts';
+import type { ListingRow } from '../listings/listingRow.ts';
 import type { CityParser } from '../matching/cityParser.ts';
 import { compareVenueNames } from '../matching/venueNames.ts';
 
@@ -44,8 +44,8 @@ export function removeImplausiblePoints(
   cityId: number,
   parser: CityParser,
 ): VenueRecord[] {
-  const recordsByPoint = groupBy(records, ({ siteId, lat, lng }) => `${siteId} ${lat} ${lng}`);
-  return [...recordsByPoint.values()].flatMap((pointRecords) => {
+  const recordsPerPoint = listGroups(records, ({ siteId, lat, lng }) => `${siteId} ${lat} ${lng}`);
+  return recordsPerPoint.flatMap((pointRecords) => {
     const { lat, lng } = pointRecords[0];
     const isPlausible =
       lat !== null &&

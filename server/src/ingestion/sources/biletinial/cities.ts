@@ -1,5 +1,5 @@
 import { getCity } from '../../../modules/places/cities.ts';
-import { createSlug } from '../parsing/city.ts';
+import { createSlug } from '../parsing/text.ts';
 
 export interface BiletinialCity {
   cityId: number;

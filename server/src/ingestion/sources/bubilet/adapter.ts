@@ -5,8 +5,7 @@ import { deduplicateBy, listGroups } from '../../collections.ts';
 import type { Crawl } from '../crawl.ts';
 import { isUpcoming } from '../listing/isUpcoming.ts';
 import type { SiteCategory } from '../parsing/category.ts';
-import { createSlug } from '../parsing/city.ts';
-import { convertHtmlToText } from '../parsing/text.ts';
+import { convertHtmlToText, createSlug } from '../parsing/text.ts';
 import type { Performance, SiteAdapter, SiteVenue } from '../siteAdapter.ts';
 import {
   API_ORIGIN,

@@ -1,8 +1,8 @@
 import { deduplicateBy } from '../../collections.ts';
 import { skipIfDisallowed } from '../crawl.ts';
 import { classifyLabel } from '../parsing/category.ts';
-import { createSlug, findCityId } from '../parsing/city.ts';
-import { convertMarkdownToText } from '../parsing/text.ts';
+import { findCityId } from '../parsing/city.ts';
+import { convertMarkdownToText, createSlug } from '../parsing/text.ts';
 import type { Performance, SaleState, SiteAdapter, SiteTier } from '../siteAdapter.ts';
 import { API_ORIGIN, fetchDetail, fetchHits, type MobiletDetail, type MobiletHit } from './api.ts';
 

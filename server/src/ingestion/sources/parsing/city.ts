@@ -18,7 +18,3 @@ const PROVINCE_NAMES_BY_ALIAS = new Map([
 export function findCityId(name = ''): number | undefined {
   return findCityByName(PROVINCE_NAMES_BY_ALIAS.get(normalizeText(name)) ?? name)?.id;
 }
-
-export function createSlug(text: string): string {
-  return normalizeText(text).replaceAll(' ', '-');
-}

@@ -1,4 +1,5 @@
 import { load } from 'cheerio/slim';
+import { normalizeText } from '../../../text/normalizeText.ts';
 
 /** PostgreSQL rejects NUL and lone surrogates; the others are invisible. */
 const INVALID_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Control}\p{Surrogate}\u200B\uFEFF]/gu;
@@ -42,4 +43,8 @@ export function convertMarkdownToText(markdown = ''): string {
     .replace(/!\[[^[\]]*\]\([^()]*\)/g, '')
     .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
     .replace(/^#{1,6} |\*{2,3}|__/gm, '');
+}
+
+export function createSlug(text: string): string {
+  return normalizeText(text).replaceAll(' ', '-');
 }

@@ -1,10 +1,10 @@
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
-import type { AppContext } from '../../src/context.ts';
-import { events } from '../../src/db/schema/events.ts';
-import { uploadImage } from '../../src/modules/images/service.ts';
-import { joinMeetup } from '../../src/modules/meetups/attendanceService.ts';
-import { createMeetup } from '../../src/modules/meetups/hostService.ts';
-import { isEventDiscoverable } from '../../src/modules/visibility/visibility.ts';
+import type { AppContext } from '../../../src/context.ts';
+import { events } from '../../../src/db/schema/events.ts';
+import { uploadImage } from '../../../src/modules/images/service.ts';
+import { joinMeetup } from '../../../src/modules/meetups/attendanceService.ts';
+import { createMeetup } from '../../../src/modules/meetups/hostService.ts';
+import { isEventDiscoverable } from '../../../src/modules/visibility/visibility.ts';
 import {
   addMilliseconds,
   DAY_MS,
@@ -12,13 +12,13 @@ import {
   HOUR_MS,
   MINUTE_MS,
   parseIstanbulTime,
-} from '../../src/time/istanbulTime.ts';
-import { findPoster, getPosterFileName } from '../posters/posters.ts';
-import { runChatSteps } from './meetupsChat.ts';
-import { COMMUNITY_MEETUPS } from './meetupsOfCommunity.ts';
-import { DEV_LOGIN_MEETUPS } from './meetupsOfDevLogins.ts';
-import { seedPeople, type UserIds } from './meetupsPeople.ts';
-import type { MeetupPlan } from './meetupsPlan.ts';
+} from '../../../src/time/istanbulTime.ts';
+import { findPoster, getPosterFileName } from '../../posters/posters.ts';
+import { runChatSteps } from './chatSteps.ts';
+import { COMMUNITY_MEETUPS } from './communityMeetups.ts';
+import { DEV_LOGIN_MEETUPS } from './devLoginMeetups.ts';
+import { seedPeople, type UserIds } from '../people.ts';
+import type { MeetupPlan } from './meetupPlan.ts';
 
 const STEP_INTERVAL_MS = 4 * MINUTE_MS;
 /** Separates the conversations in time, so that the first plan's is the latest. */

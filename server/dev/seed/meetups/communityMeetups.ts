@@ -1,4 +1,4 @@
-import type { MeetupPlan } from './meetupsPlan.ts';
+import type { MeetupPlan } from './meetupPlan.ts';
 
 /** Meetups that no dev login has joined. The first one is full. */
 export const COMMUNITY_MEETUPS: MeetupPlan[] = [

@@ -1,6 +1,6 @@
-import type { NewMeetup } from '../../src/modules/meetups/schemas.ts';
-import type { PosterDesign } from '../posters/posters.ts';
-import type { PersonKey } from './meetupsPeople.ts';
+import type { NewMeetup } from '../../../src/modules/meetups/schemas.ts';
+import type { PosterDesign } from '../../posters/posters.ts';
+import type { PersonKey } from '../people.ts';
 
 export type Point = [name: string, lat: number, lng: number];
 

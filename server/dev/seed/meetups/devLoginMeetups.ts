@@ -1,4 +1,4 @@
-import type { MeetupPlan } from './meetupsPlan.ts';
+import type { MeetupPlan } from './meetupPlan.ts';
 
 /** Meetups that the dev logins host or attend, with their conversations. */
 export const DEV_LOGIN_MEETUPS: MeetupPlan[] = [

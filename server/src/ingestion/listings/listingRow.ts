@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { listings } from '../../db/schema/ingestion.ts';
+import type { SaleValues } from '../../db/schema/offers.ts';
 import { CITIES } from '../../modules/places/cities.ts';
 import type { Listing } from '../ticketSource.ts';
 
@@ -78,4 +79,11 @@ export function createListingRow(listing: Listing, fetchedAt: Date, runStartedAt
     seenAt: runStartedAt,
     movedAt: null,
   };
+}
+
+/** The values that a listing and its offer have in common. */
+export function pickSaleValues(row: ListingRow): SaleValues {
+  const { siteId, url, priceMinKurus, priceMaxKurus, tiers, feeStatus, availability, saleNotice, fetchedAt } =
+    row;
+  return { siteId, url, priceMinKurus, priceMaxKurus, tiers, feeStatus, availability, saleNotice, fetchedAt };
 }

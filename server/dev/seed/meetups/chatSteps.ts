@@ -1,12 +1,12 @@
-import type { AppContext } from '../../src/context.ts';
-import { markRoomRead } from '../../src/modules/chat/markRoomRead.ts';
-import { confirmPoint, proposePoint } from '../../src/modules/chat/meetingPoints.ts';
-import { sendText } from '../../src/modules/chat/sendMessage.ts';
-import { joinMeetup } from '../../src/modules/meetups/attendanceService.ts';
-import { cancelHostedMeetup, editMeetup } from '../../src/modules/meetups/hostService.ts';
-import { addMilliseconds, MINUTE_MS } from '../../src/time/istanbulTime.ts';
-import type { UserIds } from './meetupsPeople.ts';
-import type { ChatStep } from './meetupsPlan.ts';
+import type { AppContext } from '../../../src/context.ts';
+import { markRoomRead } from '../../../src/modules/chat/markRoomRead.ts';
+import { confirmPoint, proposePoint } from '../../../src/modules/chat/meetingPoints.ts';
+import { sendText } from '../../../src/modules/chat/sendMessage.ts';
+import { joinMeetup } from '../../../src/modules/meetups/attendanceService.ts';
+import { cancelHostedMeetup, editMeetup } from '../../../src/modules/meetups/hostService.ts';
+import { addMilliseconds, MINUTE_MS } from '../../../src/time/istanbulTime.ts';
+import type { UserIds } from '../people.ts';
+import type { ChatStep } from './meetupPlan.ts';
 
 const POSTPONEMENT_MS = 30 * MINUTE_MS;
 
