@@ -47,7 +47,8 @@ test('a removed attendee is told and cannot rejoin', async ({ openApp }) => {
   const guestPage = await openEventDetail(openApp, eventId, guest);
   const hostPage = await openEventDetail(openApp, eventId, host);
   await getButton(hostPage, /^Attendees/).click();
-  await getButton(hostPage, 'Remove Selin').click();
+  await getButton(hostPage, 'Options for Selin').click();
+  await getButton(hostPage, 'Remove attendee').click();
   await getButton(hostPage, 'Remove from event').click();
 
   await expect(hostPage.getByText('It’s just you so far')).toBeVisible();

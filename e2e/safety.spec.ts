@@ -88,7 +88,7 @@ test('a host blocks from an attendee row, which frees the seat', async ({ openAp
   const { eventId, host } = await createRoom();
   const page = await openEventDetail(openApp, eventId, host);
   await page.getByRole('button', { name: /^Attendees/ }).click();
-  await pressButton(page, 'Report or block Ece');
+  await pressButton(page, 'Options for Ece');
   await pressButton(page, 'Block Ece');
   await pressButton(page, 'Block');
   await expect(page.getByText(/^1 \/ 12 going · /)).toBeVisible();

@@ -51,7 +51,9 @@ defineScreenshots('meetup for its host', async ({ openApp, t, capture }) => {
   const page = await openEventDetail(openApp, meetup.id, host);
   await pressButton(page, t('meetups.attendees.title'));
   await capture(page, 'meetups-attendees');
-  await pressButton(page, t('meetups.attendees.remove', { name: 'Umut' }));
+  await pressButton(page, t('safety.userMenu', { name: 'Ece' }));
+  await capture(page, 'meetups-attendees-menu');
+  await pressButton(page, t('meetups.attendees.removeAction'));
   await capture(page, 'meetups-attendees-remove');
   await page.goto(`/e/${meetup.id}`);
   await pressButton(page, t('meetups.manage.action'));
@@ -87,7 +89,7 @@ defineScreenshots('meetup for a guest', async ({ openApp, t, capture }) => {
   await capture(page, 'meetups-leave');
   await page.goto(`/e/${meetup.id}`);
   await pressButton(page, t('meetups.attendees.title'));
-  await page.getByText('Umut').waitFor();
+  await page.getByText('Umut', { exact: true }).waitFor();
   await page.context().setOffline(true);
   await capture(page, 'meetups-attendees-offline');
   await requestApi('DELETE', `/events/${meetup.id}/attendees/${guest.user.id}`, host);

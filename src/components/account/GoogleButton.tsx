@@ -26,7 +26,7 @@ export function GoogleButton({ onPress, isLoading, isDisabled }: GoogleButtonPro
       disabled={isLoading || isDisabled}
       aria-busy={isLoading}
       style={tw.style(
-        'min-h-13 flex-1 flex-row items-center justify-center gap-3 rounded-full border px-5',
+        'min-h-13 flex-row items-center justify-center gap-3 rounded-full border px-5',
         { backgroundColor: fill, borderColor: stroke },
         isDisabled && 'opacity-50',
       )}

@@ -6,13 +6,14 @@ import { useBrowseEventsAction } from '../../hooks/useBrowseEventsAction';
 import { useTheme } from '../../hooks/useTheme';
 import { useMyEvents, type MyEventsRole } from '../../services/myEvents';
 import type { Member } from '../../store/session';
-import { EventListSkeleton } from '../event/EventListSkeleton';
+import { EventCardSkeleton } from '../event/EventListSkeleton';
 import { PagedEventList } from '../event/PagedEventList';
 import { HiddenAccountBanner } from '../safety/HiddenAccountBanner';
 import { Chip, ChipRow } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { SectionHeader } from '../ui/SectionHeader';
+import { Skeleton } from '../ui/Skeleton';
 import { ProfileLinks } from './ProfileLinks';
 import { ProfileSummary } from './ProfileSummary';
 
@@ -34,9 +35,9 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
 
   const header = (
     <View style={tw`pb-2`}>
+      <HiddenAccountBanner style={tw`mt-1`} />
       <ProfileSummary member={member} />
       <ProfileLinks />
-      <HiddenAccountBanner />
       <SectionHeader title={t('account.myEvents.title')} style={tw`px-5 pb-1.5`} />
       <ChipRow>
         {ROLES.map((role) => (
@@ -57,9 +58,14 @@ export function MemberProfile({ member }: { member: Member }): ReactElement {
       <PagedEventList
         query={myEvents}
         rows={myEvents.data}
-
         ListHeaderComponent={header}
-        skeleton={<EventListSkeleton cardCount={2} />}
+        isErrorCompact
+        skeleton={
+          <Skeleton style={tw`gap-3 px-5`}>
+            <EventCardSkeleton />
+            <EventCardSkeleton />
+          </Skeleton>
+        }
         empty={
           <EmptyState
             isCompact

@@ -5,20 +5,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
+import { StatementRow } from './StatementRow';
 
 export function SignInBenefits(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   return (
-    <Card style={tw`px-4 py-2`}>
-      <ListRow icon={Heart} title={t('account.signIn.benefits.favourites')} />
-      <ListRow icon={MicVocal} title={t('account.signIn.benefits.artists')} />
-      <ListRow
-        leading={<IconTile icon={Users} color="meetup" />}
-        title={t('account.signIn.benefits.meetups')}
-      />
+    <Card style={tw`gap-3.5 p-4`}>
+      <StatementRow icon={Heart} color="accent" text={t('account.signIn.benefits.favourites')} />
+      <StatementRow icon={MicVocal} color="accent" text={t('account.signIn.benefits.artists')} />
+      <StatementRow icon={Users} color="meetup" text={t('account.signIn.benefits.meetups')} />
     </Card>
   );
 }

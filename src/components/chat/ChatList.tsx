@@ -26,7 +26,7 @@ export function ChatList({ userId }: { userId: string }): ReactElement {
         rows={chats.data}
         renderItem={({ item }) => <ChatListRow chat={item} userId={userId} />}
         keyExtractor={(chat) => chat.eventId}
-        skeleton={<RowListSkeleton />}
+        skeleton={<RowListSkeleton shape="card" />}
         empty={
           <EmptyState
             pose="chatting"

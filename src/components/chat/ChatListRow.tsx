@@ -49,9 +49,18 @@ export const ChatListRow = memo(function ChatListRow({
         style={tw.style('h-16 w-16 rounded-button', event.status !== 'scheduled' && 'opacity-50')}
       />
       <View style={tw`flex-1 gap-0.5`}>
+        <AppText weight="semibold" numberOfLines={1}>
+          {event.title}
+        </AppText>
         <View style={tw`flex-row items-center gap-2`}>
-          <AppText weight="semibold" numberOfLines={1} style={tw`flex-1`}>
-            {event.title}
+          <AppText
+            variant="tag"
+            weight="medium"
+            color={isCancelled ? 'danger' : scheduleColor}
+            numberOfLines={1}
+            style={tw`flex-1`}
+          >
+            {schedule}
           </AppText>
           <AppText
             variant="tag"
@@ -61,14 +70,6 @@ export const ChatListRow = memo(function ChatListRow({
             {age}
           </AppText>
         </View>
-        <AppText
-          variant="tag"
-          weight="medium"
-          color={isCancelled ? 'danger' : scheduleColor}
-          numberOfLines={1}
-        >
-          {schedule}
-        </AppText>
         <View style={tw`flex-row items-center gap-2`}>
           <AppText
             variant="label"

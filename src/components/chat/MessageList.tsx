@@ -108,7 +108,7 @@ export function MessageList({
             ).length
           }
           onPress={scrollToLatest}
-          style={tw`absolute bottom-3 right-5`}
+          style={tw`absolute bottom-3 right-3 bg-surface-raised shadow-md`}
         />
       )}
       {menu && (

@@ -8,6 +8,7 @@ import { useSafetyActions } from '../../hooks/useSafetyActions';
 import { getMessageText, getSenderName } from '../../i18n/chatText';
 import { splitLinks } from '../../utils/splitLinks';
 import { showToast } from '../../utils/toast';
+import { Excerpt } from '../safety/Excerpt';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { openLink } from './openLink';
 
@@ -49,6 +50,8 @@ export function MessageMenu({ message, isOwn, isOpen, onClose }: MessageMenuProp
       actions={actions}
       isOpen={isOpen}
       onClose={onClose}
-    />
+    >
+      <Excerpt text={text} />
+    </ActionSheet>
   );
 }

@@ -65,7 +65,7 @@ export const MessageRow = memo(function MessageRow({
           <TextBubble {...bubbleProps} />
         )}
         {message.hiddenBy && (
-          <View style={tw`max-w-full flex-row items-center gap-1.5 pb-1`}>
+          <View style={tw`max-w-full flex-row items-center gap-1.5 bg-background pb-1`}>
             <EyeOff size={13} color={colors[hiddenColor]} />
             <AppText variant="tag" weight="medium" color={hiddenColor} style={tw`shrink`}>
               {t(`chat.message.hiddenBy.${message.hiddenBy}`)}

@@ -33,6 +33,7 @@ export function RoomContent({
   const { t } = useTranslation();
   const { tw } = useTheme();
   const messages = useMemo(() => listHistoryMessages(history), [history]);
+  const hasMessages = messages.length > 0 || history.firstSequence > 0;
   const [unreadMarker, setUnreadMarker] = useState<UnreadMarker>();
   if (isRoomFetched && !unreadMarker)
     setUnreadMarker({ afterSequence: room.lastReadSequence, count: room.unreadCount });
@@ -44,8 +45,8 @@ export function RoomContent({
       {room.meetingPoint && <MeetingPointCard message={room.meetingPoint} style={tw`mx-5 mb-2`} />}
       <ConnectionBanner savedAt={savedAt} />
       <View style={tw`flex-1`}>
-        <RoomBackdrop />
-        {messages.length > 0 || history.firstSequence > 0 ? (
+        {hasMessages && <RoomBackdrop />}
+        {hasMessages ? (
           <MessageList
             room={room}
             userId={userId}

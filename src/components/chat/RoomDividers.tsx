@@ -31,7 +31,12 @@ export const DaySeparator = memo(function DaySeparator({ createdAt }: { createdA
   const { tw } = useTheme();
   const day = useFormatters().formatDay(createdAt, 'longDay');
   return (
-    <AppText role="heading" variant="caption" color="textMuted" style={tw`pt-3 text-center`}>
+    <AppText
+      role="heading"
+      variant="caption"
+      color="textMuted"
+      style={tw`mt-3 self-center rounded-lg bg-background px-2.5 text-center`}
+    >
       {isPhoneOnIstanbulTime() ? day : `${day} · ${t('common.istanbulTime')}`}
     </AppText>
   );
@@ -41,9 +46,9 @@ export const UnreadDivider = memo(function UnreadDivider({ count }: { count: num
   const { t } = useTranslation();
   const { tw } = useTheme();
   return (
-    <View style={tw`flex-row items-center gap-2.5 pt-3`}>
+    <View style={tw`flex-row items-center pt-3`}>
       <View style={tw`h-px flex-1 bg-border`} />
-      <AppText variant="caption" weight="medium" color="accent">
+      <AppText variant="caption" weight="medium" color="accent" style={tw`shrink bg-background px-2.5`}>
         {t('chat.room.newMessages', { count })}
       </AppText>
       <View style={tw`h-px flex-1 bg-border`} />

@@ -1,23 +1,33 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { BottomBar } from '../ui/BottomBar';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
-const BUBBLE_CLASSES = [
-  'h-16 w-3/5 ml-9',
-  'h-11 w-2/5 ml-9',
-  'h-16 w-2/3 self-end',
-  'h-20 w-3/4 ml-9',
-  'h-11 w-1/2 self-end',
-  'h-14 w-1/2 ml-9',
+const BUBBLES = [
+  { size: 'h-16 w-3/5', isOwn: false },
+  { size: 'h-11 w-2/5', isOwn: false },
+  { size: 'h-16 w-2/3', isOwn: true },
+  { size: 'h-20 w-3/4', isOwn: false },
+  { size: 'h-11 w-1/2', isOwn: true },
+  { size: 'h-14 w-1/2', isOwn: false },
 ];
 
 export function RoomSkeleton(): ReactElement {
   const { tw } = useTheme();
   return (
-    <Skeleton style={tw`flex-1 justify-end gap-2.5 px-5 pb-24`}>
-      {BUBBLE_CLASSES.map((classes) => (
-        <SkeletonBlock key={classes} classes={`${classes} rounded-card`} />
+    <Skeleton style={tw`flex-1 justify-end gap-2.5`}>
+      {BUBBLES.map(({ size, isOwn }) => (
+        <View key={size} style={tw.style('flex-row items-end gap-2 px-5', isOwn && 'justify-end')}>
+          {!isOwn && <SkeletonBlock classes="h-7 w-7 rounded-full" />}
+          <SkeletonBlock classes={`${size} rounded-card`} />
+        </View>
       ))}
+      <BottomBar>
+        <SkeletonBlock classes="h-11 w-11 rounded-full" />
+        <SkeletonBlock classes="h-11 flex-1 rounded-full" />
+        <SkeletonBlock classes="h-11 w-11 rounded-full" />
+      </BottomBar>
     </Skeleton>
   );
 }

@@ -27,7 +27,8 @@ export function TextBubble({
 }: BubbleProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const otherTextColor = message.text === null ? 'textMuted' : 'text';
+  const isFilled = isOwn && !message.hidden;
+  const plainTextColor = message.text === null || message.hidden ? 'textMuted' : 'text';
   return (
     <Touchable
       role="listitem"
@@ -37,7 +38,8 @@ export function TextBubble({
       onAccessibilityAction={onLongPress}
       style={tw.style(
         'min-h-11 max-w-full justify-center rounded-card px-3.5 py-2',
-        isOwn ? 'rounded-br-md bg-meetup-fill' : 'rounded-bl-md border border-border bg-surface',
+        isOwn ? 'rounded-br-md' : 'rounded-bl-md',
+        isFilled ? 'bg-meetup-fill' : 'border border-border bg-surface',
         !isFirstInGroup && (isOwn ? 'rounded-tr-md' : 'rounded-tl-md'),
       )}
     >
@@ -51,13 +53,13 @@ export function TextBubble({
           {getSenderName(message, t)}
         </AppText>
       )}
-      <AppText color={isOwn ? 'onMeetup' : otherTextColor}>
+      <AppText color={isFilled ? 'onMeetup' : plainTextColor}>
         {splitLinks(getMessageText(message, isOwn, t)).map(({ text, url }, index) =>
           url ? (
             <AppText
               key={index}
               role="link"
-              color={isOwn ? 'onMeetup' : 'accent'}
+              color={isFilled ? 'onMeetup' : 'accent'}
               style={tw`underline`}
               onPress={() => openLink(url)}
               onLongPress={onLongPress}
@@ -74,7 +76,7 @@ export function TextBubble({
         message={message}
         isOwn={isOwn}
         isRead={isRead}
-        color={isOwn ? 'onMeetup' : 'textMuted'}
+        color={isFilled ? 'onMeetup' : 'textMuted'}
         style={tw`absolute bottom-2.5 right-3`}
       />
     </Touchable>

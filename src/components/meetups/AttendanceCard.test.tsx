@@ -27,7 +27,7 @@ describe('AttendanceCard', () => {
       <AttendanceCard meetup={createMeetupDetail({ status: 'cancelled', host: null })} />,
     );
     expect(screen.getByRole('button')).toHaveAccessibleName(
-      'Attendees, 7 / 12 going, Hosted by Deleted user',
+      'Attendees, 7 / 12 joined, Hosted by Deleted user',
     );
   });
 });

@@ -10,11 +10,10 @@ import { useRemoveAttendee } from '../../services/meetups';
 import { confirmAction } from '../../store/confirmation';
 import { useIsOffline } from '../../store/connectivity';
 import { useMember } from '../../store/session';
+import { showToast } from '../../utils/toast';
 import { UserMenuButton } from '../safety/UserMenu';
 import { Avatar } from '../ui/Avatar';
-import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { Tag } from '../ui/Tag';
 
 interface AttendeeRowProps {
   eventId: string;
@@ -24,7 +23,7 @@ interface AttendeeRowProps {
 
 export function AttendeeRow({ eventId, attendee, isViewerHost }: AttendeeRowProps): ReactElement {
   const { t } = useTranslation();
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
   const { formatDate } = useFormatters();
   const isOffline = useIsOffline();
   const isViewer = useMember()?.id === attendee.id;
@@ -32,6 +31,7 @@ export function AttendeeRow({ eventId, attendee, isViewerHost }: AttendeeRowProp
   const { displayName: name, isHost } = attendee;
 
   async function confirmRemoval(): Promise<void> {
+    if (isOffline) return showToast('error', t('meetups.offline'));
     const isConfirmed = await confirmAction({
       title: t('meetups.attendees.removeTitle', { name }),
       message: t('meetups.attendees.removeMessage'),
@@ -41,31 +41,37 @@ export function AttendeeRow({ eventId, attendee, isViewerHost }: AttendeeRowProp
     if (isConfirmed) removal.mutate(attendee.id);
   }
 
+  const removeAction = {
+    label: t('meetups.attendees.removeAction'),
+    icon: UserMinus,
+    isDestructive: true,
+    onPress: () => void confirmRemoval(),
+  };
+
   return (
     <ListRow
       title={isViewer ? t('meetups.attendees.you', { name }) : name}
       subtitle={
         isHost
-          ? undefined
+          ? t('meetups.attendees.host')
           : t('meetups.attendees.joinedAt', { time: formatDate(attendee.joinedAt, 'dayMonthTime') })
       }
-      leading={<Avatar name={name} imageUrl={attendee.avatarUrl} size={44} />}
-      trailing={
-        <View style={tw`flex-row items-center gap-2`}>
+      leading={
+        <View>
+          <Avatar name={name} imageUrl={attendee.avatarUrl} size={44} />
           {isHost && (
-            <Tag tone="meetup" icon={Crown} label={t('meetups.attendees.host')} style={tw`self-center`} />
+            <View
+              style={tw`absolute -bottom-1 -right-1 rounded-full border-2 border-background bg-meetup-fill p-1`}
+            >
+              <Crown size={11} color={colors.onMeetup} />
+            </View>
           )}
-          {isViewerHost && !isHost && (
-            <IconButton
-              icon={UserMinus}
-              color="danger"
-              label={t('meetups.attendees.remove', { name })}
-              isDisabled={isOffline || removal.isPending}
-              onPress={() => void confirmRemoval()}
-            />
-          )}
-          {!isViewer && <UserMenuButton user={attendee} isHost={isHost} />}
         </View>
+      }
+      trailing={
+        !isViewer && (
+          <UserMenuButton user={attendee} isHost={isHost} extraActions={isViewerHost ? [removeAction] : []} />
+        )
       }
       style={tw`px-5 py-0.5`}
     />

@@ -75,6 +75,7 @@ export function ManageButton({ meetup: { id: eventId, status } }: { meetup: Even
         onPress={() => setIsMenuOpen(true)}
       />
       <ActionSheet
+        title={t('meetups.manage.action')}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         actions={ACTIONS_BY_STATUS[status].map((action) => actions[action])}

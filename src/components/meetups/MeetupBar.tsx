@@ -56,6 +56,7 @@ function LeaveButton({ meetup }: MeetupProps): ReactElement {
       title: t('meetups.leave.title'),
       message: t('meetups.leave.message'),
       confirmLabel: t('meetups.leave.confirm'),
+      cancelLabel: t('meetups.leave.stay'),
       isDestructive: true,
     });
     if (isConfirmed) leave.mutate(meetup.id);

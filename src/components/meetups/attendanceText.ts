@@ -7,8 +7,14 @@ export function countFreeSeats({ attendeeCount, capacity }: Attendance): number 
   return (capacity ?? 0) - attendeeCount;
 }
 
-export function formatAttendance({ attendeeCount, capacity }: Attendance, t: TFunction): string {
-  return t('meetups.attendance.going', { ratio: `${attendeeCount} / ${capacity}` });
+export function formatAttendance(
+  { attendeeCount, capacity, status }: Attendance & Pick<EventCard, 'status'>,
+  t: TFunction,
+): string {
+  const isOver = status === 'past' || status === 'cancelled';
+  return t(isOver ? 'meetups.attendance.joined' : 'meetups.attendance.going', {
+    ratio: `${attendeeCount} / ${capacity}`,
+  });
 }
 
 export function formatFreeSeats(attendance: Attendance, t: TFunction): string {

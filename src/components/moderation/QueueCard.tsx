@@ -23,12 +23,14 @@ function ReportLine({ report }: { report: OpenReport }): ReactElement {
     <View style={tw`flex-row gap-2.5`}>
       <Icon size={16} color={colors.danger} style={tw`mt-px`} />
       <View style={tw`flex-1`}>
-        <AppText variant="caption" color="textMuted">
+        <View style={tw`flex-row flex-wrap gap-x-2`}>
           <AppText variant="caption" weight="semibold">
             {t(`safety.reasons.${report.reason}`)}
           </AppText>
-          {` · ${report.reporterName ?? t('common.deletedUser')} · ${formatAge(report.createdAt)}`}
-        </AppText>
+          <AppText variant="caption" color="textMuted" style={tw`shrink`}>
+            {`${report.reporterName ?? t('common.deletedUser')} · ${formatAge(report.createdAt)}`}
+          </AppText>
+        </View>
         {report.note ? (
           <AppText variant="caption" color="textSecondary">
             {report.note}

@@ -12,7 +12,10 @@ export function SourcesTab(): ReactElement {
   const query = useSourceStatuses();
   const refreshControl = useRefreshControl(query.refetch);
   return (
-    <ScrollView refreshControl={refreshControl} contentContainerStyle={{ paddingBottom: bottom }}>
+    <ScrollView
+      refreshControl={refreshControl}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
+    >
       <QueryContent query={query} skeleton={<CardListSkeleton bodyClasses="h-16" />}>
         {(sources) => sources.map((source) => <SourceCard key={source.siteId} source={source} />)}
       </QueryContent>

@@ -48,7 +48,9 @@ export function SuspensionSheet({ name, isOpen, onClose, onSubmit }: SuspensionS
         <AppText color="textSecondary">{t('safety.suspension.message')}</AppText>
         <TextField
           label={t('safety.suspension.reason')}
+          placeholder={t('safety.suspension.reasonPlaceholder')}
           multiline
+          isCompact
           defaultValue={savedReason}
           onChangeText={(text) => {
             setReason(text);

@@ -57,7 +57,7 @@ export function InAppBanner(): ReactElement | null {
       exiting={FadeOutUp.duration(150)}
       role="alert"
       style={[
-        tw`absolute inset-x-3 flex-row items-center rounded-card border border-border bg-surface-raised pr-1 shadow-lg`,
+        tw`absolute inset-x-3 flex-row items-center rounded-card border border-border bg-surface pr-1 shadow-lg`,
         { top: top + 6 },
       ]}
     >

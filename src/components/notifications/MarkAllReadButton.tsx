@@ -23,5 +23,5 @@ export function MarkAllReadButton(): ReactElement | null {
     isDisabled: isOffline,
   };
   if (isNarrow) return <IconButton {...buttonProps} icon={CheckCheck} color="accent" />;
-  return <Button {...buttonProps} variant="text" size="small" style={tw.style(!isOffline && '-mr-3.5')} />;
+  return <Button {...buttonProps} variant="text" size="small" style={tw`-mr-3.5 bg-transparent`} />;
 }

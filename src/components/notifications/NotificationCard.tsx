@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { NotificationItem } from '../../api/generated';
 import { TONES } from '../../constants/tones';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { readNotification } from '../../services/notifications';
 import { requestTargetScreen } from '../../store/notifications';
@@ -16,6 +17,7 @@ export function NotificationCard({ notification }: { notification: NotificationI
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
   const { formatAge } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const { title, body, read: isRead } = notification;
   const { icon: Icon, tone } = NOTIFICATION_ICONS[notification.change ?? notification.type];
   const age = formatAge(notification.createdAt);
@@ -30,7 +32,8 @@ export function NotificationCard({ notification }: { notification: NotificationI
       label={[!isRead && t('notifications.unread'), title, body, age].filter(Boolean).join(', ')}
       onPress={openNotification}
       style={tw.style(
-        'mx-5 mb-2 flex-row items-center gap-3 rounded-card border p-3',
+        'mx-5 mb-2 flex-row gap-3 rounded-card border p-3',
+        isNarrow ? 'items-start' : 'items-center',
         isRead ? 'border-transparent' : 'border-border bg-surface',
       )}
     >
@@ -52,20 +55,20 @@ export function NotificationCard({ notification }: { notification: NotificationI
           <Icon size={13} color={colors[TONES[tone].foreground]} />
         </View>
       </View>
-      <View style={tw`flex-1 gap-0.5 pl-0.5`}>
-        <View style={tw`flex-row items-baseline gap-2`}>
-          <AppText weight="semibold" numberOfLines={3} style={tw`flex-1`}>
+      <View style={tw.style('flex-1 pl-0.5', isNarrow ? 'gap-1' : 'flex-row items-center gap-2')}>
+        <View style={tw.style('gap-0.5', !isNarrow && 'flex-1')}>
+          <AppText weight="semibold" numberOfLines={3}>
             {title}
           </AppText>
+          <AppText variant="caption" color="textMuted" numberOfLines={3}>
+            {body}
+          </AppText>
+        </View>
+        <View style={tw.style('gap-2', isNarrow ? 'flex-row items-center' : 'items-end')}>
           <AppText variant="caption" color="textMuted" isTabular>
             {age}
           </AppText>
-        </View>
-        <View style={tw`flex-row gap-3`}>
-          <AppText variant="caption" color="textMuted" numberOfLines={3} style={tw`flex-1`}>
-            {body}
-          </AppText>
-          {!isRead && <View style={tw`mt-1.5 h-2 w-2 rounded-full bg-accent`} />}
+          {!isRead && <View style={tw`h-2 w-2 rounded-full bg-accent`} />}
         </View>
       </View>
     </Touchable>

@@ -34,7 +34,7 @@ export function NotificationList({ tab }: { tab: NotificationTab }): ReactElemen
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         onRefresh={refreshNotifications}
-        skeleton={<RowListSkeleton />}
+        skeleton={<RowListSkeleton shape="card" />}
         empty={
           <EmptyState
             pose="sleeping"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TONES } from '../../constants/tones';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../hooks/useTheme';
 import { useUpdateMe } from '../../services/account';
 import { useIsOffline } from '../../store/connectivity';
@@ -22,13 +23,14 @@ function NotificationSwitch({ field, type }: (typeof TOGGLES)[number]): ReactEle
   const { t } = useTranslation();
   const member = useMember();
   const isOffline = useIsOffline();
+  const isNarrow = useIsNarrowWindow();
   const updateMe = useUpdateMe();
   const { icon, tone } = NOTIFICATION_ICONS[type];
   return (
     <SwitchRow
       title={t(`notifications.channels.${type}`)}
       subtitle={t(`notifications.settings.${field}`)}
-      leading={<IconTile icon={icon} color={TONES[tone].foreground} />}
+      leading={!isNarrow && <IconTile icon={icon} color={TONES[tone].foreground} />}
       isOn={(updateMe.isPending ? updateMe.variables : member)?.[field] ?? false}
       isDisabled={isOffline || updateMe.isPending}
       onChange={(isOn) => updateMe.mutate({ [field]: isOn })}

@@ -15,6 +15,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { TextField } from '../ui/TextField';
+import { Excerpt } from './Excerpt';
 import { ReasonPicker } from './ReasonPicker';
 
 export interface ReportDraft {
@@ -56,9 +57,7 @@ export function ReportForm({ target, draft, onChange }: ReportFormProps): ReactE
 
   return (
     <View style={tw`gap-3`}>
-      <AppText color="textSecondary" numberOfLines={2} style={tw`border-l-2 border-meetup pl-3`}>
-        {target.excerpt}
-      </AppText>
+      <Excerpt text={target.excerpt} />
       <ReasonPicker
         selectedReason={reason}
         onSelect={(selectedReason) => onChange({ note, reason: selectedReason })}
@@ -68,6 +67,7 @@ export function ReportForm({ target, draft, onChange }: ReportFormProps): ReactE
         label={t('safety.report.note')}
         placeholder={t('safety.report.notePlaceholder')}
         multiline
+        isCompact
         defaultValue={initialNote}
         onChangeText={(text) => onChange({ reason, note: text })}
         error={isNoteTooLong ? t('safety.tooLong', { max: MAX_REPORT_NOTE_LENGTH }) : undefined}

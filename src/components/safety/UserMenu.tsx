@@ -5,28 +5,37 @@ import { useTranslation } from 'react-i18next';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
 import { useTheme } from '../../hooks/useTheme';
 import type { NamedUser } from '../../services/blocks';
-import { ActionSheet } from '../ui/ActionSheet';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { IconButton } from '../ui/IconButton';
 
 interface UserMenuProps {
   user: NamedUser;
   /** Blocking the host removes the meetup, so its screens close. */
   isHost: boolean;
+  /** Listed before Report and Block. */
+  extraActions?: SheetAction[];
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function UserMenu({ user, isHost, isOpen, onClose }: UserMenuProps): ReactElement {
+export function UserMenu({ user, isHost, extraActions = [], isOpen, onClose }: UserMenuProps): ReactElement {
   const navigation = useNavigation();
   const actions = useSafetyActions(
     { targetType: 'user', targetId: user.id, excerpt: user.displayName },
     user,
     isHost ? () => navigation.dispatch(StackActions.popToTop()) : undefined,
   );
-  return <ActionSheet title={user.displayName} actions={actions} isOpen={isOpen} onClose={onClose} />;
+  return (
+    <ActionSheet
+      title={user.displayName}
+      actions={[...extraActions, ...actions]}
+      isOpen={isOpen}
+      onClose={onClose}
+    />
+  );
 }
 
-export function UserMenuButton(props: Pick<UserMenuProps, 'user' | 'isHost'>): ReactElement {
+export function UserMenuButton(props: Pick<UserMenuProps, 'user' | 'isHost' | 'extraActions'>): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const [isOpen, setIsOpen] = useState(false);

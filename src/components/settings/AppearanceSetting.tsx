@@ -36,9 +36,8 @@ export function AppearanceSetting(): ReactElement {
                 usePreferencesStore.setState({ appearance });
                 setIsOpen(false);
               }}
-            >
-              <IconTile icon={APPEARANCE_ICONS[appearance]} />
-            </OptionTile>
+              leading={<IconTile icon={APPEARANCE_ICONS[appearance]} />}
+            />
           ))}
         </OptionGrid>
       </Sheet>

@@ -10,6 +10,8 @@ import { IsInSheetContext } from './Sheet';
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: LucideIcon;
   trailing?: ReactNode;
+  /** A multiline field starts two lines tall instead of four. */
+  isCompact?: boolean;
   /** Marks the box without `error`, for a message that the caller shows. */
   isInvalid?: boolean;
 }
@@ -21,6 +23,7 @@ export function TextField({
   style,
   icon: Icon,
   trailing,
+  isCompact,
   isInvalid = Boolean(error),
   onFocus,
   onBlur,
@@ -51,7 +54,10 @@ export function TextField({
             onBlur?.(event);
           }}
           style={[
-            tw.style('min-w-0 flex-1 px-0 py-3', inputProps.multiline && 'min-h-28'),
+            tw.style(
+              'min-w-0 flex-1 px-0 py-3',
+              inputProps.multiline && (isCompact ? 'min-h-16' : 'min-h-28'),
+            ),
             {
               fontSize: 16,
               fontFamily: FONT_FAMILIES.regular,

@@ -6,11 +6,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormLayout } from '../../components/ui/FormLayout';
 import { LegalLinks } from '../../components/account/LegalLinks';
+import { StatementRow } from '../../components/account/StatementRow';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { CheckboxRow } from '../../components/ui/CheckboxRow';
-import { IconTile } from '../../components/ui/IconTile';
-import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { TextField } from '../../components/ui/TextField';
@@ -48,15 +47,16 @@ export function DeleteAccountScreen({ onBack }: { onBack?: () => void }): ReactE
           onPress: () => deleteAccount.mutate({ shouldEraseMessages }),
         }}
       >
-        <Card style={tw`px-4 pb-2 pt-4`}>
-          <AppText role="heading" variant="cardTitle" color="danger" style={tw`pb-1`}>
+        <Card style={tw`gap-3 p-4`}>
+          <AppText role="heading" variant="cardTitle" color="danger">
             {t('account.deletion.warning')}
           </AppText>
           {(isSuspended ? SUSPENDED_USER_EFFECTS : EFFECTS).map(({ key, icon }) => (
-            <ListRow
+            <StatementRow
               key={key}
-              leading={<IconTile icon={icon} color="danger" />}
-              title={t(`account.deletion.effects.${key}`, { name: t('common.deletedUser') })}
+              icon={icon}
+              color="danger"
+              text={t(`account.deletion.effects.${key}`, { name: t('common.deletedUser') })}
             />
           ))}
         </Card>

@@ -5,10 +5,12 @@ import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AvatarField } from '../../components/account/AvatarField';
 import { DisplayNameField } from '../../components/account/DisplayNameField';
+import { AppText } from '../../components/ui/AppText';
 import { FormLayout } from '../../components/ui/FormLayout';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useTheme } from '../../hooks/useTheme';
 import { profileSchema } from '../../schemas/account';
 import { useUpdateMe } from '../../services/account';
 import { useUploadImage } from '../../services/images';
@@ -17,6 +19,7 @@ import { showToast } from '../../utils/toast';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const member = useMember();
   const updateMe = useUpdateMe();
@@ -65,6 +68,9 @@ export function EditProfileScreen(): ReactElement {
             onRemove={() => avatarField.onChange(null)}
           />
           <DisplayNameField />
+          <AppText variant="caption" color="textMuted" style={tw`-mt-3`}>
+            {t('account.firstSignIn.subtitle')}
+          </AppText>
         </FormLayout>
       </FormProvider>
     </Screen>

@@ -52,7 +52,7 @@ export function SignInScreen(): ReactElement {
         <FirstSignInForm credentials={signIn.data.credentials} onComplete={finishSignIn} />
       ) : (
         <>
-          <ScrollView contentContainerStyle={tw`grow justify-center gap-5 px-5 pb-2`}>
+          <ScrollView contentContainerStyle={tw`grow justify-center gap-4 px-5 pb-2`}>
             <WelcomeHeading
               title={t('account.signIn.title')}
               subtitle={t(hasExpired ? 'account.signIn.expired' : 'account.signIn.subtitle')}
@@ -60,20 +60,17 @@ export function SignInScreen(): ReactElement {
             <SignInBenefits />
             <LegalLinks documents={['terms', 'privacy', 'account-deletion']} />
           </ScrollView>
-          {signIn.error && (
-            <Banner
-              icon={CircleAlert}
-              tone="danger"
-              message={getSignInErrorMessage(signIn.error)}
-              style={tw`mx-5 my-3`}
-            />
-          )}
           <BottomBar note={isOffline ? t('account.signIn.offline') : undefined}>
-            <GoogleButton
-              onPress={() => signIn.mutate(undefined, { onSuccess: handleOutcome })}
-              isLoading={signIn.isPending}
-              isDisabled={isOffline}
-            />
+            <View style={tw`flex-1 gap-3`}>
+              {signIn.error && !isOffline && (
+                <Banner icon={CircleAlert} tone="danger" message={getSignInErrorMessage(signIn.error)} />
+              )}
+              <GoogleButton
+                onPress={() => signIn.mutate(undefined, { onSuccess: handleOutcome })}
+                isLoading={signIn.isPending}
+                isDisabled={isOffline}
+              />
+            </View>
           </BottomBar>
         </>
       )}

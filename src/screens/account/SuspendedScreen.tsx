@@ -46,9 +46,13 @@ export function SuspendedScreen({ reason }: { reason: string }): ReactElement {
           label={t('account.deletion.title')}
           variant="danger"
           onPress={() => setIsDeletionOpen(true)}
-          style={tw`flex-1 px-2`}
+          style={tw`shrink grow px-3`}
         />
-        <Button label={t('account.signOut.action')} onPress={() => void signOut()} style={tw`flex-1 px-2`} />
+        <Button
+          label={t('account.signOut.action')}
+          onPress={() => void signOut()}
+          style={tw`shrink grow px-3`}
+        />
       </BottomBar>
     </Screen>
   );

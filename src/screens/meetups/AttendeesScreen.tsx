@@ -47,7 +47,7 @@ export function AttendeesScreen({ route }: ScreenProps<'Attendees'>): ReactEleme
           renderItem={({ item }) => (
             <AttendeeRow eventId={eventId} attendee={item} isViewerHost={isViewerHost} />
           )}
-          skeleton={<RowListSkeleton />}
+          skeleton={<RowListSkeleton shape="person" />}
           empty={<EmptyState title={t('meetups.attendees.empty')} />}
           {...(invitation && query.data && { ListFooterComponent: invitation })}
         />

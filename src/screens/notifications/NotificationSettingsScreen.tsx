@@ -17,7 +17,7 @@ export function NotificationSettingsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('notifications.title')} />
-      <OfflineBanner />
+      <OfflineBanner message={t('account.offline')} />
       <ScrollView contentContainerStyle={tw.style('gap-3 px-5 pt-2', { paddingBottom: bottom + 20 })}>
         <PermissionCard />
         <NotificationSwitches />

@@ -31,7 +31,7 @@ export function BlockedUsersScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BlockedUserRow user={item} />}
         ListHeaderComponent={query.data?.length ? explanation : null}
-        skeleton={<RowListSkeleton rowCount={4} />}
+        skeleton={<RowListSkeleton rowCount={4} shape="person" />}
         empty={
           <EmptyState
             pose="loving"
