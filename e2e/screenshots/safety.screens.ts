@@ -23,11 +23,20 @@ import {
 const EMPTY_PAGE = { items: [], nextCursor: null, totalCount: 0 };
 const SPAM_TEXT = 'Half-price tickets for sold-out shows, deposit first';
 
-/** Closes the target's case, which also keeps it out of the queue's screenshots. */
+async function fetchQueueItems() {
+  const { token } = await signInAccount('dev-moderator');
+  return (await requestApi<QueuePage>('GET', '/moderation/cases?limit=100', { token })).items;
+}
+
+/** Leaves out the cases of scenarios that run at the same time. */
+async function fetchSeededQueue(): Promise<QueuePage> {
+  const items = (await fetchQueueItems()).filter(({ author }) => author?.displayName === 'Ucuz Bilet 34');
+  return { items, nextCursor: null, totalCount: items.length };
+}
+
 async function decideTarget(targetId: string, body: ModerationDecision) {
   const { token } = await signInAccount('dev-moderator');
-  const { items } = await requestApi<QueuePage>('GET', '/moderation/cases?limit=100', { token });
-  const { id } = items.find((item) => item.targetId === targetId)!;
+  const { id } = (await fetchQueueItems()).find((item) => item.targetId === targetId)!;
   await requestApi('POST', `/moderation/cases/${id}/actions`, { token, body });
 }
 
@@ -119,7 +128,9 @@ defineScreenshots('hidden messages', async ({ openApp, t, capture }) => {
 });
 
 defineScreenshots('moderation', async ({ openApp, t, capture }) => {
-  const page = await openModeration(openApp, t('safety.moderation.title'));
+  const page = await openModeration(openApp, t('safety.moderation.title'), {
+    preparePage: answerRequests(/\/moderation\/cases(\?|$)/, await fetchSeededQueue()),
+  });
   const cards = page.getByRole('article');
   await cards.first().waitFor();
   await capture(page, 'safety-queue-event');

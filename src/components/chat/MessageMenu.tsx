@@ -3,8 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { ChatMessage } from '../../api/generated';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
+import { useTheme } from '../../hooks/useTheme';
 import { getMessageText, getSenderName } from '../../i18n/chatText';
 import { splitLinks } from '../../utils/splitLinks';
 import { showToast } from '../../utils/toast';
@@ -22,6 +24,7 @@ interface MessageMenuProps {
 /** The long-press menu. It repeats the links, which a screen reader cannot reach inside the bubble. */
 export function MessageMenu({ message, isOwn, isOpen, onClose }: MessageMenuProps): ReactElement {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const text = getMessageText(message, isOwn, t);
   const urls = new Set(splitLinks(text).flatMap(({ url }) => url ?? []));
 
@@ -51,7 +54,9 @@ export function MessageMenu({ message, isOwn, isOpen, onClose }: MessageMenuProp
       isOpen={isOpen}
       onClose={onClose}
     >
-      <Excerpt text={text} />
+      <View style={tw`pb-3`}>
+        <Excerpt text={text} />
+      </View>
     </ActionSheet>
   );
 }

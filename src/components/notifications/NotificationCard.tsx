@@ -55,7 +55,7 @@ export function NotificationCard({ notification }: { notification: NotificationI
           <Icon size={13} color={colors[TONES[tone].foreground]} />
         </View>
       </View>
-      <View style={tw.style('flex-1 pl-0.5', isNarrow ? 'gap-1' : 'flex-row items-center gap-2')}>
+      <View style={tw.style('flex-1 pl-0.5', isNarrow ? 'gap-1' : 'flex-row gap-2')}>
         <View style={tw.style('gap-0.5', !isNarrow && 'flex-1')}>
           <AppText weight="semibold" numberOfLines={3}>
             {title}
@@ -64,7 +64,7 @@ export function NotificationCard({ notification }: { notification: NotificationI
             {body}
           </AppText>
         </View>
-        <View style={tw.style('gap-2', isNarrow ? 'flex-row items-center' : 'items-end')}>
+        <View style={tw.style('gap-2', isNarrow ? 'flex-row items-center' : 'items-end pt-0.5')}>
           <AppText variant="caption" color="textMuted" isTabular>
             {age}
           </AppText>

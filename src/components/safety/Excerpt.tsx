@@ -6,7 +6,7 @@ import { AppText } from '../ui/AppText';
 export function Excerpt({ text }: { text: string }): ReactElement {
   const { tw } = useTheme();
   return (
-    <AppText color="textSecondary" numberOfLines={2} style={tw`mb-1 border-l-2 border-meetup pl-3`}>
+    <AppText color="textSecondary" numberOfLines={2} style={tw`border-l-2 border-meetup pl-3`}>
       {text}
     </AppText>
   );

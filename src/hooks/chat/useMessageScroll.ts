@@ -25,7 +25,7 @@ export function useMessageScroll(rows: RoomRow[]): MessageScroll {
     if (markerIndex < 0 || !shouldScrollToMarkerRef.current) return;
     const timeout = setTimeout(() => {
       shouldScrollToMarkerRef.current = false;
-      listRef.current?.scrollToIndex({ index: markerIndex, viewPosition: 0.9, animated: false });
+      listRef.current?.scrollToIndex({ index: markerIndex, viewPosition: 1, animated: false });
     }, MARKER_SCROLL_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [markerIndex]);

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useTheme } from '../../../hooks/useTheme';
 import type { DatePickerProps } from '../../../platform/datePicker';
 import { usePlatform } from '../../../platform/PlatformContext';
@@ -22,6 +23,7 @@ export function DateTimeField({ value, picker, ...fieldProps }: DateTimeFieldPro
   const { tw } = useTheme();
   const { formatDate } = useFormatters();
   const { DatePicker } = usePlatform();
+  const isNarrow = useIsNarrowWindow();
   const [isOpen, setIsOpen] = useState(false);
 
   function openPicker(): void {
@@ -36,7 +38,7 @@ export function DateTimeField({ value, picker, ...fieldProps }: DateTimeFieldPro
         value={value && formatDate(value, 'dayMonthTime')}
         placeholder={t('meetups.form.noEnd')}
         onPress={openPicker}
-        style={tw`grow basis-38`}
+        style={tw.style('grow', isNarrow ? 'basis-full' : 'basis-38')}
       />
       <DatePicker
         {...picker}
