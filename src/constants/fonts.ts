@@ -14,6 +14,9 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+/** The largest system text size that texts and inputs follow. */
+export const MAX_FONT_SCALE = 1.6;
+
 export const TEXT_VARIANTS = {
   screenTitle: { fontSize: 27, lineHeight: 33, weight: 'bold' },
   heading: { fontSize: 20, lineHeight: 26, weight: 'bold' },

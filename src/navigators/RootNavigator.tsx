@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/account/EditProfileScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
@@ -25,6 +26,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** No screen uses a native modal presentation, which on iOS would cover bottom sheets and toasts. */
 export function RootNavigator(): ReactElement {
+  // Unlike the system's push transition, this one ignores Reduce Motion on iOS.
+  const animation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -32,9 +35,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen
         name="TicketBrowser"
         component={TicketBrowserScreen}
-        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        options={{ animation, gestureEnabled: false }}
       />
-      <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation }} />
       <Stack.Screen name="ChatRoom" component={ChatRoomScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

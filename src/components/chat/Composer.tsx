@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import type { ChatMessage, ChatRoom } from '../../api/generated';
-import { FONT_FAMILIES } from '../../constants/fonts';
+import { FONT_FAMILIES, MAX_FONT_SCALE } from '../../constants/fonts';
 import { useComposer } from '../../hooks/chat/useComposer';
 import { useSocketStatus } from '../../hooks/useSocket';
 import { useTheme } from '../../hooks/useTheme';
@@ -23,7 +23,7 @@ const VERTICAL_PADDING = 11;
 export function Composer({ room, messages }: { room: ChatRoom; messages: ChatMessage[] }): ReactElement {
   const { t } = useTranslation();
   const { tw, colors, mode } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const composer = useComposer(room.event.id, messages);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isOffline = useIsOffline();
@@ -67,6 +67,7 @@ export function Composer({ room, messages }: { room: ChatRoom; messages: ChatMes
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.accent}
             keyboardAppearance={mode}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[
               tw`max-h-33 min-h-11 min-w-0 flex-1 rounded-[22px] bg-surface-raised px-4`,
               {

@@ -33,7 +33,7 @@ export function EventDetailContent({
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const refreshControl = useRefreshControl(() => refreshEvent(event.id));
+  const refreshControl = useRefreshControl(() => refreshEvent(event.id), insets.top);
   const isListed = event.source === 'listed';
 
   return (

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Place } from '../../api/generated';
 import { PLACE_ZOOMS, SAME_PLACE_RADIUS_METERS } from '../../constants/map';
 import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
@@ -59,6 +60,7 @@ function LocationPickerModal(props: Omit<LocationPickerProps, 'isOpen'>): ReactE
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { MapView } = usePlatform();
+  const isMotionReduced = useReducedMotion();
   const defaultCamera = useDefaultCamera();
   const camera = useMapCamera(initialPoint ? { ...initialPoint, zoom: PLACE_ZOOMS.venue } : defaultCamera);
   useFollowDefaultCamera(defaultCamera, camera);
@@ -91,7 +93,7 @@ function LocationPickerModal(props: Omit<LocationPickerProps, 'isOpen'>): ReactE
   const currentPlace = getPlaceAt(camera.settledCamera);
   return (
     <Modal
-      animationType="slide"
+      animationType={isMotionReduced ? 'fade' : 'slide'}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={isSearching ? () => setIsSearching(false) : onClose}

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorRole } from '../../constants/colors';
-import { FONT_FAMILIES, TEXT_VARIANTS, type FontWeight, type TextVariant } from '../../constants/fonts';
+import {
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type FontWeight,
+  type TextVariant,
+} from '../../constants/fonts';
 import { useTheme } from '../../hooks/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -11,8 +17,6 @@ export interface AppTextProps extends TextProps {
   /** Digits of equal width, for prices and counts. */
   isTabular?: boolean;
 }
-
-const MAX_FONT_SCALE = 1.6;
 
 export function AppText({
   variant = 'body',

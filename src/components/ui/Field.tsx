@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 
@@ -14,6 +15,7 @@ export interface FieldProps {
 
 export function FieldError({ message }: { message: string }): ReactElement {
   const { tw, colors } = useTheme();
+  useAnnouncement(message);
   return (
     <View role="alert" style={tw`flex-row gap-1.5`}>
       <CircleAlert size={15} color={colors.danger} style={tw`mt-0.5`} />

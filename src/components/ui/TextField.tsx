@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { FONT_FAMILIES } from '../../constants/fonts';
+import { FONT_FAMILIES, MAX_FONT_SCALE } from '../../constants/fonts';
 import { useTheme } from '../../hooks/useTheme';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Field, FIELD_BOX_CLASSES, type FieldProps } from './Field';
@@ -43,6 +43,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
           keyboardAppearance={mode}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
           onFocus={(event) => {
