@@ -4,7 +4,7 @@ import Svg, { Path, Rect, Text } from 'react-native-svg';
 import { FONT_FAMILIES } from '../../src/constants/fonts';
 import { useTheme } from '../../src/hooks/useTheme';
 import type { MapCamera, Size } from '../../src/utils/geometry';
-import { BORDER, COASTLINE, createPath, createStreetPath, placeLabels, ROADS } from './basemapShapes';
+import { BORDER, COASTLINE, createPath, createStreetPath, layoutLabels, ROADS } from './basemapShapes';
 
 const PALETTES = {
   dark: { land: '#151C48', sea: '#060A22', street: '#1B2354', road: '#28316B', border: '#4A5596' },
@@ -42,7 +42,7 @@ export const FakeBasemap = memo(function FakeBasemap({
       )}
       <Path d={createPath(BORDER, camera, size)} stroke={palette.border} fill="none" />
       <Path d={createPath(COASTLINE, camera, size)} fill={palette.sea} fillRule="evenodd" />
-      {placeLabels(camera, size, language).map(({ key, text, isCity, x, y }) => (
+      {layoutLabels(camera, size, language).map(({ key, text, isCity, x, y }) => (
         <Text
           key={key}
           x={x}

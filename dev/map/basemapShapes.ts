@@ -16,7 +16,7 @@ const LABEL_GAP = { x: 24, y: 44 };
 type LabelRow = [name: string, lat: number, lng: number, minZoom: number, russianName?: string];
 type Line = Offset[];
 
-interface PlacedLabel extends Offset {
+interface PositionedLabel extends Offset {
   key: string;
   text: string;
   isCity: boolean;
@@ -55,20 +55,20 @@ export function createPath(lines: Line[], camera: MapCamera, { width, height }: 
       }));
       const outcodes = points.map(getOutcode);
       if (outcodes.reduce((shared, outcode) => shared & outcode)) return '';
-      const isNeeded = (index: number): boolean =>
+      const affectsView = (index: number): boolean =>
         !outcodes[index] ||
         outcodes[index] !== outcodes[index - 1] ||
         outcodes[index] !== outcodes[index + 1];
-      const neededPoints = points.filter((_, index) => isNeeded(index));
-      return `M${neededPoints.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+      const visiblePoints = points.filter((_, index) => affectsView(index));
+      return `M${visiblePoints.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
     })
     .join('');
 }
 
 /** The names in view, leaving out each one that would overlap an earlier one. */
-export function placeLabels(camera: MapCamera, size: Size, language: string): PlacedLabel[] {
+export function layoutLabels(camera: MapCamera, size: Size, language: string): PositionedLabel[] {
   const isCityView = camera.zoom >= CITY_LABEL_MAX_ZOOM;
-  const placed: PlacedLabel[] = [];
+  const positionedLabels: PositionedLabel[] = [];
   for (const [name, lat, lng, minZoom, russianName] of isCityView ? CITIES_LAST : CITIES_FIRST) {
     if (camera.zoom < minZoom) continue;
     const offset = getOffset(camera, { lat, lng });
@@ -81,15 +81,15 @@ export function placeLabels(camera: MapCamera, size: Size, language: string): Pl
       x: offset.x + size.width / 2,
       y: offset.y + size.height / 2,
     };
-    const isOverlapping = placed.some(
+    const isOverlapping = positionedLabels.some(
       (other) =>
         Math.abs(other.y - label.y) < LABEL_GAP.y &&
         Math.abs(other.x - label.x) <
           ((other.text.length + text.length) * LABEL_CHARACTER_WIDTH) / 2 + LABEL_GAP.x,
     );
-    if (!isOverlapping) placed.push(label);
+    if (!isOverlapping) positionedLabels.push(label);
   }
-  return placed;
+  return positionedLabels;
 }
 
 /** A slanted grid that suggests streets and shows movement where nothing else is in view. */

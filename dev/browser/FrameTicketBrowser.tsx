@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import type { TicketBrowserProps } from '../src/platform/ticketBrowser';
+import type { TicketBrowserProps } from '../../src/platform/ticketBrowser';
 
 /** The browser preview's stand-in for the web view. A frame reports no load error, so a request probes the URL. */
 export function FrameTicketBrowser({ url, onProgress, onLoadError }: TicketBrowserProps): ReactElement {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { DeviceCalendar, NewCalendarEntry } from '../src/platform/calendar';
+import type { DeviceCalendar, NewCalendarEntry } from '../../src/platform/calendar';
 
 const ENTRIES_KEY = 'dev.calendar.entries';
 /** Store `denied` under this key to refuse the permission. */
