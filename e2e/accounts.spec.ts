@@ -9,22 +9,17 @@ import {
   SUSPENSION_REASON,
   type Account,
 } from './support/accounts';
-import { getApiUrl, requestApi } from './support/api';
+import { requestApi } from './support/api';
+import { getButton, pressButton } from './support/controls';
 import { findListedEvent } from './support/events';
 import { expect, test, type OpenApp } from './support/fixtures';
 import { createMeetup } from './support/meetups';
+import { blockApiAccess } from './support/network';
+import { readStorage } from './support/storage';
 
 const SESSION_ENDED_TEXT = 'Your session has ended. Sign in again to continue.';
 /** Beyond the feed's first page, so that a visitor's cache does not hold the meetup. */
 const DISTANT_START = new Date(Date.now() + 300 * DAY_MS).toISOString();
-
-function findButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function readStorage(page: Page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
-}
 
 function fetchUser({ token }: { token: string }) {
   return requestApi<User>('GET', '/me', { token });
@@ -35,27 +30,27 @@ function openSignedIn(openApp: OpenApp, account: Account, path = '/profile') {
 }
 
 async function signOutInApp(page: Page) {
-  await findButton(page, 'Settings').click();
-  await findButton(page, 'Sign out').click();
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
   await page.getByRole('heading', { name: 'Sign out?' }).waitFor();
-  await findButton(page, 'Sign out').last().click();
+  await getButton(page, 'Sign out').last().click();
   await expect(page.getByText('We saved you a seat')).toBeVisible();
 }
 
 test("a visitor's onboarding choices carry into a new account", async ({ openApp }) => {
   const page = await openApp({ preferences: null });
-  await findButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await page.getByRole('checkbox', { name: 'Festivals' }).click();
-  await findButton(page, 'Breakfast').click();
-  await findButton(page, 'Continue').click();
-  await findButton(page, /^Another city/).click();
+  await pressButton(page, 'Breakfast');
+  await pressButton(page, 'Continue');
+  await pressButton(page, /^Another city/);
   await page.getByRole('radio', { name: 'Adana' }).click();
-  await findButton(page, 'Show events').click();
+  await pressButton(page, 'Show events');
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await findButton(page, 'Sign in').click();
+  await pressButton(page, 'Sign in');
   await signUpInApp(page, ' Selin ');
 
-  await expect(findButton(page, 'Edit profile')).toBeVisible();
+  await expect(getButton(page, 'Edit profile')).toBeVisible();
   const { session } = await page.evaluate(() => JSON.parse(localStorage['fuaye.session']));
   expect(await fetchUser(session)).toMatchObject({
     displayName: 'Selin',
@@ -68,19 +63,19 @@ test("a visitor's onboarding choices carry into a new account", async ({ openApp
 test('a link that opened a fresh install applies after onboarding', async ({ openApp }) => {
   const event = await findListedEvent('Gece Vapuru');
   const page = await openApp({ path: `/e/${event.id}`, preferences: null });
-  await findButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await page.getByRole('checkbox', { name: 'Concerts' }).click();
-  await findButton(page, 'Continue').click();
-  await findButton(page, 'Continue without a city').click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Continue without a city');
   await expect(page.getByRole('heading', { name: 'Gece Vapuru' })).toBeVisible();
 });
 
 test('a returning member skips the name step and stays signed in after a restart', async ({ openApp }) => {
   const page = await openApp({ path: '/profile' });
-  await findButton(page, 'Sign in').click();
-  await findButton(page, 'Continue with Google').click();
-  await findButton(page, 'Deniz, Host').click();
-  await findButton(page, 'Edit profile').waitFor();
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Continue with Google');
+  await pressButton(page, 'Deniz, Host');
+  await getButton(page, 'Edit profile').waitFor();
   await page.reload();
   await expect(page.getByText('Deniz', { exact: true })).toBeVisible();
 });
@@ -91,23 +86,23 @@ test('the profile lists hosted and joined meetups separately', async ({ openApp 
   await createMeetup(await createAccount('Deniz'), { title: 'Joined walk' }, [account]);
   const page = await openSignedIn(openApp, account);
 
-  await expect(findButton(page, /^Hosted walk/)).toBeVisible();
-  await findButton(page, 'Going').click();
-  await expect(findButton(page, /^Joined walk/)).toBeVisible();
-  await expect(findButton(page, /^Hosted walk/)).toBeHidden();
+  await expect(getButton(page, /^Hosted walk/)).toBeVisible();
+  await pressButton(page, 'Going');
+  await expect(getButton(page, /^Joined walk/)).toBeVisible();
+  await expect(getButton(page, /^Hosted walk/)).toBeHidden();
 });
 
 test('Edit profile saves the name and a photo from the library', async ({ openApp }) => {
   const account = await createAccount('Ece');
   const page = await openSignedIn(openApp, account);
-  await findButton(page, 'Edit profile').click();
+  await pressButton(page, 'Edit profile');
   await page.getByRole('textbox', { name: 'Display name' }).fill('Ece Yılmaz');
-  await findButton(page, 'Add photo').click();
+  await pressButton(page, 'Add photo');
   const fileChooser = page.waitForEvent('filechooser');
-  await findButton(page, 'Choose from library').click();
+  await pressButton(page, 'Choose from library');
   await (await fileChooser).setFiles('assets/icon.png');
-  await findButton(page, 'Change photo').waitFor();
-  await findButton(page, 'Save').click();
+  await getButton(page, 'Change photo').waitFor();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('heading', { name: 'My events' })).toBeVisible();
   const { displayName, avatarUrl } = await fetchUser(account);
@@ -117,22 +112,22 @@ test('Edit profile saves the name and a photo from the library', async ({ openAp
 
 test('Edit profile asks before discarding a changed name', async ({ openApp }) => {
   const page = await openSignedIn(openApp, await createAccount('Ece'));
-  await findButton(page, 'Edit profile').click();
+  await pressButton(page, 'Edit profile');
   await page.getByRole('textbox', { name: 'Display name' }).fill('Ece Yılmaz');
-  await findButton(page, 'Back').click();
-  await findButton(page, 'Keep editing').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
   await expect(page.getByRole('textbox', { name: 'Display name' })).toHaveValue('Ece Yılmaz');
 });
 
 test('Settings saves interests, city and language to the account', async ({ openApp }) => {
   const account = await createAccount('Ece');
   const page = await openSignedIn(openApp, account, '/settings');
-  await findButton(page, /^Interests/).click();
+  await pressButton(page, /^Interests/);
   await page.getByRole('checkbox', { name: 'Theatre' }).click();
-  await findButton(page, 'Save').click();
-  await findButton(page, /^Home city/).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Home city/);
   await page.getByRole('radio', { name: 'Ankara' }).click();
-  await findButton(page, /^Language/).click();
+  await pressButton(page, /^Language/);
   await page.getByRole('radio', { name: 'Français' }).click();
 
   await expect(page.getByRole('heading', { name: 'Réglages' })).toBeVisible();
@@ -144,7 +139,7 @@ test('Settings saves interests, city and language to the account', async ({ open
 test('Settings opens the terms', async ({ openApp }) => {
   const page = await openApp({ path: '/settings' });
   const termsPage = page.context().waitForEvent('page');
-  await findButton(page, 'Terms of Use').click();
+  await pressButton(page, 'Terms of Use');
   await expect((await termsPage).getByRole('heading', { name: 'Terms of Use' })).toBeVisible();
 });
 
@@ -184,7 +179,7 @@ test('an expired token leads to sign-in, and closing it leaves a visitor', async
     storage: createSessionStorage(await createAccount('Ece'), Date.now()),
   });
   await expect(page.getByText(SESSION_ENDED_TEXT)).toBeVisible();
-  await findButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await expect(page.getByText('We saved you a seat')).toBeVisible();
 });
 
@@ -192,9 +187,9 @@ test('a suspended user sees the reason and can delete the account', async ({ ope
   const account = await createAccount('Kaan');
   const page = await openApp({ storage: createSessionStorage(account), preparePage: simulateSuspension });
   await expect(page.getByText(SUSPENSION_REASON)).toBeVisible();
-  await findButton(page, 'Delete account').click();
+  await pressButton(page, 'Delete account');
   await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('delete');
-  await findButton(page, 'Delete my account').click();
+  await pressButton(page, 'Delete my account');
 
   await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
   await expect(fetchUser(account)).rejects.toThrow('401');
@@ -204,7 +199,7 @@ test('an unreachable server keeps the session', async ({ openApp }) => {
   const page = await openApp({
     path: '/profile',
     storage: createSessionStorage(await createAccount('Ece')),
-    preparePage: (page) => page.route(`${getApiUrl()}/**`, (route) => route.abort()),
+    preparePage: blockApiAccess,
   });
   await expect(page.getByText('Offline')).toBeVisible();
   await expect(page.getByText('Ece', { exact: true })).toBeVisible();

@@ -4,12 +4,11 @@ import { DAY_MS } from '../src/constants/durations';
 import { getIstanbulDate } from '../src/utils/istanbulTime';
 import { createAccount, createSessionStorage, signUpInApp, type Account } from './support/accounts';
 import { requestApi } from './support/api';
+import { pressButton } from './support/controls';
 import { findListedEvent } from './support/events';
 import { expect, test, type OpenApp, type OpenAppOptions } from './support/fixtures';
 import { createMeetup, fillNewMeetup, openEventDetail } from './support/meetups';
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 const getTitleInput = (page: Page) => page.getByRole('textbox', { name: 'Title' });
 
 async function listHostedMeetups(host: Account) {

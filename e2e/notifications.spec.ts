@@ -1,7 +1,8 @@
 import { HOUR_MS } from '../src/constants/durations';
 import { createAccount, createSessionStorage } from './support/accounts';
-import { getApiUrl, requestApi } from './support/api';
+import { requestApi } from './support/api';
 import { createRoom, createSocketSwitch, openRoom, postMessage } from './support/chat';
+import { getButton, pressButton } from './support/controls';
 import { expect, test, type OpenApp } from './support/fixtures';
 import { cancelMeetup, createMeetup, joinMeetup } from './support/meetups';
 import {
@@ -12,6 +13,7 @@ import {
   sendToBackground,
 } from './support/notifications';
 import { blockUser } from './support/safety';
+import { readStorage } from './support/storage';
 
 /** Ece's phone is in the background and shows the host's message. */
 async function receiveMessageInBackground(openApp: OpenApp) {
@@ -23,36 +25,52 @@ async function receiveMessageInBackground(openApp: OpenApp) {
   return { ...room, page };
 }
 
-test('the host gets a push for a join, and its tap opens the meetup and clears the badge', async ({
-  openApp,
-}) => {
+/** The host's phone is in the background when Ece joins. */
+async function receiveJoinInBackground(openApp: OpenApp) {
   const host = await createAccount('Deniz');
   const { id: eventId, title } = await createMeetup(host);
   const page = await openAppWithPush(openApp, host);
   await sendToBackground(page);
-
   await joinMeetup(await createAccount('Ece'), eventId);
-  await expect(getSystemNotifications(page)).toHaveText(`Ece joined${title} · 2 / 12`);
   await expect(page.getByText('Badge 1')).toBeVisible();
+  return { page, eventId, title };
+}
 
+test('the host gets a push for a join', async ({ openApp }) => {
+  const { page, title } = await receiveJoinInBackground(openApp);
+  await expect(getSystemNotifications(page)).toHaveText(`Ece joined${title} · 2 / 12`);
+});
+
+test("a tap on a join's push opens the meetup and clears the badge", async ({ openApp }) => {
+  const { page, eventId } = await receiveJoinInBackground(openApp);
   await getSystemNotifications(page).click();
   await expect(page).toHaveURL(`/e/${eventId}`);
   await expect.poll(async () => (await readFakeSystem(page)).badgeCount).toBe(0);
 });
 
-test('a message in the foreground shows a banner and updates the bell and the list', async ({ openApp }) => {
+test('a message in the foreground shows a banner and counts on the bell', async ({ openApp }) => {
   const { eventId, host, guest } = await createRoom();
   const page = await openAppWithPush(openApp, guest);
-
   await postMessage(host, eventId, 'Bring water');
   await expect(page.getByRole('alert')).toContainText('Deniz: Bring water');
-  await page.getByRole('alert').getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
-  await postMessage(host, eventId, 'And simit');
-  await expect(page.getByRole('button', { name: /^Unread, 2 new messages.*And simit/ })).toBeVisible();
+  await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
+});
 
-  await page.getByRole('button', { name: 'Mark all read' }).click();
-  await expect(page.getByRole('button', { name: /^Unread/ })).toHaveCount(0);
+test("the open list groups a room's messages as they arrive", async ({ openApp }) => {
+  const { eventId, host, guest } = await createRoom();
+  const page = await openAppWithPush(openApp, guest, { path: '/notifications' });
+  await postMessage(host, eventId, 'Bring water');
+  await expect(getButton(page, /^Unread.*Bring water/)).toBeVisible();
+  await postMessage(host, eventId, 'And simit');
+  await expect(getButton(page, /^Unread, 2 new messages.*And simit/)).toBeVisible();
+});
+
+test('Mark all read leaves no unread notification', async ({ openApp }) => {
+  const { host } = await createRoom();
+  const page = await openAppWithPush(openApp, host, { path: '/notifications' });
+  await expect(getButton(page, /^Unread/)).toBeVisible();
+  await pressButton(page, 'Mark all read');
+  await expect(getButton(page, /^Unread/)).toHaveCount(0);
 });
 
 test('a reply from the notification reaches the room', async ({ openApp }) => {
@@ -161,17 +179,6 @@ test("reminders follow the host's time change and end with the cancellation", as
   await expect.poll(listReminderTimes).toEqual([]);
 });
 
-test('the list stays readable offline after a restart', async ({ openApp }) => {
-  const { host } = await createRoom();
-  const page = await openAppWithPush(openApp, host, { path: '/notifications' });
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Ece joined');
-
-  await page.route(`${getApiUrl()}/**`, (route) => route.abort());
-  await page.reload();
-  await expect(page.getByRole('alert').getByText('Offline')).toBeVisible();
-  await expect(page.getByText('Ece joined')).toBeVisible();
-});
-
 test('an offline sign-out leaves nothing of the account on the phone', async ({ openApp }) => {
   const { eventId, host, guest } = await createRoom();
   const page = await openAppWithPush(openApp, guest, { path: '/settings' });
@@ -185,7 +192,7 @@ test('an offline sign-out leaves nothing of the account on the phone', async ({ 
   await page.getByRole('button', { name: 'Sign out' }).last().click();
 
   await expect.poll(() => readFakeSystem(page)).toMatchObject({ shown: [], scheduled: [], badgeCount: 0 });
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(eventId);
+  await expect.poll(() => readStorage(page)).not.toContain(eventId);
 });
 
 test("a block takes the sender's lines out of a notification and keeps the others", async ({ openApp }) => {

@@ -4,17 +4,14 @@ import { DAY_MS } from '../src/constants/durations';
 import { createAccount, createSessionStorage, type Account } from './support/accounts';
 import { getApiUrl, requestApi } from './support/api';
 import { createRoom, openRoom, postMessage } from './support/chat';
-import { blockApiAccess } from './support/discovery';
+import { getEventCards } from './support/controls';
 import { findListedEvent } from './support/events';
 import { expect, test } from './support/fixtures';
 import { createMeetup, openEventDetail } from './support/meetups';
+import { blockApiAccess } from './support/network';
 
 function getOfflineBanner(page: Page) {
   return page.getByRole('alert').filter({ hasText: 'Offline', visible: true });
-}
-
-function getEventCards(page: Page) {
-  return page.getByRole('button', { name: /, \d\d:\d\d, / });
 }
 
 function getCacheKey({ user }: Account, partition: string) {

@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test';
 import { EXAMPLE_TITLES } from '../../server/dev/catalogue/exampleTitles';
 import type { EventCard } from '../../src/api/generated';
 import { requestApi } from '../support/api';
+import { getEventCards } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-
-function getEventCards(page: Page) {
-  return page.getByRole('button', { name: /, \d\d:\d\d, / });
-}
 
 test('Acceptance check 3: theatre in Ankara up to 300 TRY shows only matches, and Reset when there are none', async ({
   openApp,

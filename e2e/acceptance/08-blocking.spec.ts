@@ -1,8 +1,10 @@
 import { createAccount } from '../support/accounts';
 import { openRoom, postMessage } from '../support/chat';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createMeetup, joinMeetup, openEventDetail } from '../support/meetups';
-import { openMessageMenu, pressButton, readStoredCache } from '../support/safety';
+import { openMessageMenu } from '../support/safety';
+import { readStoredCache } from '../support/storage';
 
 test("Acceptance check 8: after A blocks B, B's messages and events disappear and B cannot join A's events", async ({
   openApp,

@@ -1,7 +1,8 @@
 import { createAccount, createSessionStorage } from '../support/accounts';
-import { blockApiAccess, waitForStoredFavourite } from '../support/discovery';
+import { waitForStoredFavourite } from '../support/discovery';
 import { expect, test } from '../support/fixtures';
 import { createMeetup } from '../support/meetups';
+import { blockApiAccess } from '../support/network';
 
 test('Acceptance check 12: in airplane mode Favourites shows the cached list and Join is disabled', async ({
   openApp,

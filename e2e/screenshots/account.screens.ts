@@ -1,6 +1,6 @@
 import { createAccount, createSessionStorage, signInAccount, simulateSuspension } from '../support/accounts';
+import { pressButton } from '../support/controls';
 import { createMeetup } from '../support/meetups';
-import { pressButton } from '../support/safety';
 import { defineScreenshots, failRequests, stallRequests } from '../support/screenshots';
 
 const MY_EVENTS_URL = /\/me\/events/;

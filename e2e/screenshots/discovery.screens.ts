@@ -2,15 +2,10 @@ import { EXAMPLE_TITLES } from '../../server/dev/catalogue/exampleTitles';
 import type { EventDetail } from '../../src/api/generated';
 import { createAccount, createSessionStorage } from '../support/accounts';
 import { getApiUrl, requestApi } from '../support/api';
-import {
-  blockApiAccess,
-  findArtist,
-  followArtist,
-  saveFavourite,
-  waitForStoredFavourite,
-} from '../support/discovery';
+import { findArtist, followArtist, saveFavourite, waitForStoredFavourite } from '../support/discovery';
 import { findListedEvent } from '../support/events';
 import { cancelMeetup, createMeetup } from '../support/meetups';
+import { blockApiAccess } from '../support/network';
 import {
   defineScreenshots,
   EMPTY_LIST,

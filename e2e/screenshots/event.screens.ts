@@ -1,8 +1,8 @@
 import { EXAMPLE_TITLES } from '../../server/dev/catalogue/exampleTitles';
 import type { EventDetail } from '../../src/api/generated';
 import { requestApi } from '../support/api';
-import { blockApiAccess } from '../support/discovery';
 import { findListedEvent } from '../support/events';
+import { blockApiAccess } from '../support/network';
 import {
   defineScreenshots,
   failRequests,

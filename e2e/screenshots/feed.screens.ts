@@ -1,4 +1,4 @@
-import { blockApiAccess } from '../support/discovery';
+import { blockApiAccess } from '../support/network';
 import {
   defineScreenshots,
   EMPTY_LIST,

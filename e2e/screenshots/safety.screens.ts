@@ -2,6 +2,7 @@ import type { ModerationDecision, QueuePage, SourceRun, SourceStatus } from '../
 import { createAccount, signInAccount } from '../support/accounts';
 import { requestApi } from '../support/api';
 import { createRoom, openRoom, postMessage } from '../support/chat';
+import { pressButton } from '../support/controls';
 import { createMeetup, openEventDetail } from '../support/meetups';
 import {
   autoHide,
@@ -10,7 +11,6 @@ import {
   openMessageMenu,
   openModeration,
   openSetting,
-  pressButton,
 } from '../support/safety';
 import {
   answerRequests,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Artist } from '../../src/api/generated';
 import type { Account } from './accounts';
-import { getApiUrl, requestApi } from './api';
+import { requestApi } from './api';
 
 /** POST /dev/advance-day ingests five sites, which takes up to a minute on a busy machine. */
 export const INGESTION_TIMEOUT_MS = 180_000;
@@ -17,12 +17,6 @@ export function followArtist({ token }: Account, artistId: string) {
 
 export function saveFavourite({ token }: Account, eventId: string) {
   return requestApi('PUT', `/favourites/${eventId}`, { token });
-}
-
-/** Airplane mode for the API only, because the preview's own files stand for the installed app. */
-export async function blockApiAccess(page: Page) {
-  await page.route(`${getApiUrl()}/**`, (route) => route.abort('internetdisconnected'));
-  await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
 }
 
 /** Waits until the favourites partition holds the event's card and its details. */

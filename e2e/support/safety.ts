@@ -2,11 +2,8 @@ import type { Page } from '@playwright/test';
 import type { NewReport } from '../../src/api/generated';
 import { createAccount, createSessionStorage, signInAccount, type Account } from './accounts';
 import { requestApi } from './api';
+import { pressButton } from './controls';
 import type { OpenApp, OpenAppOptions } from './fixtures';
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Holds the message until its menu opens, because a fixed duration is too short on a busy machine. */
 export async function openMessageMenu(page: Page, text: string, copyLabel = 'Copy') {
@@ -43,13 +40,4 @@ export async function openSetting(
 
 export async function openModeration(openApp: OpenApp, label = 'Moderation', options: OpenAppOptions = {}) {
   return openSetting(openApp, await signInAccount('dev-moderator'), label, options);
-}
-
-/** The app's stored query cache, as text. */
-export function readStoredCache(page: Page) {
-  return page.evaluate(() =>
-    Object.entries(localStorage)
-      .filter(([key]) => key.startsWith('fuaye.cache.'))
-      .join(),
-  );
 }
