@@ -1,5 +1,4 @@
 import { useChatSync } from './hooks/chat/useChatSync';
-import { useClearSearchesOnSignOut } from './hooks/useClearSearchesOnSignOut';
 import { useConnectivityMonitor } from './hooks/useConnectivityMonitor';
 import { useMeetupSync } from './hooks/useMeetupSync';
 import { useSessionMonitor } from './hooks/useSessionMonitor';
@@ -16,6 +15,5 @@ export function AppEffects(): null {
   useMeetupSync();
   useVisibilitySync();
   useFavouritesSync();
-  useClearSearchesOnSignOut();
   return null;
 }

@@ -3,6 +3,7 @@ import { configureApiClient } from './api/apiClient';
 import { FONT_FILES } from './constants/fonts';
 import { i18n } from './i18n/i18n';
 import type { AppPlatform } from './platform/AppPlatform';
+import { startAccountDataSync } from './services/accountDataSync';
 import { startNotifications } from './services/push/startNotifications';
 import { queryClient } from './services/queryClient';
 import { startQueryPersistence } from './services/queryPersistence';
@@ -26,6 +27,7 @@ async function restoreState(platform: AppPlatform): Promise<void> {
   followAppearancePreference(platform);
   await syncLanguagePreference();
   await startSessionPersistence(platform);
+  startAccountDataSync();
   await startQueryPersistence();
 }
 

@@ -9,7 +9,7 @@ import { countDaysFromToday, getIstanbulWallClock, type Instant } from '../utils
 import { i18n } from './i18n';
 import type { en } from './locales/en';
 
-export type DatePattern = keyof typeof en.common.datePatterns;
+type DatePattern = keyof typeof en.common.datePatterns;
 
 export interface Formatters {
   /** In Istanbul time. The `long` patterns add the year when it is not the current one. */

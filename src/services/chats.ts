@@ -20,7 +20,7 @@ import {
 import { client } from '../api/generated/client.gen';
 import { socketClient, type RequestFrame, type SocketError } from '../api/socketClient';
 import { useMember } from '../store/session';
-import { coalesceCalls } from '../utils/coalesceCalls';
+import { throttleTask } from '../utils/throttleTask';
 import { ChatCache, chatKeys } from './chatCache';
 import type { ChatHistory } from './chatHistory';
 import { CURSOR_PAGINATION, flattenPages } from './pagination';
@@ -40,7 +40,7 @@ const listOptions = infiniteQueryOptions({
 });
 
 /** Counts are refetched rather than adjusted, so that they cannot drift from the server's. */
-const refreshList = coalesceCalls(async () => {
+const refreshList = throttleTask(async () => {
   if (queryClient.isFetching({ queryKey: chatKeys.list }) > 0) refreshList();
   await queryClient.invalidateQueries({ queryKey: chatKeys.list }, { cancelRefetch: false });
 }, LIST_REFRESH_INTERVAL_MS);

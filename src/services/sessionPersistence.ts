@@ -1,8 +1,7 @@
-import { Image } from 'expo-image';
 import type { AppPlatform } from '../platform/AppPlatform';
 import { usePreferencesStore } from '../store/preferences';
-import { addSignOutListener, getCredentials, useSessionStore, type SessionState } from '../store/session';
-import { queryClient } from './queryClient';
+import { getCredentials, useSessionStore, type SessionState } from '../store/session';
+import { createTaskQueue } from '../utils/taskQueue';
 
 const STORAGE_KEY = 'fuaye.session';
 
@@ -26,32 +25,14 @@ export async function startSessionPersistence({
     crashReporter.reportError(new Error('stored session is unreadable'));
   }
 
-  // Writes are chained, so that a slow save cannot follow the removal at sign-out.
-  let lastWrite = Promise.resolve();
-  const stopSaving = useSessionStore.subscribe((state) => {
+  // Writes are queued, so that a slow save cannot follow the removal at sign-out.
+  const enqueueWrite = createTaskQueue();
+  return useSessionStore.subscribe((state) => {
     const storedSession: StoredSession = { session: state.session, suspension: state.suspension };
-    lastWrite = lastWrite
-      .then(() =>
-        getCredentials(state)
-          ? secureStorage.setItem(STORAGE_KEY, JSON.stringify(storedSession))
-          : secureStorage.removeItem(STORAGE_KEY),
-      )
-      .catch(crashReporter.reportError);
+    enqueueWrite(() =>
+      getCredentials(state)
+        ? secureStorage.setItem(STORAGE_KEY, JSON.stringify(storedSession))
+        : secureStorage.removeItem(STORAGE_KEY),
+    ).catch(crashReporter.reportError);
   });
-  const stopCopying = useSessionStore.subscribe(copyAccountPreferences);
-  const stopClearing = addSignOutListener(clearAccountData);
-  return () => [stopSaving, stopCopying, stopClearing].forEach((stopListening) => stopListening());
-}
-
-/** Screens read the interests and home city from the preferences, for visitors and members alike. */
-function copyAccountPreferences({ session }: SessionState): void {
-  if (session)
-    usePreferencesStore.setState({ interests: session.user.interests, homeCity: session.user.homeCity });
-}
-
-function clearAccountData(): void {
-  usePreferencesStore.setState({ interests: [], homeCity: null });
-  queryClient.getMutationCache().clear();
-  void Image.clearMemoryCache();
-  void Image.clearDiskCache();
 }

@@ -1,5 +1,3 @@
-import { renderHook } from '@testing-library/react-native';
-import { useClearSearchesOnSignOut } from '../hooks/useClearSearchesOnSignOut';
 import { signInTestMember } from '../test/accountFactories';
 import { addRecentSearch, clearRecentSearches, useRecentSearchesStore } from './recentSearches';
 import { endSession } from './session';
@@ -16,8 +14,7 @@ it('keeps the latest eight', () => {
   expect(useRecentSearchesStore.getState().queries).toEqual([...'98765432']);
 });
 
-it('is cleared on sign-out', async () => {
-  await renderHook(useClearSearchesOnSignOut);
+it('is cleared on sign-out', () => {
   signInTestMember();
   addRecentSearch('lodos');
   endSession({ hasExpired: false });

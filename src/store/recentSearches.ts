@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { foldText } from '../utils/foldText';
+import { addSignOutListener } from './session';
 
 const MAX_QUERY_COUNT = 8;
 
@@ -12,6 +13,8 @@ export const useRecentSearchesStore = create<{ queries: string[] }>()(
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+addSignOutListener(clearRecentSearches);
 
 function getQueriesExcept(query: string): string[] {
   return useRecentSearchesStore.getState().queries.filter((other) => foldText(other) !== foldText(query));

@@ -15,7 +15,7 @@ export interface Session extends Credentials {
 }
 
 /** Its token can only sign out, delete the account and learn that the suspension is lifted. */
-export interface Suspension extends Credentials {
+interface Suspension extends Credentials {
   reason: string;
 }
 

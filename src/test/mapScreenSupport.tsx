@@ -21,13 +21,6 @@ export function createMarker(values: Partial<Marker> = {}): Marker {
   return { lat, lng, bounds, eventCount: 1, pin: { category: 'concert', minPriceKurus: 40_000 }, ...values };
 }
 
-/** The query parameters of each request whose URL matches `pattern`, oldest first. */
-export function listRequestQueries(pattern: RegExp): Record<string, string>[] {
-  return apiMock.history.get
-    .filter(({ url = '' }) => pattern.test(url))
-    .map(({ url = '' }) => Object.fromEntries(new URLSearchParams(url.split('?')[1])));
-}
-
 export async function renderMapScreen(platform: Partial<AppPlatform> = {}): Promise<void> {
   mockCities();
   await renderWithProviders(<MapScreen />, platform);

@@ -1,7 +1,7 @@
 import { getIstanbulWallClock, type Instant } from './istanbulTime';
 
 export const DATE_PRESETS = ['tonight', 'weekend', 'week'] as const;
-export type DatePreset = (typeof DATE_PRESETS)[number];
+type DatePreset = (typeof DATE_PRESETS)[number];
 
 /** Inclusive Istanbul dates, as `YYYY-MM-DD`. */
 export interface DateRange {

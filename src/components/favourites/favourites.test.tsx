@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 import type { FavouriteState } from '../../api/generated';
 import { navigationRef } from '../../navigators/navigationRef';
 import { signInTestMember } from '../../test/accountFactories';
-import { apiMock } from '../../test/apiMock';
+import { apiMock, deferResponse } from '../../test/apiMock';
 import { createEventCard, createEventDetail } from '../../test/eventFactories';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { EventListCard } from '../event/EventListCard';
@@ -24,17 +24,13 @@ describe('the heart', () => {
   it('fills before the server answers and empties when the request fails', async () => {
     signInTestMember();
     mockStates();
-    let failRequest = () => {};
-    apiMock
-      .onPut()
-      .reply(
-        () => new Promise((resolve) => (failRequest = () => resolve([500, { code: 'internal_error' }]))),
-      );
+    const { reply, sendResponse } = deferResponse(500, { code: 'internal_error' });
+    apiMock.onPut().reply(reply);
     await renderWithProviders(<EventListCard event={EVENT} />);
     await userEvent.press(screen.getByLabelText(SAVE_LABEL));
     expect(screen.getByLabelText(REMOVE_LABEL)).toBeOnTheScreen();
 
-    await act(async () => failRequest());
+    await act(async () => sendResponse());
     expect(await screen.findByLabelText(SAVE_LABEL)).toBeOnTheScreen();
   });
 

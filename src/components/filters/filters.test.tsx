@@ -5,11 +5,9 @@ import type { DatePickerProps } from '../../platform/datePicker';
 import { FeedScreen } from '../../screens/feed/FeedScreen';
 import { DEFAULT_FILTERS, updateFilters, useFiltersStore } from '../../store/filters';
 import { usePreferencesStore } from '../../store/preferences';
-import { apiMock } from '../../test/apiMock';
-import { listRequestQueries, mockCities } from '../../test/mapScreenSupport';
+import { apiMock, FEED_URL, listRequestQueries } from '../../test/apiMock';
+import { mockCities } from '../../test/mapScreenSupport';
 import { renderWithProviders } from '../../test/renderWithProviders';
-
-const FEED_URL = /\/events(\?|$)/;
 
 function TestDatePicker(props: DatePickerProps) {
   return props.isOpen ? <View testID="date-picker" {...props} /> : null;

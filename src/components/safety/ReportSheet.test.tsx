@@ -2,13 +2,12 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setIsOffline } from '../../store/connectivity';
 import { closeReportSheet, openReportSheet, useReportRequestStore } from '../../store/reportRequest';
 import { signInTestMember } from '../../test/accountFactories';
-import { apiMock } from '../../test/apiMock';
+import { apiMock, listRequestBodies } from '../../test/apiMock';
 import { createMeetupDetail } from '../../test/meetupFactories';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { EventSafetyRows } from './EventSafetyRows';
 
 const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
-const listReports = () => apiMock.history.post.map(({ data }) => JSON.parse(data));
 
 async function fillReport() {
   await userEvent.press(await screen.findByRole('radio', { name: 'Spam or scam' }));
@@ -26,7 +25,7 @@ describe('the report sheet', () => {
   it('asks for a reason before sending', async () => {
     await pressButton('Send report');
     expect(screen.getByText('Choose a reason.')).toBeOnTheScreen();
-    expect(listReports()).toEqual([]);
+    expect(listRequestBodies('post', /reports/)).toEqual([]);
   });
 
   it('sends the same reason and note again after a failure', async () => {
@@ -41,7 +40,7 @@ describe('the report sheet', () => {
     await pressButton('Send report');
     await waitFor(() => expect(useReportRequestStore.getState().isOpen).toBe(false));
     const expectedReport = { targetType: 'event', targetId: 'meetup-1', reason: 'spam', note: 'Resale' };
-    expect(listReports()).toEqual([expectedReport, expectedReport]);
+    expect(listRequestBodies('post', /reports/)).toEqual([expectedReport, expectedReport]);
   });
 
   it("does not carry a draft to another target's report", async () => {

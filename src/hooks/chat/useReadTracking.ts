@@ -3,7 +3,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { sendReadPosition } from '../../services/chats';
 import { useSocketStatus } from '../useSocket';
-import { coalesceCalls } from '../../utils/coalesceCalls';
+import { throttleTask } from '../../utils/throttleTask';
 
 const REPORT_INTERVAL_MS = 1000;
 
@@ -14,7 +14,7 @@ function subscribeToAppState(listener: () => void): () => void {
 
 function createReadReporter(eventId: string): (sequence: number) => void {
   let latestSequence = 0;
-  const requestReport = coalesceCalls(() => sendReadPosition(eventId, latestSequence), REPORT_INTERVAL_MS);
+  const requestReport = throttleTask(() => sendReadPosition(eventId, latestSequence), REPORT_INTERVAL_MS);
   return (sequence) => {
     latestSequence = sequence;
     requestReport();

@@ -5,12 +5,11 @@ import * as iconButton from '../../components/ui/IconButton';
 import * as sectionHeader from '../../components/ui/SectionHeader';
 import { queryClient } from '../../services/queryClient';
 import { signInTestMember } from '../../test/accountFactories';
-import { apiMock } from '../../test/apiMock';
+import { apiMock, deferResponse, FEED_URL } from '../../test/apiMock';
 import { createEventCard } from '../../test/eventFactories';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { FeedScreen } from './FeedScreen';
 
-const FEED_URL = /\/events(\?|$)/;
 const [JAZZ, OPERA, ROCK] = ['Jazz', 'Opera', 'Rock'].map((title) => createEventCard({ id: title, title }));
 
 // A card calls getStripContent once per render.
@@ -59,11 +58,10 @@ it('renders only the new card when a refetch moves the others down', async () =>
 });
 
 it("renders only the next page's cards when it loads", async () => {
-  let sendSecondPage: (response: [number, unknown]) => void;
-  const secondPage = new Promise<[number, unknown]>((resolve) => (sendSecondPage = resolve));
-  apiMock.onGet(/\/events\?.*cursor=/).reply(() => secondPage);
+  const { reply, sendResponse } = deferResponse(200, { items: [ROCK], nextCursor: null });
+  apiMock.onGet(/\/events\?.*cursor=/).reply(reply);
   await renderFeed('page-2');
-  await act(() => sendSecondPage([200, { items: [ROCK], nextCursor: null }]));
+  await act(sendResponse);
   await screen.findByText('Rock');
 
   expect(listRenders()).toEqual({ cards: ['Rock'], headers: [], hearts: ['Rock'] });

@@ -1,12 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { navigationRef } from '../../navigators/navigationRef';
 import { queryClient } from '../../services/queryClient';
-import { apiMock } from '../../test/apiMock';
+import { apiMock, FEED_URL } from '../../test/apiMock';
 import { createEventCard } from '../../test/eventFactories';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { FeedScreen } from './FeedScreen';
 
-const FEED_URL = /\/events(\?|$)/;
 const PAGE = { items: [createEventCard({ offerCount: 4 })], nextCursor: null };
 
 it('shows the lowest price and the number of sites under a day header', async () => {

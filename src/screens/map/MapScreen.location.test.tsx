@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { UserLocation } from '../../platform/location';
 import { usePreferencesStore } from '../../store/preferences';
-import { apiMock } from '../../test/apiMock';
+import { apiMock, listRequestQueries } from '../../test/apiMock';
 import { createEventCard } from '../../test/eventFactories';
 import { createLocationProvider } from '../../test/mapPlatform';
 import {
@@ -10,7 +10,6 @@ import {
   createMarker,
   emitCameraChange,
   getMapTarget,
-  listRequestQueries,
   MARKERS_URL,
   NEARBY_URL,
   renderMapScreen,

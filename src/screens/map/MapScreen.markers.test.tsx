@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Marker } from '../../api/generated';
 import type { MapMarkerProps } from '../../platform/mapView';
-import { apiMock } from '../../test/apiMock';
+import { apiMock, deferResponse, listRequestQueries } from '../../test/apiMock';
 import { createEventCard } from '../../test/eventFactories';
 import { createLocationProvider } from '../../test/mapPlatform';
 import {
@@ -9,7 +9,6 @@ import {
   createMarker,
   emitCameraChange,
   getMapTarget,
-  listRequestQueries,
   MARKERS_URL,
   NEARBY_URL,
   renderMapScreen,
@@ -28,11 +27,8 @@ function mockMarkersOnce(items: Marker[]) {
 
 /** Returns the function that sends the response. */
 function deferMarkersOnce(items: Marker[]) {
-  let sendResponse = () => {};
-  const response = new Promise<[number, object]>(
-    (resolve) => (sendResponse = () => resolve([200, { items }])),
-  );
-  apiMock.onGet(MARKERS_URL).replyOnce(() => response);
+  const { reply, sendResponse } = deferResponse(200, { items });
+  apiMock.onGet(MARKERS_URL).replyOnce(reply);
   return sendResponse;
 }
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { NotificationDisplay } from '../../platform/notificationDisplay';
 import { createMember, signInTestMember } from '../../test/accountFactories';
-import { apiMock } from '../../test/apiMock';
+import { apiMock, listRequestBodies } from '../../test/apiMock';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
@@ -27,7 +27,7 @@ it('saves a toggle', async () => {
   await renderScreen({ isGranted: true });
   await userEvent.press(getPriceSwitch());
   await waitFor(() => expect(getPriceSwitch()).not.toBeChecked());
-  expect(JSON.parse(apiMock.history.patch[0]!.data)).toEqual({ notifyPriceAlerts: false });
+  expect(listRequestBodies('patch', /me/)).toEqual([{ notifyPriceAlerts: false }]);
 });
 
 it('restores a toggle whose save fails', async () => {

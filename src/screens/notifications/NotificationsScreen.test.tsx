@@ -3,7 +3,7 @@ import type { NotificationItem } from '../../api/generated';
 import { TapRouter } from '../../components/notifications/TapRouter';
 import { navigationRef } from '../../navigators/navigationRef';
 import { signInTestMember } from '../../test/accountFactories';
-import { apiMock } from '../../test/apiMock';
+import { apiMock, listRequestBodies } from '../../test/apiMock';
 import { createNotificationItem } from '../../test/notificationFactories';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { NotificationsScreen } from './NotificationsScreen';
@@ -47,7 +47,7 @@ it('opens the target and marks the notification as read', async () => {
     name: 'EventDetail',
     params: { eventId: 'event-1' },
   });
-  expect(apiMock.history.post.map(({ data }) => JSON.parse(data))).toEqual([{ groupKey: 'join:event-1' }]);
+  expect(listRequestBodies('post', /read/)).toEqual([{ groupKey: 'join:event-1' }]);
 });
 
 it('explains that the event is gone when there is no target', async () => {

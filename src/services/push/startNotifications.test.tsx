@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { EventType } from '@notifee/react-native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackgroundTaskResult } from 'expo-background-task';
 import type { Push, ServerFrame } from '../../api/generated';
 import { socketClient } from '../../api/socketClient';
 import { AppProviders } from '../../AppProviders';
@@ -12,7 +13,7 @@ import type { AppPlatform } from '../../platform/AppPlatform';
 import { useNotificationStore } from '../../store/notifications';
 import { endSession, startSession } from '../../store/session';
 import { createMember } from '../../test/accountFactories';
-import { apiMock } from '../../test/apiMock';
+import { apiMock, listRequestBodies } from '../../test/apiMock';
 import { runBackgroundTasks } from '../../test/fakeBackgroundTask';
 import { emitBackgroundEvent, notifeeModule, notifeeState } from '../../test/fakeNotifee';
 import { connectFakeSocket, type FakeWebSocket } from '../../test/fakeWebSocket';
@@ -24,9 +25,6 @@ const ROOM_NOTIFICATION_ID = 'push:message:event-1';
 
 let outstandingPushes: Push[];
 let socket: FakeWebSocket;
-
-const listBodies = (method: 'post' | 'patch', url: RegExp) =>
-  apiMock.history[method].filter((request) => url.test(request.url!)).map(({ data }) => JSON.parse(data));
 
 async function signIn(userId: string) {
   const registrationCount = apiMock.history.patch.length + 1;
@@ -105,7 +103,7 @@ describe('delivery', () => {
 
   it('reports a failed background task to the system', async () => {
     apiMock.onGet(/\/pushes/).networkError();
-    expect(await runBackgroundTasks()).toEqual([2]);
+    expect(await runBackgroundTasks()).toEqual([BackgroundTaskResult.Failed]);
   });
 
   it('clears the notification when the room is read on another device', async () => {
@@ -203,8 +201,8 @@ describe('responses', () => {
   it('sends a reply and reads the room', async () => {
     apiMock.onPost(/\/events\/event-1\/messages$/).reply(201);
     await pressShownNotification('reply', 'On my way');
-    await waitFor(() => expect(listBodies('post', /messages\/read$/)).toEqual([{ sequence: 1 }]));
-    expect(listBodies('post', /messages$/)).toMatchObject([{ text: 'On my way' }]);
+    await waitFor(() => expect(listRequestBodies('post', /messages\/read$/)).toEqual([{ sequence: 1 }]));
+    expect(listRequestBodies('post', /messages$/)).toMatchObject([{ text: 'On my way' }]);
   });
 
   it('says that a reply failed and keeps its text', async () => {
@@ -220,7 +218,9 @@ describe('responses', () => {
 
   it('marks the room as read up to the message shown', async () => {
     await pressShownNotification('markRead');
-    await waitFor(() => expect(listBodies('post', /event-1\/messages\/read$/)).toEqual([{ sequence: 1 }]));
+    await waitFor(() =>
+      expect(listRequestBodies('post', /event-1\/messages\/read$/)).toEqual([{ sequence: 1 }]),
+    );
   });
 });
 
@@ -257,7 +257,7 @@ describe('sign-out', () => {
 
   it('gives the next account another push token', async () => {
     await signIn('deniz');
-    expect(new Set(listBodies('patch', /me/).map(({ pushToken }) => pushToken)).size).toBe(2);
+    expect(new Set(listRequestBodies('patch', /me/).map(({ pushToken }) => pushToken)).size).toBe(2);
   });
 
   it("does not send a reply to the previous account's notification", async () => {

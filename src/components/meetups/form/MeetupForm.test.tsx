@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../../navigators/navigationRef';
 import { setIsOffline } from '../../../store/connectivity';
-import { apiMock } from '../../../test/apiMock';
+import { apiMock, listRequestBodies } from '../../../test/apiMock';
 import { createMeetupDetail } from '../../../test/meetupFactories';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { MeetupForm } from './MeetupForm';
@@ -9,7 +9,6 @@ import { MeetupForm } from './MeetupForm';
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 const submitForm = () => userEvent.press(screen.getByRole('button', { name: 'Create event' }));
-const listSentBodies = () => apiMock.history.post.map(({ data }) => JSON.parse(data));
 
 /** A duplicate starts with valid values. */
 function renderForm() {
@@ -25,7 +24,7 @@ describe('MeetupForm', () => {
     await fireEvent.changeText(screen.getByLabelText('Capacity, including you'), '1');
     await submitForm();
     expect(await screen.findByText('Capacity must be 2–500')).toBeOnTheScreen();
-    expect(listSentBodies()).toEqual([]);
+    expect(listRequestBodies('post', /events/)).toEqual([]);
   });
 
   it('replaces itself with the saved meetup without asking to discard', async () => {
@@ -48,8 +47,8 @@ describe('MeetupForm', () => {
     await screen.findByText(/Something went wrong on our side/);
     await submitForm();
 
-    await waitFor(() => expect(listSentBodies()).toHaveLength(2));
-    const [firstBody, secondBody] = listSentBodies();
+    await waitFor(() => expect(listRequestBodies('post', /events/)).toHaveLength(2));
+    const [firstBody, secondBody] = listRequestBodies('post', /events/);
     expect(secondBody).toEqual({ ...firstBody, title: 'Coast walk', id: expect.any(String) });
     expect(secondBody.id).toBe(firstBody.id);
   });

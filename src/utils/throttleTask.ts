@@ -2,7 +2,7 @@
  * Runs `task` at once, then at most once per `intervalMs` after it settles. Calls made meanwhile
  * become one more run, so the last call is never lost.
  */
-export function coalesceCalls(task: () => unknown, intervalMs: number): () => void {
+export function throttleTask(task: () => unknown, intervalMs: number): () => void {
   let isRunning = false;
   let isRequested = false;
 
