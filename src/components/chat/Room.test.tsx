@@ -16,6 +16,9 @@ import * as textBubbleModule from './TextBubble';
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(false) }));
 
+// The throttles of the read position and the chat list start timeouts that would outlive the test file.
+jest.useFakeTimers();
+
 const OWN_SENDER = { senderId: 'me', senderName: 'Deniz' };
 let socket: FakeWebSocket;
 
