@@ -1,9 +1,6 @@
-import { and, eq, getTableColumns, gt, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.ts';
 import { sessions, users } from '../../db/schema/users.ts';
-import { selectHidingCause } from '../visibility/visibility.ts';
-
-const profileColumns = { ...getTableColumns(users), hiddenBy: selectHidingCause('users') };
 
 /** A push token identifies one phone, so it is taken from any other session that holds it. */
 export async function assignPushToken(
