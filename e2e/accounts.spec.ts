@@ -1,9 +1,9 @@
-import type { Page } from '@playwright/test';
 import type { User } from '../src/api/generated';
 import { DAY_MS } from '../src/constants/durations';
 import {
   createAccount,
   createSessionStorage,
+  signOutInApp,
   signUpInApp,
   simulateSuspension,
   SUSPENSION_REASON,
@@ -27,14 +27,6 @@ function fetchUser({ token }: { token: string }) {
 
 function openSignedIn(openApp: OpenApp, account: Account, path = '/profile') {
   return openApp({ path, storage: createSessionStorage(account) });
-}
-
-async function signOutInApp(page: Page) {
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Sign out');
-  await page.getByRole('heading', { name: 'Sign out?' }).waitFor();
-  await getButton(page, 'Sign out').last().click();
-  await expect(page.getByText('We saved you a seat')).toBeVisible();
 }
 
 test("a visitor's onboarding choices carry into a new account", async ({ openApp }) => {
@@ -156,7 +148,9 @@ for (const isOffline of [false, true]) {
     await expect.poll(() => readStorage(page)).toContain(meetup.id);
 
     await page.context().setOffline(isOffline);
+    await pressButton(page, 'Settings');
     await signOutInApp(page);
+    await expect(page.getByText('We saved you a seat')).toBeVisible();
     for (const text of [account.token, account.user.id, 'Karabulut'])
       await expect.poll(() => readStorage(page)).not.toContain(text);
 

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../src/constants/durations';
-import { createAccount, createSessionStorage } from './support/accounts';
+import { createAccount, createSessionStorage, signOutInApp } from './support/accounts';
 import { requestApi } from './support/api';
 import { createRoom, createSocketSwitch, openRoom, postMessage } from './support/chat';
 import { getButton, pressButton } from './support/controls';
@@ -188,8 +188,7 @@ test('an offline sign-out leaves nothing of the account on the phone', async ({ 
   await page.getByRole('button', { name: 'Return to Fuaye' }).click();
 
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).last().click();
+  await signOutInApp(page);
 
   await expect.poll(() => readFakeSystem(page)).toMatchObject({ shown: [], scheduled: [], badgeCount: 0 });
   await expect.poll(() => readStorage(page)).not.toContain(eventId);

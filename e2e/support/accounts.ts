@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { SignInResult, User, UserChanges } from '../../src/api/generated';
 import { DAY_MS } from '../../src/constants/durations';
 import { getApiUrl, requestApi } from './api';
+import { getButton, pressButton } from './controls';
 
 export type Account = SignInResult;
 
@@ -42,6 +43,14 @@ export async function signUpInApp(page: Page, displayName: string) {
   await page.getByRole('textbox', { name: 'Display name' }).fill(displayName);
   await page.getByRole('checkbox').click();
   await page.getByRole('button', { name: 'Create account' }).click();
+}
+
+/** Signs out from the open Settings screen, in English. */
+export async function signOutInApp(page: Page) {
+  await pressButton(page, 'Sign out');
+  // The sheet's button has the same name as the row.
+  await page.getByRole('heading', { name: 'Sign out?' }).waitFor();
+  await getButton(page, 'Sign out').last().click();
 }
 
 export const SUSPENSION_REASON = 'Repeatedly advertising resale tickets in meetup chats.';
