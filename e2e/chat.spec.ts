@@ -34,6 +34,8 @@ test('the Chats tab counts unread messages until the room is read', async ({ ope
     .getByRole('button', { name: `${title}, 2 unread` })
     .filter({ hasText: 'Deniz: Bring water' })
     .click();
+  // The push's banner has the same text as the marker while it fades out.
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await expect(page.getByText('2 new messages', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();

@@ -20,7 +20,7 @@ const VISIBLE_DURATION_MS = 5000;
 /** Shows a push that arrives while the app is in the foreground. */
 export function InAppBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { tw, colors } = useTheme();
+  const { tw, colors, mode } = useTheme();
   const { top } = useSafeAreaInsets();
   const push = useNotificationStore((state) => state.bannerPush);
 
@@ -57,8 +57,9 @@ export function InAppBanner(): ReactElement | null {
       exiting={FadeOutUp.duration(150)}
       role="alert"
       style={[
-        tw`absolute inset-x-3 flex-row items-center rounded-card border border-border bg-surface pr-1 shadow-lg`,
-        { top: top + 6 },
+        tw`absolute inset-x-3 flex-row items-center rounded-card border border-border pr-1 shadow-lg`,
+        // A shadow is invisible in the dark theme, so a lighter surface lifts the banner.
+        { top: top + 6, backgroundColor: mode === 'dark' ? colors.surfaceRaised : colors.surface },
       ]}
     >
       <Touchable
