@@ -4,9 +4,7 @@ import { z } from 'zod';
 import { describeError, isConnectionError } from '../db/errors.ts';
 import { PROBLEM_STATUSES, type ProblemCode } from './problemCodes.ts';
 
-export const problemCodeSchema = z
-  .enum(Object.keys(PROBLEM_STATUSES) as [ProblemCode])
-  .meta({ id: 'ProblemCode' });
+const problemCodeSchema = z.enum(Object.keys(PROBLEM_STATUSES) as [ProblemCode]).meta({ id: 'ProblemCode' });
 
 export const problemSchema = z
   .object({

@@ -1,6 +1,28 @@
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.ts';
+import { prepareQuery, type Bindable } from '../../db/prepareQuery.ts';
 import { sessions, users } from '../../db/schema/users.ts';
+
+export const selectSession = prepareQuery(
+  {
+    id: users.id,
+    status: users.status,
+    isModerator: users.isModerator,
+    suspensionReason: users.suspensionReason,
+    displayName: users.displayName,
+    termsAcceptedAt: users.termsAcceptedAt,
+    expiresAt: sessions.expiresAt,
+  },
+  ({ sessionId }: Bindable<{ sessionId: string }>) =>
+    sql`from ${sessions} join ${users} on ${users.id} = ${sessions.userId} where ${sessions.id} = ${sessionId}`,
+);
+
+export async function insertSession(
+  executor: Executor,
+  session: typeof sessions.$inferInsert,
+): Promise<void> {
+  await executor.insert(sessions).values(session);
+}
 
 /** A push token identifies one phone, so it is taken from any other session that holds it. */
 export async function assignPushToken(

@@ -1,10 +1,8 @@
-import { sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import type { AppContext } from '../../context.ts';
-import { prepareQuery, type Bindable } from '../../db/prepareQuery.ts';
-import { sessions, users } from '../../db/schema/users.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { addMilliseconds, DAY_MS } from '../../time/istanbulTime.ts';
+import { insertSession, selectSession } from './sessionRepository.ts';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
@@ -19,20 +17,6 @@ export interface Viewer {
   suspensionReason: string | null;
 }
 
-const selectSession = prepareQuery(
-  {
-    id: users.id,
-    status: users.status,
-    isModerator: users.isModerator,
-    suspensionReason: users.suspensionReason,
-    displayName: users.displayName,
-    termsAcceptedAt: users.termsAcceptedAt,
-    expiresAt: sessions.expiresAt,
-  },
-  ({ sessionId }: Bindable<{ sessionId: string }>) =>
-    sql`from ${sessions} join ${users} on ${users.id} = ${sessions.userId} where ${sessions.id} = ${sessionId}`,
-);
-
 /** Inserts a session row and returns the JWT that names it. */
 export async function createSession(
   { database, config, clock }: AppContext,
@@ -45,7 +29,7 @@ export async function createSession(
     createdAt,
     expiresAt: addMilliseconds(createdAt, SESSION_LIFETIME_MS),
   };
-  await database.insert(sessions).values(session);
+  await insertSession(database, session);
   return new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)

@@ -82,7 +82,7 @@ export function createReader(input: {
   return { viewerId: input.viewer?.id ?? null, language: input.language, now: input.context.clock.getNow() };
 }
 
-export function getEventStatus(
+function getEventStatus(
   row: Pick<EventCardRow, 'status' | 'isHidden' | 'effectiveEndsAt'>,
   now: Date,
 ): EventCard['status'] {

@@ -4,7 +4,7 @@ import { hidingCauseSchema, instantSchema, languageSchema, userSummarySchema } f
 import { AVAILABILITIES, FEE_STATUSES, SALE_NOTICES, SITE_IDS } from '../../vocabulary.ts';
 import { eventCardSchema } from './eventCard.ts';
 
-export const offerSchema = z
+const offerSchema = z
   .object({
     siteId: z.enum(SITE_IDS),
     siteName: z.string(),
