@@ -1,29 +1,24 @@
 import type { AppContext } from '../context.ts';
 import { assertAccess } from '../http/authorize.ts';
 import { ProblemError } from '../http/problem.ts';
-import { authenticateToken, type Viewer } from '../modules/accounts/sessions.ts';
+import { authenticateSession } from '../modules/accounts/sessions.ts';
 import { markRoomRead } from '../modules/chat/markRoomRead.ts';
 import { confirmPoint, proposePoint } from '../modules/chat/meetingPoints.ts';
 import type { ChatMessage } from '../modules/chat/schemas.ts';
 import { sendText } from '../modules/chat/sendMessage.ts';
 import type { ClientFrame, ServerFrame } from './frames.ts';
 
-export async function authenticateMember(context: AppContext, token: string): Promise<Viewer> {
-  const viewer = await authenticateToken(context, token);
-  assertAccess(viewer, 'member');
-  return viewer;
-}
-
-/** Handles a frame that follows `auth` and returns the reply. Like a request, each write checks the token. */
+/** Handles a frame that follows `auth` and returns the reply. Like a request, each write checks the session. */
 export async function handleFrame(
   context: AppContext,
-  token: string,
+  sessionId: string,
   frame: ClientFrame,
 ): Promise<ServerFrame | undefined> {
   if (frame.type === 'auth') throw new ProblemError('invalid_input', 'socket is already authenticated');
   if (frame.type === 'ping') return { type: 'pong' };
 
-  const viewer = await authenticateMember(context, token);
+  const viewer = await authenticateSession(context, sessionId);
+  assertAccess(viewer, 'member');
   const member = { eventId: frame.eventId, userId: viewer.id };
   switch (frame.type) {
     case 'send':

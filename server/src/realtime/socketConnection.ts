@@ -3,11 +3,13 @@ import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import type { AppContext } from '../context.ts';
 import { describeError } from '../db/errors.ts';
+import { assertAccess } from '../http/authorize.ts';
 import { convertToProblem, parseInput, ProblemError } from '../http/problem.ts';
 import { PROBLEM_STATUSES } from '../http/problemCodes.ts';
 import { consumePoint } from '../http/rateLimit.ts';
+import { authenticateToken } from '../modules/accounts/sessions.ts';
 import { clientFrameSchema, type ClientFrame, type ServerFrame } from './frames.ts';
-import { authenticateMember, handleFrame } from './handleFrame.ts';
+import { handleFrame } from './handleFrame.ts';
 import { CLOSE_CODES, encodeFrame, writeFrame, type SocketRegistry } from './socketRegistry.ts';
 
 const AUTH_TIMEOUT_MS = 5000;
@@ -22,7 +24,7 @@ interface ConnectionDependencies {
 
 /** One client's socket. Its frames are handled one at a time, in the order of arrival. */
 export class SocketConnection {
-  private session: { token: string; userId: string } | undefined;
+  private session: { id: string; userId: string } | undefined;
   private queue = Promise.resolve();
   private pendingFrameCount = 0;
   private isAwaitingPong = false;
@@ -73,7 +75,7 @@ export class SocketConnection {
       if (json === undefined) throw new ProblemError('invalid_input', 'frame must be JSON');
       const frame = parseInput(clientFrameSchema, json);
       if (!this.session) return await this.authenticateSocket(frame);
-      const reply = await handleFrame(context, this.session.token, frame);
+      const reply = await handleFrame(context, this.session.id, frame);
       if (reply) this.sendFrame(reply);
     } catch (error) {
       this.refuseFrame(error, correlationSchema.safeParse(json).data?.clientMessageId);
@@ -82,10 +84,11 @@ export class SocketConnection {
 
   private async authenticateSocket(frame: ClientFrame): Promise<void> {
     if (frame.type !== 'auth') throw new ProblemError('unauthorized', 'first frame must have type "auth"');
-    const viewer = await authenticateMember(this.dependencies.context, frame.token);
+    const viewer = await authenticateToken(this.dependencies.context, frame.token);
+    assertAccess(viewer, 'member');
     if (this.socket.readyState !== this.socket.OPEN) return;
     clearTimeout(this.authTimeout);
-    this.session = { token: frame.token, userId: viewer.id };
+    this.session = { id: viewer.sessionId, userId: viewer.id };
     this.dependencies.registry.addSocket(this.socket, viewer);
     this.sendFrame({ type: 'ready' });
   }

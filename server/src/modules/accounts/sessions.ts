@@ -41,9 +41,17 @@ export async function createSession(
 
 /** Throws `unauthorized` for a token that is malformed, expired or revoked. */
 export async function authenticateToken(context: AppContext, token: string): Promise<Viewer> {
-  const sessionId = await verifyToken(context, token);
-  const [row] = await selectSession(context.database, { sessionId });
-  if (!row) throw new ProblemError('unauthorized', 'session is revoked');
+  return authenticateSession(context, await verifyToken(context, token));
+}
+
+/** `sessionId` must come from a verified token. Throws `unauthorized` once the session is revoked or expired. */
+export async function authenticateSession(
+  { database, clock }: AppContext,
+  sessionId: string,
+): Promise<Viewer> {
+  const [row] = await selectSession(database, { sessionId });
+  if (!row || row.expiresAt <= clock.getNow())
+    throw new ProblemError('unauthorized', 'session is revoked or expired');
   return {
     id: row.id,
     sessionId,

@@ -34,7 +34,7 @@ export const insertRoomNotifications = prepareStatement<
       select recipient.user_id, ${type}, ${groupKey}, ${eventId}, ${sequence}, ${sequence}::int - 1, ${now}
       from (select user_id from attendances where event_id = ${eventId} and state = 'going'
             except select user_id from notifications where group_key = ${groupKey}) recipient
-      where recipient.user_id <> ${actorId} and not ${isBlockedBetween(sql`recipient.user_id`, actorId)}
+      where recipient.user_id <> ${actorId} and not ${isBlockedBetween(actorId, sql`recipient.user_id`)}
       on conflict do nothing)
     select attendee_count as "attendeeCount" from events where id = ${eventId}`,
 );

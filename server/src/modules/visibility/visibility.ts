@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { Column, is, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { blocks } from '../../db/schema/blocks.ts';
 import { events } from '../../db/schema/events.ts';
 import { moderationCases } from '../../db/schema/moderation.ts';
@@ -8,13 +8,11 @@ import type { HidingCause } from '../../vocabulary.ts';
 /** A user id, or a column or placeholder that holds one. */
 export type UserReference = string | SQLWrapper;
 
-function hasBlocked(blocker: UserReference, blocked: UserReference): SQL {
-  return sql`exists (select from ${blocks} where ${blocks.blockerId} = ${blocker} and ${blocks.blockedId} = ${blocked})`;
-}
-
-/** A block in either direction. PostgreSQL can hash these two subqueries; one with an OR inside runs per row. */
-export function isBlockedBetween(firstUser: UserReference, secondUser: UserReference): SQL {
-  return sql`(${hasBlocked(firstUser, secondUser)} or ${hasBlocked(secondUser, firstUser)})`;
+/** A block in either direction. PostgreSQL reads the blocks of `user` once if it is the same in every row. */
+export function isBlockedBetween(user: UserReference, otherUser: UserReference): SQL {
+  return sql`(${otherUser} in (
+    select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${user}
+    union all select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${user}))`;
 }
 
 export function isUserSuspended(user: UserReference): SQL {
@@ -29,9 +27,11 @@ function isUserSuspendedOrHidden(user: UserReference): SQL {
 
 /** Whether `viewer` (null for a visitor) may see `author` and what they wrote or host. A deleted author is null. */
 export function isAuthorVisible(author: SQLWrapper, viewer: UserReference | null): SQL {
-  const isViewer = viewer ? sql`or ${author} = ${viewer}` : sql``;
-  const isNotBlocked = viewer ? sql`and not ${isBlockedBetween(author, viewer)}` : sql``;
-  return sql`(${author} is null ${isViewer} or (not ${isUserSuspendedOrHidden(author)} ${isNotBlocked}))`;
+  const isWithheld = isUserSuspendedOrHidden(author);
+  if (!viewer) return sql`(${author} is null or not ${isWithheld})`;
+  // A column of viewers is checked against one author, and one viewer against many authors.
+  const isBlocked = is(viewer, Column) ? isBlockedBetween(author, viewer) : isBlockedBetween(viewer, author);
+  return sql`(${author} is null or ${author} = ${viewer} or (not ${isWithheld} and not ${isBlocked}))`;
 }
 
 /** The event opens by id: past and cancelled ones do, and a hidden one does for its host. */
