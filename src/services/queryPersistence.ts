@@ -13,7 +13,7 @@ import { serializeWithinLimit } from './serializeCache';
 
 const KEY_PREFIX = 'fuaye.cache.';
 /** Increment when a persisted response changes shape; caches of other versions are discarded. */
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '1';
 const MAX_AGE_MS = 60 * DAY_MS;
 const VISITOR = 'visitor';
 
