@@ -60,7 +60,7 @@ async function createIngestionRows(language: Scenario['language']): Promise<Noti
     lng: language,
     resources: { [language]: { translation: { de, en, ru }[language] } },
   });
-  const translate = (key: string, values = {}) => t(key as never, values) as string;
+  const translateKey = (key: string, values = {}) => t(key as never, values) as string;
   const [concert, newDate] = await Promise.all([
     findListedEvent('Gece Vapuru'),
     findListedEvent('Lodos Quartet'),
@@ -75,26 +75,26 @@ async function createIngestionRows(language: Scenario['language']): Promise<Noti
     [
       'price_alert',
       concert,
-      translate('priceDropped', { price: '₺400' }),
-      `${concert.title} · ${translate('previousPrice', { price: '₺450' })}`,
+      translateKey('priceDropped', { price: '₺400' }),
+      `${concert.title} · ${translateKey('previousPrice', { price: '₺450' })}`,
     ],
     [
       'artist_event',
       newDate,
-      translate('newDates', { count: 1, artist: newDate.title }),
+      translateKey('newDates', { count: 1, artist: newDate.title }),
       `${day} · ${venue}`,
     ],
     [
       'price_alert',
       newDate,
-      translate('backOnSale'),
-      `${newDate.title} · ${translate('fromPrice', { price: '₺650' })}`,
+      translateKey('backOnSale'),
+      `${newDate.title} · ${translateKey('fromPrice', { price: '₺650' })}`,
     ],
     [
       'artist_event',
       concert,
-      translate('newDates', { count: 5, artist: 'İstanbul Devlet Senfoni Orkestrası' }),
-      `${translate('firstDate', { day })} · ${venue}`,
+      translateKey('newDates', { count: 5, artist: 'İstanbul Devlet Senfoni Orkestrası' }),
+      `${translateKey('firstDate', { day })} · ${venue}`,
     ],
   ] as const;
   return rows.map(([type, { category, imageUrl }, title, body], index) =>
